@@ -1,0 +1,50 @@
+const ignored = ['/node_modules/', '<rootDir>/test/e2e/'];
+
+/** Packages that ship untranspiled source or ES modules alone. */
+const untranspiled = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'nanoid',
+  'nativewind',
+];
+
+const common = {
+  testPathIgnorePatterns: ignored,
+  modulePathIgnorePatterns: ['<rootDir>/(android|ios|build)/'],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'pure',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: {
+        '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }],
+      },
+      transformIgnorePatterns: ['/node_modules/(?!nanoid/)'],
+      setupFiles: ['<rootDir>/test/setup/seed.ts'],
+    },
+    {
+      ...common,
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver',
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${untranspiled.join('|')})/)`,
+      ],
+      setupFiles: [
+        '<rootDir>/test/setup/seed.ts',
+        'react-native-gesture-handler/jestSetup',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/native.ts'],
+    },
+  ],
+};

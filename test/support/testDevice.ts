@@ -1,0 +1,32 @@
+import type { DeviceServices } from '../../services/device/types';
+import { memoryStorage } from './memoryStorage';
+
+/** An empty British phone that is online. Its actions are Jest mocks. */
+export const testDevice = (
+  overrides: Partial<DeviceServices> = {},
+): DeviceServices => ({
+  storage: memoryStorage(),
+  locale: {
+    tag: 'en-GB',
+    region: 'GB',
+    currency: 'GBP',
+    decimalSeparator: '.',
+  },
+  network: {
+    watch(listener) {
+      listener(true);
+      return () => {};
+    },
+  },
+  pdf: {
+    print: jest.fn(async ({ fileName }) => ({
+      uri: `file:///documents/${encodeURIComponent(fileName)}`,
+      name: fileName,
+      mimeType: 'application/pdf',
+    })),
+  },
+  shareSheet: { shareFile: jest.fn(async () => {}) },
+  browser: { open: jest.fn(async () => {}) },
+  splash: { hide: jest.fn() },
+  ...overrides,
+});
