@@ -1,0 +1,65 @@
+/** Synchronous text storage. A write that fails throws. */
+export interface KeyValueStore {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  keys(): string[];
+}
+
+export interface DeviceStorage {
+  /** Each name is a store of its own. */
+  open(name: string): KeyValueStore;
+}
+
+export interface DeviceLocale {
+  /** BCP 47, such as "en-GB". */
+  tag: string;
+  /** ISO 3166, such as "GB". */
+  region: string;
+  /** ISO 4217, such as "GBP". */
+  currency: string;
+  decimalSeparator: '.' | ',';
+}
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface PdfMaker {
+  print(document: {
+    html: string;
+    fileName: string;
+    paper: 'A4' | 'Letter';
+  }): Promise<LocalFile>;
+}
+
+export interface ShareSheet {
+  /** Resolves when the sheet closes, also if the user cancelled. */
+  shareFile(file: LocalFile): Promise<void>;
+}
+
+export interface InAppBrowser {
+  open(url: string): Promise<void>;
+}
+
+export interface NetworkState {
+  /** Reports the current state and each change, until the returned function is called. */
+  watch(listener: (online: boolean) => void): () => void;
+}
+
+export interface Splash {
+  hide(): void;
+}
+
+/** Everything that the app asks of the phone. The entry point hands these to `App`. */
+export interface DeviceServices {
+  storage: DeviceStorage;
+  locale: DeviceLocale;
+  network: NetworkState;
+  pdf: PdfMaker;
+  shareSheet: ShareSheet;
+  browser: InAppBrowser;
+  splash: Splash;
+}
