@@ -1,0 +1,29 @@
+import 'react-native-get-random-values';
+import './global.css';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name } from './app.json';
+import { browser } from './services/device/browser';
+import { readLocale } from './services/device/locale';
+import { network } from './services/device/network';
+import { pdf } from './services/device/pdf';
+import { shareSheet } from './services/device/shareSheet';
+import { splash } from './services/device/splash';
+import { storage } from './services/device/storage';
+
+/** @type {import('./services/device/types').DeviceServices} */
+const services = {
+  storage,
+  locale: readLocale(),
+  network,
+  pdf,
+  shareSheet,
+  browser,
+  splash,
+};
+
+function Pourbook() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(name, () => Pourbook);
