@@ -1,0 +1,114 @@
+import { nanoid } from 'nanoid';
+import { libraryOf } from '../../shared/records/library';
+import { recordSchema } from '../../shared/records/schemas';
+import { type Settings, settingsSchema } from '../../shared/records/settings';
+import type { BarRecord } from '../../shared/records/types';
+import { WHOLE_RECORD } from '../../shared/sync/applyEdit';
+import {
+  clockSchema,
+  type Contents,
+  type Unsent,
+  unsentSchema,
+} from './contents';
+import type { Write } from './journal';
+import { FORMAT_VERSION, KEYS, PREFIXES, splitKey } from './keys';
+
+type Entries = ReadonlyMap<string, string>;
+
+function parse(text: string | undefined): unknown {
+  try {
+    return JSON.parse(text ?? 'null');
+  } catch {
+    return null;
+  }
+}
+
+function readRecords(entries: Entries) {
+  const records: BarRecord[] = [];
+  const notes: Record<string, unknown> = {};
+  const setAside: string[] = [];
+  const moves: Write[] = [];
+  for (const [key, text] of entries) {
+    const [prefix, name] = splitKey(key);
+    if (prefix === PREFIXES.record) {
+      const record = recordSchema.safeParse(parse(text)).data;
+      if (record?.id === name) {
+        records.push(record);
+      } else {
+        setAside.push(text);
+        moves.push(
+          [`${PREFIXES.setAside}${name}/${nanoid(6)}`, text],
+          [key, null],
+          [PREFIXES.unsent + name, null],
+        );
+      }
+    } else if (prefix === PREFIXES.setAside) {
+      setAside.push(text);
+    } else if (prefix === PREFIXES.note) {
+      notes[name] = parse(text);
+    }
+  }
+  return { records, notes, setAside, moves };
+}
+
+function readQueue(entries: Entries, records: BarRecord[]) {
+  const clock = clockSchema.safeParse(parse(entries.get(KEYS.clock))).data ?? {
+    device: nanoid(10),
+    changes: 0,
+    lastStamp: '',
+  };
+  // A queue entry that can't be read no longer says what changed, so all of its record is sent.
+  const everything = { [WHOLE_RECORD]: clock.changes + 1 };
+  const outbox = new Map<string, Unsent>();
+  for (const { id } of records) {
+    const text = entries.get(PREFIXES.unsent + id);
+    if (text !== undefined) {
+      const unsent = unsentSchema.safeParse(parse(text)).data ?? everything;
+      outbox.set(id, unsent);
+      clock.changes = Object.values(unsent).reduce(
+        (a, b) => Math.max(a, b),
+        clock.changes,
+      );
+    }
+  }
+  return { clock, outbox };
+}
+
+/**
+ * Reads a store without writing to it. `upkeep` is what must be written before
+ * anything else: moving unreadable records aside, and a new store's first values.
+ */
+export function load(
+  entries: Entries,
+  defaults: Settings,
+): { contents: Contents; upkeep: Write[] } {
+  if (Number(entries.get(KEYS.format)) > FORMAT_VERSION) {
+    throw new Error(
+      'A newer version of Pourbook saved this library. Update the app to open it.',
+    );
+  }
+  const { records, notes, setAside, moves } = readRecords(entries);
+  const { clock, outbox } = readQueue(entries, records);
+  const settings =
+    settingsSchema.safeParse(parse(entries.get(KEYS.settings))).data ??
+    defaults;
+  const basics: Write[] = [
+    [KEYS.format, String(FORMAT_VERSION)],
+    [KEYS.clock, JSON.stringify(clock)],
+    [KEYS.settings, JSON.stringify(settings)],
+  ];
+  return {
+    contents: {
+      library: libraryOf(records),
+      outbox,
+      clock,
+      settings,
+      notes,
+      setAside,
+    },
+    upkeep: [
+      ...moves,
+      ...basics.filter(([key, value]) => entries.get(key) !== value),
+    ],
+  };
+}

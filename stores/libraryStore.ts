@@ -1,0 +1,56 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { KeyValueStore } from '../services/device/types';
+import type { Edit } from '../shared/records/edits';
+import type { Settings } from '../shared/records/settings';
+import { reverseEdit } from '../shared/sync/reverseEdit';
+import { type Contents, type Delta, withDelta } from './disk/contents';
+import { openDisk } from './disk/openDisk';
+import { stampEdits } from './stampEdits';
+
+export type Extras = Pick<Delta, 'settings' | 'notes'>;
+
+export interface LibraryState extends Contents {
+  /** Saves all of the edits or throws and saves none. Gives what `undo` takes. */
+  commit(edits: readonly Edit[], extras?: Extras): Edit[];
+  undo(saved: readonly Edit[]): void;
+}
+
+export type LibraryStore = StoreApi<LibraryState>;
+
+export function openLibraryStore(
+  storage: KeyValueStore,
+  defaults: Settings,
+  now: () => number = Date.now,
+): LibraryStore {
+  const disk = openDisk(storage, defaults);
+
+  return createStore<LibraryState>((set, get) => {
+    // Memory changes only after storage has.
+    const write = (delta: Delta) => {
+      disk.save(delta);
+      set(withDelta(get(), delta));
+    };
+
+    return {
+      ...disk.contents,
+
+      commit(edits, extras) {
+        const { delta, saved } = stampEdits(get(), edits, now());
+        if (saved.length > 0 || extras?.settings || extras?.notes) {
+          write({ ...delta, ...extras });
+        }
+        return saved;
+      },
+
+      undo(saved) {
+        const { library, commit } = get();
+        commit(
+          saved.flatMap(edit => {
+            const current = library[edit.after.entity].get(edit.after.id);
+            return current ? [reverseEdit(current, edit)] : [];
+          }),
+        );
+      },
+    };
+  });
+}
