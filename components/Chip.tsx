@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** Given, it makes the chip a choice; left out, a plain button. */
+  selected?: boolean;
+  icon?: LucideIcon;
+  disabled?: boolean;
+  spokenLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  disabled,
+  spokenLabel,
+}: Props) {
+  const tone = selected ? 'paper' : 'oak';
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={spokenLabel ?? label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`max-w-full py-1 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+    >
+      <View
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${selected ? 'border-stout bg-stout' : 'border-rim bg-card'}`}
+      >
+        <Text variant="label" tone={tone} className="shrink">
+          {label}
+        </Text>
+        {icon && <Icon of={icon} tone={tone} size={14} />}
+      </View>
+    </Pressable>
+  );
+}
+
+/** Chips that wrap onto more lines, under an optional label. */
+export function ChipGroup({
+  label,
+  children,
+}: {
+  label?: string;
+  children: ReactNode;
+}) {
+  return (
+    <View role="group" aria-label={label} className="gap-0.5">
+      {!!label && <Text variant="caption">{label}</Text>}
+      <View className="flex-row flex-wrap gap-x-2">{children}</View>
+    </View>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the screen's edges. */
+export function ChipStrip({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import type { Accent } from '../theme/usePalette';
+import { Card } from './Card';
+import { Text } from './Text';
+
+export interface Figure {
+  value: string;
+  label: string;
+  /** Colours the label, for a figure that needs a second look. */
+  accent?: Accent;
+}
+
+/** A screen's headline figures, side by side. Ones that don't fit wrap rather than shrink. */
+export function FigureStrip({ figures }: { figures: (Figure | false)[] }) {
+  return (
+    <Card className="py-3">
+      <View className="flex-row flex-wrap gap-y-2 overflow-hidden">
+        {figures
+          .filter(figure => figure !== false)
+          .map(({ value, label, accent }, index) => (
+            <View
+              key={index}
+              accessible
+              role="group"
+              aria-label={`${value} ${label}`}
+              className="-ml-px min-w-[26%] max-w-full grow items-center border-l border-rim px-2"
+            >
+              <Text variant="figure" className="text-center">
+                {value}
+              </Text>
+              <Text variant="caption" tone={accent} className="text-center">
+                {label}
+              </Text>
+            </View>
+          ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showToast, type Toast } from '../../stores/overlayStore';
+import { lift } from '../../theme/shadows';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+const GLANCE_MS = 3_000;
+const READ_AND_ACT_MS = 9_000;
+/** Clears the tab bar, and a screen's footer buttons. */
+const CLEARANCE = 84;
+
+export function ToastBar({ toast }: { toast: Toast }) {
+  const { bottom } = useSafeAreaInsets();
+  const { message, failed, action } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => showToast(null),
+      toast.action || toast.failed ? READ_AND_ACT_MS : GLANCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: bottom + CLEARANCE }}
+    >
+      <View
+        role={failed ? 'alert' : 'status'}
+        className={`w-full max-w-md flex-row items-center rounded-field pl-4 ${failed ? 'bg-cherry' : 'bg-stout'}`}
+        style={lift.high}
+      >
+        <Text
+          variant="label"
+          tone="paper"
+          numberOfLines={5}
+          className="flex-1 py-3"
+        >
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={() => {
+              showToast(null);
+              action.onPress();
+            }}
+            className="min-h-11 justify-center pl-3 pr-1 active:opacity-60"
+          >
+            <Text variant="strong" tone="paper" className="underline">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+        <IconButton
+          icon={X}
+          label="Dismiss message"
+          look="bare"
+          tone="paper"
+          onPress={() => showToast(null)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+
+/** A context with no default, and a hook that fails clearly outside its provider. */
+export function requiredContext<Value>(name: string) {
+  const Context = createContext<Value | null>(null);
+  Context.displayName = name;
+
+  function useValue(): Value {
+    const value = useContext(Context);
+    if (value === null) {
+      throw new Error(`${name} has no provider`);
+    }
+    return value;
+  }
+
+  return [Context, useValue] as const;
+}

@@ -1,0 +1,58 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentProps, type ComponentType, useMemo } from 'react';
+import { CrashGuard } from '../components/CrashGuard';
+import { useDevice } from '../contexts/DeviceContext';
+import { usePalette } from '../theme/usePalette';
+import { SCREENS } from './screens';
+import type { RootRoutes } from './types';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
+  children,
+  navigation,
+  route,
+}) => (
+  <CrashGuard onBack={route.name === 'Library' ? undefined : navigation.goBack}>
+    {children}
+  </CrashGuard>
+);
+
+export function RootStack() {
+  const { splash } = useDevice();
+  const { paper } = usePalette();
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, background: paper },
+    }),
+    [paper],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => splash.hide()}
+    >
+      <Stack.Navigator
+        initialRouteName="Library"
+        screenOptions={{ headerShown: false }}
+        screenLayout={guarded}
+      >
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof RootRoutes}
+            component={screen as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import { listRoutes } from '../screens/lists/routes';
+import { pantryRoutes } from '../screens/pantry/routes';
+import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
+import { recipeRoutes } from '../screens/recipes/routes';
+import { settingsRoutes } from '../screens/settings/routes';
+import { LibraryTabsScreen } from './LibraryTabsScreen';
+
+export const SCREENS = {
+  Library: LibraryTabsScreen,
+  ...recipeRoutes,
+  ...recipeEditorRoutes,
+  ...listRoutes,
+  ...pantryRoutes,
+  ...settingsRoutes,
+};

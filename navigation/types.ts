@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type LibraryTabs = {
+  Recipes: undefined;
+  Lists: undefined;
+  Preps: undefined;
+};
+
+export type RootRoutes = {
+  Library: NavigatorScreenParams<LibraryTabs> | undefined;
+  Recipe: { recipeId: string };
+  RecipeEditor: { recipeId?: string } | undefined;
+  Service: { recipeId?: string; listId?: string };
+  Pantry: undefined;
+  Product: { productId: string };
+  ProductEditor: { productId?: string } | undefined;
+  List: { listId: string };
+  Settings: undefined;
+};
+
+export type RouteProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}
