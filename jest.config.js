@@ -35,7 +35,7 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/**/*.test.tsx'],
-      resolver: 'react-native-worklets/jest/resolver',
+      resolver: 'react-native-reanimated/jest/resolver',
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         `/node_modules/(?!(${untranspiled.join('|')})/)`,
@@ -44,7 +44,10 @@ module.exports = {
         '<rootDir>/test/setup/seed.ts',
         'react-native-gesture-handler/jestSetup',
       ],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/native.ts'],
+      setupFilesAfterEnv: [
+        '@shopify/flash-list/jestSetup',
+        '<rootDir>/test/setup/native.ts',
+      ],
     },
   ],
 };

@@ -1,3 +1,4 @@
+import { safeFileName } from '../../services/device/fileName';
 import type { DeviceServices } from '../../services/device/types';
 import { memoryStorage } from './memoryStorage';
 
@@ -21,7 +22,7 @@ export const testDevice = (
   pdf: {
     print: jest.fn(async ({ fileName }) => ({
       uri: `file:///documents/${encodeURIComponent(fileName)}`,
-      name: fileName,
+      name: safeFileName(fileName, 'pdf'),
       mimeType: 'application/pdf',
     })),
   },

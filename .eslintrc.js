@@ -1,0 +1,82 @@
+const TESTS = ['*.test.ts', '*.test.tsx'];
+const TOOLING = [
+  'dev/**',
+  'test/**',
+  'bench/**',
+  'playwright.config.ts',
+  ...TESTS,
+];
+
+const toolingImports = {
+  group: ['dev', 'test', 'bench'].flatMap(folder => [
+    `./**/${folder}`,
+    `../**/${folder}`,
+  ]),
+  message: 'The product must work with dev/, test/ and bench/ deleted.',
+};
+
+const APP_FOLDERS = [
+  'components',
+  'contexts',
+  'hooks',
+  'navigation',
+  'screens',
+  'server',
+  'services',
+  'stores',
+  'theme',
+];
+
+const impureImports = {
+  group: [
+    'react',
+    'react-*',
+    '*-react-native',
+    '@react-*',
+    'nativewind',
+    'zustand',
+    '@shopify/*',
+    '@nestjs/*',
+    'typeorm',
+    'node:*',
+    ...APP_FOLDERS.map(folder => `../**/${folder}/*`),
+  ],
+  message:
+    'shared/ runs on the phone and the server: no React, Nest, Node or device code.',
+};
+
+const forbid = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns }],
+});
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  reportUnusedDisableDirectives: true,
+  ignorePatterns: ['/android', '/ios', '/build', '/coverage', '/vendor'],
+  rules: {
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      extends: 'plugin:@typescript-eslint/recommended',
+      rules: {
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        ],
+      },
+    },
+    {
+      files: ['*.js', '*.ts', '*.tsx'],
+      excludedFiles: TOOLING,
+      rules: forbid(toolingImports),
+    },
+    {
+      files: ['shared/**/*.ts'],
+      excludedFiles: TESTS,
+      rules: forbid(toolingImports, impureImports),
+    },
+  ],
+};

@@ -1,0 +1,85 @@
+@import './base.css';
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+}
+
+/* A phone draws no scroll bar that takes up room, and no ring round a field. */
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}
+
+#splash {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: var(--preview-page);
+  color: var(--preview-accent);
+  font:
+    36px Fraunces-Bold,
+    serif;
+}
+
+.viewer[open] {
+  display: flex;
+  flex-direction: column;
+  width: 100%;
+  max-width: none;
+  height: 100%;
+  max-height: none;
+  margin: 0;
+  padding: 0;
+  border: 0;
+  background: var(--preview-well);
+  color: var(--preview-text);
+}
+.viewer h2,
+.viewer footer {
+  margin: 0;
+  padding: 16px;
+  background: var(--preview-card);
+}
+.viewer h2 {
+  font:
+    16px PlusJakartaSans-SemiBold,
+    sans-serif;
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+.viewer footer {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  gap: 8px;
+}
+.viewer section {
+  position: relative;
+  flex: 1;
+  margin: 12px;
+  overflow: hidden;
+  border-radius: 6px;
+}
+
+/* Laid out as wide as a sheet of paper, then shrunk to fit. */
+.viewer iframe {
+  position: absolute;
+  left: 50%;
+  box-sizing: border-box;
+  height: calc(100% / var(--fit));
+  padding: 32px;
+  border: 0;
+  background: white;
+  color-scheme: light;
+  transform: translateX(-50%) scale(var(--fit));
+  transform-origin: top;
+}

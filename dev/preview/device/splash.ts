@@ -1,0 +1,5 @@
+import type { Splash } from '../../../services/device/types';
+
+export const splash: Splash = {
+  hide: () => document.getElementById('splash')?.remove(),
+};

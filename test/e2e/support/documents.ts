@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+import { extractText } from 'unpdf';
+
+/** Waits for the share sheet, takes the document from it and closes it. */
+export async function sharedDocument(page: Page) {
+  const viewer = page.getByRole('dialog', { name: 'Shared document' });
+  const shared = await viewer
+    .locator('iframe')
+    .evaluate(async (paper: HTMLIFrameElement) => {
+      const response = await fetch(paper.src);
+      return { fileName: paper.title, html: await response.text() };
+    });
+  await viewer.getByRole('button', { name: 'Close' }).click();
+  return shared;
+}
+
+/** Prints with Chromium and reads the PDF back: the text of each page, and the file's bytes. */
+export async function printPdf(page: Page, html: string) {
+  const printer = await page.context().newPage();
+  // The fonts load only in a page from the preview's own address.
+  await printer.goto('/seed.html');
+  await printer.setContent(html);
+  await printer.evaluate(() => document.fonts.ready);
+  const bytes = await printer.pdf({
+    preferCSSPageSize: true,
+    printBackground: true,
+  });
+  await printer.close();
+  const { text } = await extractText(new Uint8Array(bytes));
+  return { pages: text, bytes };
+}

@@ -1,0 +1,3 @@
+export { openApp, restart } from './app';
+export { printPdf, sharedDocument } from './documents';
+export { expect, test } from './test';
