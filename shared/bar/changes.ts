@@ -1,0 +1,122 @@
+import { freshIdentity, newRowId } from '../records/drafts';
+import { type Edit, change, remove } from '../records/edits';
+import { LIMITS } from '../records/limits';
+import { fold, foldedName, liveByName } from '../records/names';
+import type { Library, Line, Prep, Product, Recipe } from '../records/types';
+import { type Part, blendOf } from './blend';
+import { decimal, toStored } from './decimal';
+import { type Ingredient, allergensIn, nameOf } from './ingredients';
+import { ingredientStrength, strengthFlagsOn } from './strength';
+import { isVolume } from './units';
+import { namesIngredient, usedIn } from './usage';
+
+function asFreeText(part: Part, library: Library): Line {
+  const { abv, incomplete } = ingredientStrength(part);
+  const knownAbv = incomplete ? null : abv;
+  // Free text in grams or pieces can't say "alcoholic, strength unknown", and the drink would
+  // pass as alcohol-free. Left on the deleted record, the line reads as free text that does.
+  if (
+    !knownAbv &&
+    !isVolume(part.line.unit) &&
+    strengthFlagsOn(part).length > 0
+  ) {
+    return part.line;
+  }
+  const { id, order, amount, unit, atService } = part.line;
+  const allergens = allergensIn([part.line], library);
+  return {
+    id,
+    order,
+    amount,
+    unit,
+    freeText: nameOf(part.line, part.ingredient),
+    ...(knownAbv && { abv: toStored(knownAbv) }),
+    ...(allergens.length > 0 && { allergens }),
+    ...(atService !== undefined && { atService }),
+  };
+}
+
+/** Deletes a product or prep. Its lines become free text that keeps the name, strength and allergens. */
+export function deleteIngredient(
+  ingredient: Ingredient,
+  library: Library,
+): Edit[] {
+  const { recipes, preps } = usedIn(ingredient, library);
+  const convert = (holder: Recipe | Prep) =>
+    change(holder, {
+      lines: blendOf(holder, library).map(part =>
+        namesIngredient(part.line, ingredient, library)
+          ? asFreeText(part, library)
+          : part.line,
+      ),
+    });
+  const holders = [...recipes, ...preps].filter(
+    holder => holder.id !== ingredient.id,
+  );
+  return [...holders.map(convert), remove(ingredient)];
+}
+
+const COPY_SUFFIX = / \(copy(?: \d+)?\)$/;
+const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
+
+function nameForCopy(name: string, library: Library): string {
+  const taken = new Set(liveByName(library.recipe).map(foldedName));
+  const stem = name.replace(COPY_SUFFIX, '');
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? ' (copy)' : ` (copy ${number})`;
+    const candidate =
+      stem.slice(0, LIMITS.name - suffix.length).replace(HALF_A_CHARACTER, '') +
+      suffix;
+    if (!taken.has(fold(candidate))) {
+      return candidate;
+    }
+  }
+}
+
+/** A private copy under a name of its own, ready for `add`. */
+export const duplicateRecipe = (recipe: Recipe, library: Library): Recipe => {
+  const copy: Recipe = {
+    ...recipe,
+    ...freshIdentity(),
+    name: nameForCopy(recipe.name, library),
+    origin: 'manual',
+    parentId: null,
+    lines: recipe.lines.map(line => ({ ...line, id: newRowId() })),
+  };
+  delete copy.removed;
+  return copy;
+};
+
+/** Moves private products, lists and events from one currency to another. No figure is converted. */
+export const relabelCurrency = (
+  library: Library,
+  from: string,
+  to: string,
+): Edit[] =>
+  [
+    ...library.product.values(),
+    ...library.list.values(),
+    ...library.event.values(),
+  ]
+    .filter(
+      record =>
+        !record.deleted &&
+        record.teamId === null &&
+        record.currency === from &&
+        from !== to,
+    )
+    .map(record => change(record, { currency: to }));
+
+/** The fields to save for the price in a form. Typing a new one clears the estimate mark. */
+export function typedPrice(
+  product: Product,
+  price: string | null,
+): Pick<Product, 'price' | 'priceIsEstimate'> {
+  const untouched =
+    price !== null &&
+    product.price !== null &&
+    decimal(price).eq(product.price);
+  return untouched
+    ? { price: product.price, priceIsEstimate: product.priceIsEstimate }
+    : { price, priceIsEstimate: false };
+}
