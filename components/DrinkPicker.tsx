@@ -1,0 +1,113 @@
+import { FlashList } from '@shopify/flash-list';
+import Martini from 'lucide-react-native/icons/martini';
+import { useMemo, useState } from 'react';
+import { useFormat } from '../hooks/useFormat';
+import { useLibrary, useRecords } from '../hooks/useLibrary';
+import { useResultList } from '../hooks/useResultList';
+import { searchRecipes } from '../shared/bar/search';
+import type { Recipe } from '../shared/records/types';
+import { BlankSlate } from './BlankSlate';
+import { Button } from './Button';
+import { Hairline } from './Card';
+import { Tick } from './CheckRow';
+import { GlassTile } from './GlassTile';
+import { Row } from './Row';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+
+interface Props {
+  visible: boolean;
+  /** Recipes that are already in, and so aren't offered. */
+  takenIds: readonly string[];
+  /** Gets the ids in the order that they were ticked. False keeps the sheet open. */
+  onAdd(recipeIds: string[]): boolean;
+  onClose(): void;
+}
+
+interface ChoicesProps extends Pick<Props, 'takenIds'> {
+  picked: string[];
+  onChange(picked: string[]): void;
+}
+
+function Choices({ takenIds, picked, onChange }: ChoicesProps) {
+  const library = useLibrary();
+  const hasRecipes = useRecords('recipe').length > 0;
+  const [query, setQuery] = useState('');
+  const results = useResultList<Recipe>(query);
+  const recipes = useMemo(() => {
+    const taken = new Set(takenIds);
+    return searchRecipes(library, { query }).filter(({ id }) => !taken.has(id));
+  }, [library, query, takenIds]);
+  const whyNone = hasRecipes
+    ? 'Every recipe that you have is already in.'
+    : 'Write a recipe on the Recipes tab, then add it here.';
+
+  return (
+    <>
+      <SearchField
+        label="Search drinks to add"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlashList
+        {...results}
+        data={recipes}
+        keyExtractor={recipe => recipe.id}
+        ItemSeparatorComponent={Hairline}
+        ListEmptyComponent={
+          <BlankSlate
+            icon={Martini}
+            title="No drinks to add"
+            message={query ? 'Try another name or ingredient.' : whyNone}
+          />
+        }
+        renderItem={({ item }) => {
+          const checked = picked.includes(item.id);
+          return (
+            <Row
+              role="checkbox"
+              aria-checked={checked}
+              title={item.name}
+              leading={<GlassTile recipe={item} size={40} />}
+              trailing={<Tick checked={checked} />}
+              onPress={() =>
+                onChange(
+                  checked
+                    ? picked.filter(id => id !== item.id)
+                    : [...picked, item.id],
+                )
+              }
+            />
+          );
+        }}
+      />
+    </>
+  );
+}
+
+export function DrinkPicker({ visible, takenIds, onAdd, onClose }: Props) {
+  const format = useFormat();
+  const [picked, setPicked] = useState<string[]>([]);
+  return (
+    <Sheet
+      visible={visible}
+      title="Add drinks"
+      scrolls={false}
+      onClose={onClose}
+      onHidden={() => setPicked([])}
+      footer={
+        <Button
+          label={
+            picked.length > 0
+              ? `Add ${format.count(picked.length, 'drink')}`
+              : 'Tick the drinks to add'
+          }
+          disabled={picked.length === 0}
+          onPress={() => visible && onAdd(picked) && onClose()}
+        />
+      }
+    >
+      <Choices takenIds={takenIds} picked={picked} onChange={setPicked} />
+    </Sheet>
+  );
+}

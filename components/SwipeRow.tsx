@@ -1,0 +1,99 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { showMenu } from '../stores/overlayStore';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  /** The record on show. A recycled row starts afresh when it changes. */
+  id: string;
+  name: string;
+  onPress(): void;
+  onDelete(): void;
+  deleteLabel?: string;
+  /** Content with no press of its own. */
+  children: ReactNode;
+}
+
+const SLOP = 14;
+const DELETE_AT = 120;
+const SETTLE = { duration: 160 };
+const styles = StyleSheet.create({ slider: { flexDirection: 'row' } });
+
+/** A row that opens on a tap, and is deleted by a swipe left, a long press or a screen reader's action. */
+export function SwipeRow({
+  id,
+  name,
+  onPress,
+  onDelete,
+  deleteLabel = 'Delete',
+  children,
+}: Props) {
+  const offset = useSharedValue(0);
+  useLayoutEffect(() => offset.set(0), [id, offset]);
+  const slide = useAnimatedStyle(
+    () => ({ transform: [{ translateX: offset.get() }] }),
+    [offset],
+  );
+
+  const swipe = Gesture.Pan()
+    .activeOffsetX(-SLOP)
+    .failOffsetY([-SLOP, SLOP])
+    .onUpdate(({ translationX }) => {
+      offset.set(Math.min(translationX, -1));
+    })
+    .onEnd(({ translationX }, completed) => {
+      offset.set(withTiming(0, SETTLE));
+      if (completed && translationX < -DELETE_AT) {
+        scheduleOnRN(onDelete);
+      }
+    });
+
+  // Letting go of a mouse after a swipe also counts as a click.
+  const pressIfAtRest = () => offset.get() === 0 && onPress();
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} className="overflow-hidden">
+        <Animated.View style={[styles.slider, slide]}>
+          <Pressable
+            role="button"
+            accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+            onAccessibilityAction={() => onDelete()}
+            onPress={pressIfAtRest}
+            onLongPress={() =>
+              showMenu(name, [
+                {
+                  label: deleteLabel,
+                  icon: Trash,
+                  danger: true,
+                  onPress: onDelete,
+                },
+              ])
+            }
+            className="w-full active:opacity-60"
+          >
+            {children}
+          </Pressable>
+          <View
+            aria-hidden
+            className="my-1.5 ml-3 w-full flex-row items-center gap-2 rounded-field bg-cherry pl-4"
+          >
+            <Icon of={Trash} tone="on-bitters" />
+            <Text variant="strong" tone="on-bitters">
+              {deleteLabel}
+            </Text>
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,74 @@
+import { draftList } from '../records/drafts';
+import { change, type Edit } from '../records/edits';
+import type { ListKind } from '../records/enums';
+import type { DrinkList, ListEntry } from '../records/types';
+
+export const USUAL_TARGET_PCT = '20';
+
+const entriesFor = (recipeIds: readonly string[]): ListEntry[] =>
+  recipeIds.map(id => ({ id, order: 0 }));
+
+export const newList = (
+  given: Pick<DrinkList, 'name' | 'kind' | 'currency'> & Partial<DrinkList>,
+  recipeIds: readonly string[],
+) => draftList({ ...given, entries: entriesFor(recipeIds) });
+
+/** A list keeps its prices and target, so that switching back loses nothing. */
+export const switchKind = (list: DrinkList, kind: ListKind): Edit =>
+  change(list, {
+    kind,
+    targetPourCostPct: list.targetPourCostPct ?? USUAL_TARGET_PCT,
+  });
+
+/** A drink that was on the list before comes back at its old price. */
+export function addDrinks(list: DrinkList, recipeIds: readonly string[]): Edit {
+  const listed = new Set(list.entries.map(entry => entry.id));
+  const former = new Map(
+    list.removed?.entries?.map(entry => [entry.id, entry]),
+  );
+  const added = entriesFor(recipeIds.filter(id => !listed.has(id)));
+  return change(list, {
+    entries: [
+      ...list.entries,
+      ...added.map(entry => former.get(entry.id) ?? entry),
+    ],
+  });
+}
+
+export const removeDrink = (list: DrinkList, recipeId: string): Edit =>
+  change(list, {
+    entries: list.entries.filter(entry => entry.id !== recipeId),
+  });
+
+/** Entries that aren't named, such as a deleted recipe's, keep their places in case it comes back. */
+export function orderDrinks(
+  list: DrinkList,
+  recipeIds: readonly string[],
+): Edit {
+  const byId = new Map(list.entries.map(entry => [entry.id, entry]));
+  const named = new Set(recipeIds);
+  const ordered = recipeIds.flatMap(id => byId.get(id) ?? []);
+  let next = 0;
+  return change(list, {
+    entries: list.entries.map(
+      entry => (named.has(entry.id) && ordered[next++]) || entry,
+    ),
+  });
+}
+
+/** Sets prices by recipe id. Null clears one. */
+export const priceDrinks = (
+  list: DrinkList,
+  prices: ReadonlyMap<string, string | null>,
+): Edit =>
+  change(list, {
+    entries: list.entries.map(entry => {
+      const price = prices.get(entry.id);
+      if (price === undefined) {
+        return entry;
+      }
+      return price === null
+        ? { id: entry.id, order: entry.order }
+        : { ...entry, price };
+    }),
+  });
