@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { FLAG_LABELS, type Flag, type FlagKind } from '../../shared/bar/flags';
+import { Badge } from '../Badge';
+import type { ProductOpening } from './ProductFields';
+import { ProductSheet } from './ProductSheet';
+
+const FIELD_TO_FIX: Partial<Record<FlagKind, ProductOpening['focus']>> = {
+  noPrice: 'price',
+  otherCurrency: 'price',
+  noSize: 'size',
+  otherMeasure: 'size',
+  noStrength: 'abv',
+};
+
+interface Props {
+  flags: readonly Flag[];
+  /** For a gap that is in the line itself, and not in a product or a prep. */
+  onEdit?(flag: Flag): void;
+  /** More badges, shown after the flags. */
+  children?: ReactNode;
+}
+
+/** What a line lacks, as buttons that fix it. It holds a sheet, so keep it out of a Pressable. */
+export function FlagBadges({ flags, onEdit, children }: Props) {
+  const [fixing, setFixing] = useState<ProductOpening>();
+
+  function fixFor(flag: Flag) {
+    const { product } = flag;
+    const focus = FIELD_TO_FIX[flag.kind];
+    if (product && focus) {
+      return () => setFixing({ product, focus });
+    }
+    return onEdit && !flag.inPrep ? () => onEdit(flag) : undefined;
+  }
+
+  return (
+    <>
+      {flags.length > 0 && (
+        <View className="flex-row flex-wrap gap-x-1.5 gap-y-3 pt-1">
+          {flags.map((flag, index) => {
+            const label = FLAG_LABELS[flag.kind];
+            const named = `${label}: ${flag.name}`;
+            return (
+              <Badge
+                key={index}
+                accent="amber"
+                label={flag.inPrep ? named : label}
+                spokenLabel={named}
+                onPress={fixFor(flag)}
+              />
+            );
+          })}
+          {children}
+        </View>
+      )}
+      {fixing && (
+        <ProductSheet {...fixing} onDone={() => setFixing(undefined)} />
+      )}
+    </>
+  );
+}

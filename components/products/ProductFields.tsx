@@ -1,0 +1,74 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { defaultAbv } from '../../shared/bar/strength';
+import { CATEGORIES, type Category } from '../../shared/records/enums';
+import type { Product } from '../../shared/records/types';
+import { Chip, ChipGroup } from '../Chip';
+import { FormField } from '../FormField';
+import { AbvField } from './AbvField';
+import { AllergenChips } from './AllergenChips';
+import { labelOf } from './labels';
+import { PriceFields } from './PriceFields';
+import type { ProductValues } from './productValues';
+import { SizeField } from './SizeField';
+
+export interface ProductOpening {
+  product: Product;
+  /** The field that the cursor starts in. */
+  focus?: 'name' | 'abv' | 'size' | 'price';
+}
+
+/** Goes inside a FormProvider that holds the form from `useProductForm`. */
+export function ProductFields({ product, focus }: ProductOpening) {
+  const { control } = useFormContext<ProductValues>();
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        label="Product name"
+        autoCorrect={false}
+        autoFocus={focus === 'name'}
+      />
+      <CategoryChips />
+      <AbvField autoFocus={focus === 'abv'} />
+      <SizeField autoFocus={focus === 'size'} />
+      <PriceFields
+        estimated={product.priceIsEstimate}
+        autoFocus={focus === 'price'}
+      />
+      <AllergenChips />
+      <FormField
+        control={control}
+        name="barcode"
+        label="Barcode"
+        placeholder="Optional"
+        keyboardType="number-pad"
+      />
+    </>
+  );
+}
+
+function CategoryChips() {
+  const { control, getValues, setValue } = useFormContext<ProductValues>();
+  const { field } = useController({ control, name: 'category' });
+
+  function choose(category: Category) {
+    if (getValues('abv') === (defaultAbv(field.value) ?? '')) {
+      setValue('abv', defaultAbv(category) ?? '');
+    }
+    field.onChange(category);
+  }
+
+  return (
+    <ChipGroup label="Category">
+      {CATEGORIES.map(category => (
+        <Chip
+          key={category}
+          label={labelOf(category)}
+          selected={category === field.value}
+          onPress={() => choose(category)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

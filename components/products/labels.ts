@@ -1,0 +1,17 @@
+import type { Format } from '../../shared/bar/format';
+import type { Allergen, Category } from '../../shared/records/enums';
+import type { Product } from '../../shared/records/types';
+
+export const labelOf = (word: Category | Allergen) =>
+  word.charAt(0).toUpperCase() + word.slice(1);
+
+export const joinFacts = (...facts: (string | false | null)[]) =>
+  facts.filter(Boolean).join(' · ');
+
+/** "40%" or "No alcohol"; null when the strength is unknown. */
+export function productStrength({ abv }: Product, format: Format) {
+  if (abv === null) {
+    return null;
+  }
+  return Number(abv) === 0 ? 'No alcohol' : format.percent(abv);
+}
