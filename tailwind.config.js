@@ -22,14 +22,14 @@ module.exports = {
         Object.keys(light).map(name => [name, `var(--${name})`]),
       ),
     },
-    // Each weight is a family of its own, under its PostScript name, so that both phones find it.
-    fontFamily: {
-      serif: ['Fraunces-Bold'],
-      sans: ['PlusJakartaSans-Regular'],
-      'sans-medium': ['PlusJakartaSans-Medium'],
-      'sans-semibold': ['PlusJakartaSans-SemiBold'],
-    },
     extend: {
+      // Each weight is a family of its own, under its PostScript name, so that both phones find it.
+      fontFamily: {
+        serif: ['Fraunces-Bold'],
+        sans: ['PlusJakartaSans-Regular'],
+        'sans-medium': ['PlusJakartaSans-Medium'],
+        'sans-semibold': ['PlusJakartaSans-SemiBold'],
+      },
       borderRadius: { card: '20px', field: '14px', sheet: '28px' },
       maxWidth: { page: '680px' },
     },

@@ -8,6 +8,7 @@ import { type ComponentProps, type ComponentType, useMemo } from 'react';
 import { CrashGuard } from '../components/CrashGuard';
 import { useDevice } from '../contexts/DeviceContext';
 import { usePalette } from '../theme/usePalette';
+import { rootNavigation } from './rootNavigation';
 import { SCREENS } from './screens';
 import type { RootRoutes } from './types';
 
@@ -36,6 +37,7 @@ export function RootStack() {
 
   return (
     <NavigationContainer
+      ref={rootNavigation}
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={() => splash.hide()}
