@@ -62,6 +62,15 @@ module.exports = {
       files: ['*.ts', '*.tsx', '*.mts'],
       extends: 'plugin:@typescript-eslint/recommended',
       rules: {
+        // Libraries such as React Navigation take their types by declaration merging.
+        '@typescript-eslint/no-namespace': [
+          'error',
+          { allowDeclarations: true },
+        ],
+        '@typescript-eslint/no-empty-object-type': [
+          'error',
+          { allowInterfaces: 'with-single-extends' },
+        ],
         '@typescript-eslint/no-unused-vars': [
           'error',
           { argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -78,5 +87,8 @@ module.exports = {
       excludedFiles: TESTS,
       rules: forbid(toolingImports, impureImports),
     },
+    // A jest.mock factory can't use the file's imports.
+    { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+    { files: ['dev/preview/**/*.ts'], rules: { 'no-alert': 'off' } },
   ],
 };

@@ -24,8 +24,8 @@ textarea {
   inset: 0;
   display: grid;
   place-items: center;
-  background: var(--preview-page);
-  color: var(--preview-accent);
+  background: var(--paper);
+  color: var(--bitters);
   font:
     36px Fraunces-Bold,
     serif;
@@ -41,14 +41,14 @@ textarea {
   margin: 0;
   padding: 0;
   border: 0;
-  background: var(--preview-well);
-  color: var(--preview-text);
+  background: var(--well);
+  color: var(--stout);
 }
 .viewer h2,
 .viewer footer {
   margin: 0;
   padding: 16px;
-  background: var(--preview-card);
+  background: var(--card);
 }
 .viewer h2 {
   font:

@@ -1,4 +1,3 @@
-import '../../global.css';
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import type { DeviceStorage } from '../../services/device/types';

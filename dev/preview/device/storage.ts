@@ -1,85 +1,101 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { DeviceStorage } from '../../../services/device/types';
 
+/** A null value removes the key. */
+type Write = [store: string, key: string, value: string | null];
+type Stores = Map<string, Map<string, string>>;
+
+/** A row holds one tick's writes. IndexedDB reads a few large rows far faster than a row per key. */
 interface Schema extends DBSchema {
-  values: { key: string; value: string };
+  log: { key: number; value: Write[] };
 }
 
-let connection: Promise<IDBPDatabase<Schema>> | undefined;
+const MAX_LOG_ROWS = 100;
 
-const database = () =>
-  (connection ??= openDB<Schema>('pourbook', 1, {
-    upgrade: db => db.createObjectStore('values'),
-  }));
+const database = openDB<Schema>('pourbook-preview', 1, {
+  upgrade: db => db.createObjectStore('log', { autoIncrement: true }),
+});
 
-async function readAll(db: IDBPDatabase<Schema>) {
-  const { store } = db.transaction('values');
-  const [keys, values] = await Promise.all([
-    store.getAllKeys(),
-    store.getAll(),
-  ]);
-  return new Map(keys.map((key, index) => [key, values[index]]));
+function valuesOf(stores: Stores, name: string) {
+  const values = stores.get(name) ?? new Map<string, string>();
+  stores.set(name, values);
+  return values;
 }
 
-/** One tick's writes make one transaction, and IndexedDB runs transactions in order. */
-function writer(db: IDBPDatabase<Schema>) {
-  const pending: [key: string, value: string | null][] = [];
-
-  function flush() {
-    const transaction = db.transaction('values', 'readwrite');
-    const { store } = transaction;
-    const requests = pending
-      .splice(0)
-      .map(([key, value]) =>
-        value === null ? store.delete(key) : store.put(value, key),
-      );
-    // Left to commit by itself, it would be lost to a reload that came first.
-    transaction.commit();
-    return Promise.all([...requests, transaction.done]);
+function apply(stores: Stores, [name, key, value]: Write) {
+  if (value === null) {
+    valuesOf(stores, name).delete(key);
+  } else {
+    valuesOf(stores, name).set(key, value);
   }
+}
 
-  return (key: string, value: string | null) => {
-    if (pending.length === 0) {
-      queueMicrotask(flush);
-    }
-    pending.push([key, value]);
-  };
+const snapshot = (stores: Stores) =>
+  [...stores].flatMap(([name, values]) =>
+    [...values].map(([key, value]): Write => [name, key, value]),
+  );
+
+/** Reads the log, and folds it into one row once it has grown long. */
+async function replay(db: IDBPDatabase<Schema>) {
+  const { store, done } = db.transaction('log', 'readwrite');
+  const rows = await store.getAll();
+  const stores: Stores = new Map();
+  rows.flat().forEach(write => apply(stores, write));
+  if (rows.length > MAX_LOG_ROWS) {
+    await Promise.all([store.clear(), store.add(snapshot(stores)), done]);
+  }
+  return stores;
+}
+
+function append(db: IDBPDatabase<Schema>, writes: Write[]) {
+  const transaction = db.transaction('log', 'readwrite');
+  const added = transaction.store.add(writes);
+  // Left to commit by itself, it would be lost to a reload that came first.
+  transaction.commit();
+  return Promise.all([added, transaction.done]);
 }
 
 /** The app reads synchronously, so everything is held in memory and written through. */
 export async function loadStorage(): Promise<DeviceStorage> {
-  const db = await database();
-  const values = await readAll(db);
-  const write = writer(db);
+  const db = await database;
+  const stores = await replay(db);
+  // A tick lands whole, so only its last write to each key matters.
+  const pending = new Map<string, Write>();
+
+  function flush() {
+    const writes = [...pending.values()];
+    pending.clear();
+    return append(db, writes);
+  }
+
+  function record(write: Write) {
+    apply(stores, write);
+    if (pending.size === 0) {
+      queueMicrotask(flush);
+    }
+    pending.set(JSON.stringify(write.slice(0, 2)), write);
+  }
+
   return {
     open(name) {
-      const prefix = `${encodeURIComponent(name)}/`;
+      const values = valuesOf(stores, name);
       return {
-        get: key => values.get(prefix + key),
-        set(key, value) {
-          values.set(prefix + key, value);
-          write(prefix + key, value);
-        },
-        remove(key) {
-          values.delete(prefix + key);
-          write(prefix + key, null);
-        },
-        keys: () =>
-          [...values.keys()]
-            .filter(key => key.startsWith(prefix))
-            .map(key => key.slice(prefix.length)),
+        get: key => values.get(key),
+        set: (key, value) => record([name, key, value]),
+        remove: key => record([name, key, null]),
+        keys: () => [...values.keys()],
       };
     },
   };
 }
 
 export async function eraseStorage() {
-  const db = await database();
-  await db.clear('values');
+  const db = await database;
+  await db.clear('log');
 }
 
 /** A read waits for every write before it. */
 export async function storageSettled() {
-  const db = await database();
-  await db.count('values');
+  const db = await database;
+  await db.count('log');
 }

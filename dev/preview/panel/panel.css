@@ -11,7 +11,7 @@ iframe {
 aside {
   display: none;
   width: 300px;
-  color: var(--preview-text);
+  color: var(--stout);
   font:
     14px/1.5 PlusJakartaSans-Regular,
     sans-serif;
@@ -25,13 +25,10 @@ aside {
     gap: clamp(24px, 5vw, 72px);
     height: auto;
     min-height: 100%;
-    background: radial-gradient(
-      circle at 35% 40%,
-      var(--preview-page),
-      var(--preview-well)
-    );
+    background: radial-gradient(circle at 35% 40%, var(--paper), var(--well));
   }
   main {
+    box-sizing: content-box;
     width: 390px;
     height: clamp(520px, 100vh - 56px, 844px);
     overflow: hidden;
@@ -54,7 +51,7 @@ h1 {
 }
 h2 {
   margin: 20px 0 8px;
-  color: var(--preview-quiet);
+  color: var(--smoke);
   font:
     12px PlusJakartaSans-SemiBold,
     sans-serif;
@@ -63,14 +60,15 @@ h2 {
 }
 p {
   margin: 0;
-  color: var(--preview-quiet);
+  color: var(--smoke);
 }
 fieldset + p {
   margin-top: 16px;
 }
 a {
+  text-decoration: underline;
   display: block;
-  color: var(--preview-accent);
+  color: var(--bitters);
 }
 
 fieldset {
@@ -78,9 +76,9 @@ fieldset {
   gap: 8px;
   margin: 0;
   padding: 16px;
-  border: 1px solid var(--preview-rim);
+  border: 1px solid var(--rim);
   border-radius: 20px;
-  background: var(--preview-card);
+  background: var(--card);
 }
 
 #status {
@@ -100,7 +98,7 @@ label {
 }
 small {
   display: block;
-  color: var(--preview-quiet);
+  color: var(--smoke);
   font:
     12px PlusJakartaSans-Regular,
     sans-serif;
@@ -113,15 +111,11 @@ input {
   appearance: none;
   border-radius: 14px;
   cursor: inherit;
-  background: radial-gradient(
-      circle,
-      var(--preview-card) 10.5px,
-      transparent 11.5px
-    )
-    left / 28px 28px no-repeat var(--preview-quiet);
+  background: radial-gradient(circle, var(--card) 10.5px, transparent 11.5px)
+    left / 28px 28px no-repeat var(--smoke);
   transition: background 150ms;
 }
 input:checked {
-  background-color: var(--preview-accent);
+  background-color: var(--bitters);
   background-position: right;
 }
