@@ -1,0 +1,76 @@
+import type { Cost } from '../bar/money';
+import type { Allergen } from '../records/enums';
+import type { PrintContext } from './document';
+import { type Content, html } from './html';
+import { type Headline, allergenNote, costNote } from './wording';
+
+interface Heading {
+  /** Such as "Spec sheet". */
+  kind: string;
+  title: string;
+  subtitle: string;
+}
+
+export function heading(
+  { kind, title, subtitle }: Heading,
+  { format, printedOn }: PrintContext,
+) {
+  const date = printedOn.toLocaleDateString(format.tag, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
+  return html`<header>
+    <div class="masthead">
+      <span class="kind">${kind}</span> <span>${date}</span>
+    </div>
+    <div class="title">
+      <div>
+        <h1>${title}</h1>
+        <p>${subtitle}</p>
+      </div>
+    </div>
+  </header>`;
+}
+
+const headline = ({ value, label, accent }: Headline) =>
+  html`<div><b>${value}</b> <small class="${accent}">${label}</small></div>`;
+
+export const headlines = (figures: (Headline | false | undefined)[]) =>
+  html`<div class="figures">
+    ${figures.map(figure => figure && headline(figure))}
+  </div>`;
+
+/** Left out when it has no content. */
+export const section = (title: string, content: Content) =>
+  content &&
+  html`<section>
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
+
+/** Keeps the line breaks that were typed. */
+export const prose = (text: string) =>
+  text.trim() && html`<p class="prose">${text.trim()}</p>`;
+
+export const note = (text: string | null | undefined) =>
+  text && html`<p class="note">${text}</p>`;
+
+export const costNotes = (cost: Cost) =>
+  note(
+    `${costNote(cost)} Ingredient cost only. VAT, labour and overheads are not deducted.`,
+  );
+
+export const allergenSection = (allergens: readonly Allergen[]) =>
+  section(
+    'Allergens',
+    allergens.length > 0
+      ? html`<strong>${allergenNote(allergens)}</strong>`
+      : allergenNote(allergens),
+  );
+
+/** Ruled spaces to fill in by hand. */
+export const blanks = (...labels: string[]) =>
+  html`<div class="blanks">
+    ${labels.map(label => html`<small>${label}</small>`)}
+  </div>`;

@@ -1,0 +1,85 @@
+import { type RecipeFigures, recipeFigures } from '../bar/figures';
+import type { Recipe } from '../records/types';
+import { type PrintContext, printable } from './document';
+import { html } from './html';
+import {
+  allergenSection,
+  costNotes,
+  heading,
+  headlines,
+  note,
+  prose,
+  section,
+} from './parts';
+import { table, withDetail } from './table';
+import {
+  costHeadline,
+  dotted,
+  lineCost,
+  strengthHeadline,
+  strengthNote,
+  volumeHeadline,
+  yieldNote,
+} from './wording';
+
+function specTable(
+  { lines, cost }: RecipeFigures,
+  { format, withCosts }: PrintContext,
+) {
+  const rows = lines.map(row => ({
+    cells: [
+      format.amount(row.line),
+      withDetail(
+        row.name,
+        dotted(
+          row.prep && 'House prep',
+          row.line.atService && 'Add at service',
+        ),
+      ),
+      format.abv(row.strength),
+      lineCost(row.cost, format),
+    ],
+  }));
+  return table(
+    [
+      { title: 'Amount', look: 'amount' },
+      { title: 'Ingredient', look: 'name' },
+      { title: 'ABV', look: 'figure' },
+      { title: 'Cost', look: 'figure', omitted: !withCosts },
+    ],
+    [
+      ...rows,
+      withCosts && {
+        look: 'total',
+        cells: ['Total', '', '', format.cost(cost)],
+      },
+    ],
+  );
+}
+
+export function specSheet(recipe: Recipe, context: PrintContext) {
+  const { costing, format, withCosts } = context;
+  const figures = recipeFigures(recipe, costing);
+  const subtitle = dotted(recipe.glass, recipe.garnish);
+  const parts = [
+    heading({ kind: 'Spec sheet', title: recipe.name, subtitle }, context),
+    headlines([
+      strengthHeadline(figures.strength, format),
+      volumeHeadline(recipe, figures, format),
+      withCosts && costHeadline(figures.costPerServe, format, 'per serve'),
+    ]),
+    note(strengthNote(figures.strength)),
+    section('Spec', [
+      prose(yieldNote(recipe, figures, format)),
+      specTable(figures, context),
+      withCosts && costNotes(figures.cost),
+    ]),
+    section('Method', prose(recipe.method)),
+    allergenSection(figures.allergens),
+    note(recipe.sourceUrl && `Source: ${recipe.sourceUrl}`),
+  ];
+  return printable(
+    `${recipe.name} spec sheet`,
+    html`<article>${parts}</article>`,
+  );
+}
