@@ -26,6 +26,12 @@ export const percentOf = (value: Decimal, pct: Numeric) =>
 export const settle = (value: Numeric) =>
   decimal(value).toDecimalPlaces(LIMITS.decimalPlaces);
 
+const SETTLED_STEPS = 10 ** LIMITS.decimalPlaces;
+
+/** `settle` for a small plain number, such as a strength. Never for money. */
+export const settleNumber = (value: number) =>
+  Math.round(value * SETTLED_STEPS) / SETTLED_STEPS;
+
 export const ceiling = (value: Numeric) => settle(value).ceil().toNumber();
 
 /** Half up. */

@@ -9,6 +9,7 @@ import { memoByValue } from './memo';
 import { type Cost, shareOfCost } from './money';
 import {
   type Strength,
+  drinkIsAlcoholFree,
   drinkStrength,
   ingredientStrength,
   prepStrength,
@@ -124,6 +125,15 @@ export const prepFigures = cachedFigures(
   }),
 );
 
+const alcoholFreeBlends = new WeakMap<Blend, boolean>();
+
 /** Costs nothing out, so it can filter a whole library. */
-export const isAlcoholFree = (recipe: RecipeSpec, library: Library) =>
-  drinkStrength(blendOf(recipe, library), recipe.dilutionPct).alcoholFree;
+export function isAlcoholFree(recipe: RecipeSpec, library: Library): boolean {
+  const blend = blendOf(recipe, library);
+  let answer = alcoholFreeBlends.get(blend);
+  if (answer === undefined) {
+    answer = drinkIsAlcoholFree(blend, recipe.dilutionPct);
+    alcoholFreeBlends.set(blend, answer);
+  }
+  return answer;
+}

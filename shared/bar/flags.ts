@@ -40,9 +40,11 @@ export const flagOn = ({ line, ingredient }: Part, kind: FlagKind): Flag => ({
 
 /** A prep's flags, as a line of that prep shows them. */
 export const flagsInside = (part: Part, flags: readonly Flag[]) =>
-  flags.map(flag =>
-    flag.inPrep ? flag : { ...flag, inPrep: livePrep(part.ingredient) },
-  );
+  flags.length === 0
+    ? flags
+    : flags.map(flag =>
+        flag.inPrep ? flag : { ...flag, inPrep: livePrep(part.ingredient) },
+      );
 
 /** One flag for each thing to fix, however many lines lead to it. */
 export function distinctFlags(flags: readonly Flag[]): readonly Flag[] {

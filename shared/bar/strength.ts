@@ -1,7 +1,7 @@
 import type { Category } from '../records/enums';
 import type { Prep } from '../records/types';
 import { type Blend, type Part, memoThroughPreps } from './blend';
-import { type Decimal, decimal, settle } from './decimal';
+import { type Decimal, decimal, settleNumber } from './decimal';
 import {
   type Flag,
   NO_FLAGS,
@@ -29,7 +29,7 @@ interface Reading {
   flags: readonly Flag[];
 }
 
-const ALCOHOL_FREE_BELOW = decimal('0.5');
+const ALCOHOL_FREE_BELOW = 0.5;
 const SOFT: readonly Category[] = ['juice', 'mixer', 'syrup'];
 const ALCOHOLIC: readonly Category[] = ['spirit', 'liqueur', 'wine'];
 
@@ -105,15 +105,17 @@ function readPart(part: Part): Reading {
     : reading;
 }
 
+const readsAlcoholFree = ({ abv, flags }: Reading) =>
+  abv !== null && flags.length === 0 && settleNumber(abv) < ALCOHOL_FREE_BELOW;
+
 function strengthFrom(reading: Reading): Strength {
-  const abv = reading.abv === null ? null : settle(reading.abv);
-  const incomplete = reading.flags.length > 0;
-  const alcoholFree = abv !== null && !incomplete && abv.lt(ALCOHOL_FREE_BELOW);
+  const { abv, flags } = reading;
+  const alcoholFree = readsAlcoholFree(reading);
   return {
-    abv,
-    incomplete,
+    abv: abv === null ? null : decimal(settleNumber(abv)),
+    incomplete: flags.length > 0,
     alcoholFree,
-    trace: alcoholFree && reading.abv !== 0,
+    trace: alcoholFree && abv !== 0,
   };
 }
 
@@ -128,8 +130,14 @@ export const prepStrength = (
   blend: Blend,
 ) => strengthFrom(readPrep(prep, blend));
 
-export function drinkStrength(blend: Blend, dilutionPct: string): Strength {
+function readDrink(blend: Blend, dilutionPct: string): Reading {
   const { ml, mlTimesAbv, flags } = liquidIn(blend);
   const abv = ml > 0 ? mlTimesAbv / ml / (1 + Number(dilutionPct) / 100) : null;
-  return strengthFrom({ abv, flags });
+  return { abv, flags };
 }
+
+export const drinkStrength = (blend: Blend, dilutionPct: string) =>
+  strengthFrom(readDrink(blend, dilutionPct));
+
+export const drinkIsAlcoholFree = (blend: Blend, dilutionPct: string) =>
+  readsAlcoholFree(readDrink(blend, dilutionPct));
