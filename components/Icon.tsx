@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the label. */
-export const Icon = memo(function Icon({
+export const Icon = memo(function TintedIcon({
   of: Glyph,
   tone = 'stout',
   size = 20,

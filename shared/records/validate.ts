@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { recordSchema } from './schemas';
 import type { BarRecord } from './types';
 
@@ -5,9 +6,12 @@ type Checked =
   | { record: BarRecord; problem?: undefined }
   | { record?: undefined; problem: string };
 
+// Every record is checked at start-up, and a compiled schema does that several times faster.
+const compiled = z.compile(recordSchema);
+
 /** The record with nothing extra in it, or its first fault and the field that holds it. */
 export function checkRecord(input: unknown): Checked {
-  const result = recordSchema.safeParse(input);
+  const result = compiled.safeParse(input);
   if (result.success) {
     return { record: result.data };
   }

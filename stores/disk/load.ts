@@ -1,8 +1,8 @@
 import { nanoid } from 'nanoid';
 import { libraryOf } from '../../shared/records/library';
-import { recordSchema } from '../../shared/records/schemas';
 import { type Settings, settingsSchema } from '../../shared/records/settings';
 import type { BarRecord } from '../../shared/records/types';
+import { checkRecord } from '../../shared/records/validate';
 import { WHOLE_RECORD } from '../../shared/sync/applyEdit';
 import {
   clockSchema,
@@ -31,7 +31,7 @@ function readRecords(entries: Entries) {
   for (const [key, text] of entries) {
     const [prefix, name] = splitKey(key);
     if (prefix === PREFIXES.record) {
-      const record = recordSchema.safeParse(parse(text)).data;
+      const { record } = checkRecord(parse(text));
       if (record?.id === name) {
         records.push(record);
       } else {
