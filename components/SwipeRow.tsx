@@ -21,6 +21,9 @@ interface Props {
   deleteLabel?: string;
   /** Content with no press of its own. */
   children: ReactNode;
+  /** Controls that slide with the row but take their own touches. */
+  beside?: ReactNode;
+  below?: ReactNode;
 }
 
 const SLOP = 14;
@@ -36,6 +39,8 @@ export function SwipeRow({
   onDelete,
   deleteLabel = 'Delete',
   children,
+  beside,
+  below,
 }: Props) {
   const offset = useSharedValue(0);
   useLayoutEffect(() => offset.set(0), [id, offset]);
@@ -64,25 +69,31 @@ export function SwipeRow({
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} className="overflow-hidden">
         <Animated.View style={[styles.slider, slide]}>
-          <Pressable
-            role="button"
-            accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
-            onAccessibilityAction={() => onDelete()}
-            onPress={pressIfAtRest}
-            onLongPress={() =>
-              showMenu(name, [
-                {
-                  label: deleteLabel,
-                  icon: Trash,
-                  danger: true,
-                  onPress: onDelete,
-                },
-              ])
-            }
-            className="w-full active:opacity-60"
-          >
-            {children}
-          </Pressable>
+          <View className="w-full">
+            <View className="flex-row items-center gap-3">
+              <Pressable
+                role="button"
+                accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+                onAccessibilityAction={() => onDelete()}
+                onPress={pressIfAtRest}
+                onLongPress={() =>
+                  showMenu(name, [
+                    {
+                      label: deleteLabel,
+                      icon: Trash,
+                      danger: true,
+                      onPress: onDelete,
+                    },
+                  ])
+                }
+                className="flex-1 active:opacity-60"
+              >
+                {children}
+              </Pressable>
+              {beside}
+            </View>
+            {below}
+          </View>
           <View
             aria-hidden
             className="my-1.5 ml-3 w-full flex-row items-center gap-2 rounded-field bg-cherry pl-4"

@@ -1,8 +1,75 @@
-import { Text } from '../../components/Text';
-export function RecipesTab() {
+import { useNavigation } from '@react-navigation/native';
+import Martini from 'lucide-react-native/icons/martini';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useMemo, useState } from 'react';
+import { BlankSlate } from '../../components/BlankSlate';
+import { Button } from '../../components/Button';
+import { RecipeRow } from '../../components/RecipeRow';
+import { SwipeRow } from '../../components/SwipeRow';
+import { useDelete } from '../../hooks/useDelete';
+import { useLibrary, useRecords } from '../../hooks/useLibrary';
+import { type RecipeFilter, searchRecipes } from '../../shared/bar/search';
+import type { Recipe } from '../../shared/records/types';
+import { LibraryPage } from './LibraryPage';
+import { RecipeFilters } from './RecipeFilters';
+
+const RecipeResult = memo(function RecipeResult({
+  recipe,
+}: {
+  recipe: Recipe;
+}) {
+  const { navigate } = useNavigation();
+  const deleteRecord = useDelete();
   return (
-    <Text variant="title" role="heading">
-      Recipes
-    </Text>
+    <SwipeRow
+      id={recipe.id}
+      name={recipe.name}
+      onPress={() => navigate('Recipe', { recipeId: recipe.id })}
+      onDelete={() => deleteRecord(recipe)}
+    >
+      <RecipeRow recipe={recipe} />
+    </SwipeRow>
+  );
+});
+
+const renderRecipe = ({ item }: { item: Recipe }) => (
+  <RecipeResult recipe={item} />
+);
+
+export function RecipesTab() {
+  const { navigate } = useNavigation();
+  const library = useLibrary();
+  const recipes = useRecords('recipe');
+  const [filter, setFilter] = useState<RecipeFilter>({});
+  const results = useMemo(
+    () => searchRecipes(library, filter),
+    [library, filter],
+  );
+
+  return (
+    <LibraryPage
+      title="Recipes"
+      searchLabel="Search drinks or ingredients"
+      filter={filter}
+      onFilter={setFilter}
+      chips={<RecipeFilters filter={filter} onChange={setFilter} />}
+      results={results}
+      renderItem={renderRecipe}
+      welcome={
+        recipes.length === 0 && (
+          <BlankSlate
+            icon={Martini}
+            title="Add your first recipe"
+            message="Write a spec once. Pourbook works out its strength, its cost and a batch of any size."
+          >
+            <Button
+              label="New recipe"
+              icon={Plus}
+              onPress={() => navigate('RecipeEditor')}
+            />
+          </BlankSlate>
+        )
+      }
+    />
   );
 }

@@ -1,1 +1,3 @@
-export const listRoutes = {};
+import { ListScreen } from './ListScreen';
+
+export const listRoutes = { List: ListScreen };

@@ -2,6 +2,8 @@ import { draftList } from '../records/drafts';
 import { change, type Edit } from '../records/edits';
 import type { ListKind } from '../records/enums';
 import type { DrinkList, ListEntry } from '../records/types';
+import { toStored } from './decimal';
+import type { MenuDrink } from './menus';
 
 export const USUAL_TARGET_PCT = '20';
 
@@ -72,3 +74,13 @@ export const priceDrinks = (
         : { ...entry, price };
     }),
   });
+
+/** The suggestions worth taking, by recipe id: not nothing, and not the price already. */
+export const openSuggestions = (drinks: readonly MenuDrink[]) =>
+  new Map(
+    drinks.flatMap(({ recipe, suggested, price }) =>
+      suggested?.amount.gt(0) && !price?.eq(suggested.amount)
+        ? [[recipe.id, toStored(suggested.amount)] as const]
+        : [],
+    ),
+  );

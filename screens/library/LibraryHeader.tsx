@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Martini from 'lucide-react-native/icons/martini';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useNewList } from '../../hooks/useNewList';
+import { showMenu } from '../../stores/overlayStore';
+import { KIND_ICONS } from '../lists/kindIcons';
+import { NewListSheet } from '../lists/NewListSheet';
+
+export function LibraryHeader({ title }: { title: string }) {
+  const { navigate } = useNavigation();
+  const [listForm, startList] = useNewList();
+  const offerAdditions = () =>
+    showMenu('Add', [
+      {
+        label: 'New recipe',
+        icon: Martini,
+        onPress: () => navigate('RecipeEditor'),
+      },
+      {
+        label: 'New menu',
+        icon: KIND_ICONS.menu,
+        onPress: () => startList('menu'),
+      },
+      {
+        label: 'New list',
+        icon: KIND_ICONS.list,
+        onPress: () => startList('list'),
+      },
+    ]);
+
+  return (
+    <View className="flex-row items-center gap-2.5 px-4 py-2">
+      <Text variant="title" role="heading" className="flex-1">
+        {title}
+      </Text>
+      <IconButton
+        icon={Settings}
+        label="Settings"
+        onPress={() => navigate('Settings')}
+      />
+      <IconButton
+        icon={Plus}
+        label="Add"
+        look="primary"
+        onPress={offerAdditions}
+      />
+      <NewListSheet {...listForm} />
+    </View>
+  );
+}

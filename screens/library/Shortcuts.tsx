@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import BottleWine from 'lucide-react-native/icons/bottle-wine';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+
+/** Each is labelled with its route's name. */
+const SHORTCUTS = [{ route: 'Pantry', icon: BottleWine }] as const;
+
+const LAYOUT = SHORTCUTS.length > 2 ? 'gap-1' : 'flex-row gap-2';
+
+export function Shortcuts() {
+  const { navigate } = useNavigation();
+  return (
+    <View className="flex-row gap-2">
+      {SHORTCUTS.map(({ route, icon }) => (
+        <Pressable
+          key={route}
+          role="button"
+          onPress={() => navigate(route)}
+          className={`min-h-12 flex-1 items-center justify-center rounded-field bg-well py-2 active:opacity-60 ${LAYOUT}`}
+        >
+          <Icon of={icon} tone="bitters" />
+          <Text variant="label" tone="stout" maxFontSizeMultiplier={1.2}>
+            {route}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

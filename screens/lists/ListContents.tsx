@@ -1,0 +1,62 @@
+import { ScrollView, View } from 'react-native';
+import { BlankSlate } from '../../components/BlankSlate';
+import { Hairline } from '../../components/Card';
+import { RecipeRow } from '../../components/RecipeRow';
+import { Text } from '../../components/Text';
+import { useListSummary } from '../../hooks/useListSummary';
+import type { ListedDrink } from '../../shared/bar/menus';
+import type { DrinkList } from '../../shared/records/types';
+import { DrinkRows } from './DrinkRows';
+import { KIND_ICONS } from './kindIcons';
+import { ListedRow } from './ListedRow';
+import { MenuDrinks } from './MenuDrinks';
+
+interface Props {
+  list: DrinkList;
+  drinks: ListedDrink[];
+  onEditTarget(): void;
+}
+
+const WHY_ADD = {
+  list: 'Add drinks, then step through their specs in the service view.',
+  menu: 'Add drinks to see what each one costs, and what to charge for it.',
+};
+
+export function ListContents({ list, drinks, onEditTarget }: Props) {
+  const summary = useListSummary(list);
+  const heading = (
+    <View>
+      <Text variant="title" role="heading">
+        {list.name}
+      </Text>
+      <Text tone="smoke">{summary}</Text>
+    </View>
+  );
+
+  if (drinks.length === 0) {
+    return (
+      <ScrollView contentContainerClassName="gap-6 px-4">
+        {heading}
+        <BlankSlate
+          icon={KIND_ICONS[list.kind]}
+          title="No drinks yet"
+          message={WHY_ADD[list.kind]}
+        />
+      </ScrollView>
+    );
+  }
+  return list.kind === 'menu' ? (
+    <MenuDrinks menu={list} heading={heading} onEditTarget={onEditTarget} />
+  ) : (
+    <DrinkRows
+      data={drinks}
+      ListHeaderComponent={<View className="pb-2">{heading}</View>}
+      ItemSeparatorComponent={Hairline}
+      renderItem={({ item: { recipe } }) => (
+        <ListedRow listId={list.id} recipe={recipe}>
+          <RecipeRow recipe={recipe} />
+        </ListedRow>
+      )}
+    />
+  );
+}

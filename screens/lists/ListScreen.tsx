@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { DrinkPicker } from '../../components/DrinkPicker';
+import { GoneScreen } from '../../components/GoneScreen';
+import { IconButton } from '../../components/IconButton';
+import { ListFormSheet } from '../../components/ListFormSheet';
+import { Screen } from '../../components/Screen';
+import { useCommit } from '../../hooks/useCommit';
+import { useDelete } from '../../hooks/useDelete';
+import { useLibrary, useRecord } from '../../hooks/useLibrary';
+import type { RouteProps } from '../../navigation/types';
+import { addDrinks, switchKind } from '../../shared/bar/listEdits';
+import { listedDrinks } from '../../shared/bar/menus';
+import type { DrinkList } from '../../shared/records/types';
+import { showMenu } from '../../stores/overlayStore';
+import { KIND_ICONS } from './kindIcons';
+import { ListContents } from './ListContents';
+
+function MoreActions({ list }: { list: DrinkList }) {
+  const { goBack } = useNavigation();
+  const commit = useCommit();
+  const deleteRecord = useDelete();
+  const otherKind = list.kind === 'menu' ? 'list' : 'menu';
+  const offer = () =>
+    showMenu(list.name, [
+      {
+        label: `Turn into a ${otherKind}`,
+        detail:
+          otherKind === 'menu'
+            ? 'Price its drinks against a target'
+            : 'Its prices are hidden, and kept',
+        icon: KIND_ICONS[otherKind],
+        onPress: () => commit([switchKind(list, otherKind)]),
+      },
+      {
+        label: `Delete ${list.kind}`,
+        icon: Trash,
+        danger: true,
+        onPress: () => deleteRecord(list) && goBack(),
+      },
+    ]);
+  return <IconButton icon={Ellipsis} label="More actions" onPress={offer} />;
+}
+
+function OpenList({ list }: { list: DrinkList }) {
+  const { navigate } = useNavigation();
+  const commit = useCommit();
+  const library = useLibrary();
+  const drinks = useMemo(() => listedDrinks(list, library), [list, library]);
+  const [sheet, setSheet] = useState<'name' | 'target' | 'drinks'>();
+  const editTarget = useCallback(() => setSheet('target'), []);
+  const close = () => setSheet(undefined);
+  const listId = list.id;
+
+  return (
+    <Screen
+      scrolls={false}
+      actions={
+        <>
+          {drinks.length > 0 && (
+            <IconButton
+              icon={ArrowUpDown}
+              label="Reorder or remove drinks"
+              onPress={() => navigate('ArrangeList', { listId })}
+            />
+          )}
+          <IconButton
+            icon={Pencil}
+            label={`Edit ${list.kind}`}
+            onPress={() => setSheet('name')}
+          />
+          <MoreActions list={list} />
+        </>
+      }
+      footer={
+        <View className="flex-row gap-2.5">
+          {drinks.length > 0 && (
+            <Button
+              label="Service view"
+              icon={Maximize}
+              look="secondary"
+              className="flex-1"
+              onPress={() => navigate('Service', { listId })}
+            />
+          )}
+          <Button
+            label="Add drinks"
+            icon={Plus}
+            className="flex-1"
+            onPress={() => setSheet('drinks')}
+          />
+        </View>
+      }
+    >
+      <ListContents list={list} drinks={drinks} onEditTarget={editTarget} />
+      <DrinkPicker
+        visible={sheet === 'drinks'}
+        takenIds={list.entries.map(entry => entry.id)}
+        onAdd={recipeIds => commit([addDrinks(list, recipeIds)])}
+        onClose={close}
+      />
+      <ListFormSheet
+        visible={sheet === 'name' || sheet === 'target'}
+        kind={list.kind}
+        list={list}
+        focus={sheet === 'target' ? 'target' : 'name'}
+        onClose={close}
+      />
+    </Screen>
+  );
+}
+
+export function ListScreen({ route }: RouteProps<'List'>) {
+  const list = useRecord('list', route.params.listId);
+  return list ? (
+    <OpenList key={list.id} list={list} />
+  ) : (
+    <GoneScreen what="list" />
+  );
+}
