@@ -1,1 +1,4 @@
-export const recipeRoutes = {};
+import { RecipeScreen } from './RecipeScreen';
+import { ServiceScreen } from './ServiceScreen';
+
+export const recipeRoutes = { Recipe: RecipeScreen, Service: ServiceScreen };

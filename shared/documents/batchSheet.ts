@@ -8,18 +8,17 @@ import {
   allergenSection,
   blanks,
   costNotes,
-  heading,
   headlines,
   note,
   prose,
   section,
 } from './parts';
+import { recipeHeading } from './recipeHeading';
 import { type Column, type TableRow, table, withDetail } from './table';
 import {
   batchHeadlines,
   bottlesNote,
   costHeadline,
-  dotted,
   lineCost,
   pourNote,
   strengthHeadline,
@@ -109,9 +108,8 @@ export function batchSheet(
   context: PrintContext,
 ) {
   const { costing, format, withCosts } = context;
-  const subtitle = dotted(recipe.glass, recipe.garnish);
   const parts = [
-    heading({ kind: 'Batch sheet', title: recipe.name, subtitle }, context),
+    recipeHeading('Batch sheet', recipe, context),
     headlines([
       { value: format.volume(batch.batchMl), label: 'batch' },
       ...batchHeadlines(batch, format),

@@ -9,10 +9,11 @@ interface Heading {
   kind: string;
   title: string;
   subtitle: string;
+  picture?: Content;
 }
 
 export function heading(
-  { kind, title, subtitle }: Heading,
+  { kind, title, subtitle, picture }: Heading,
   { format, printedOn }: PrintContext,
 ) {
   const date = printedOn.toLocaleDateString(format.tag, {
@@ -29,6 +30,7 @@ export function heading(
         <h1>${title}</h1>
         <p>${subtitle}</p>
       </div>
+      ${picture}
     </div>
   </header>`;
 }

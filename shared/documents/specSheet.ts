@@ -5,12 +5,12 @@ import { html } from './html';
 import {
   allergenSection,
   costNotes,
-  heading,
   headlines,
   note,
   prose,
   section,
 } from './parts';
+import { recipeHeading } from './recipeHeading';
 import { table, withDetail } from './table';
 import {
   costHeadline,
@@ -60,9 +60,8 @@ function specTable(
 export function specSheet(recipe: Recipe, context: PrintContext) {
   const { costing, format, withCosts } = context;
   const figures = recipeFigures(recipe, costing);
-  const subtitle = dotted(recipe.glass, recipe.garnish);
   const parts = [
-    heading({ kind: 'Spec sheet', title: recipe.name, subtitle }, context),
+    recipeHeading('Spec sheet', recipe, context),
     headlines([
       strengthHeadline(figures.strength, format),
       volumeHeadline(recipe, figures, format),

@@ -88,12 +88,20 @@ export const STYLESHEET = html`<style>
     align-items: center;
     justify-content: space-between;
     gap: 16pt;
-    margin: 16pt 0;
+    margin: 12pt 0;
   }
   .title p {
     margin-top: 3pt;
     color: var(--smoke);
     font-size: 12pt;
+  }
+  .glass {
+    flex: none;
+    width: 72pt;
+    height: 72pt;
+    fill: none;
+    stroke-linecap: round;
+    stroke-linejoin: round;
   }
   .figures {
     display: flex;

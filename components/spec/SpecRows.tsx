@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import type { LineFigures } from '../../shared/bar/figures';
+import type { Format } from '../../shared/bar/format';
+import { dotted, lineCost } from '../../shared/documents/wording';
+import { RowCard } from '../Card';
+import { FlagBadges } from '../products/FlagBadges';
+import { Text } from '../Text';
+
+const detailOf = ({ strength, product, prep }: LineFigures, format: Format) =>
+  dotted(
+    strength.abv?.gt(0) && format.abv(strength),
+    product && format.productPrice(product),
+    prep && 'House prep',
+  );
+
+interface Props {
+  lines: readonly LineFigures[];
+  /** Opens the editor, for a flag that only a change to the line can fix. */
+  onEdit?(): void;
+}
+
+/** A recipe's or prep's lines to read: amount, ingredient, cost and whatever is missing. */
+export function SpecRows({ lines, onEdit }: Props) {
+  const format = useFormat();
+  return (
+    <RowCard>
+      {lines.map(row => {
+        const detail = detailOf(row, format);
+        return (
+          <View
+            key={row.line.id}
+            role="group"
+            aria-label={row.name}
+            className="min-h-12 flex-row items-center gap-2.5 py-2.5"
+          >
+            <Text variant="strong" tone="bitters" className="w-1/4">
+              {format.amount(row.line)}
+            </Text>
+            <View className="flex-1 gap-0.5">
+              <Text variant="strong">{row.name}</Text>
+              {!!detail && <Text variant="caption">{detail}</Text>}
+              {row.line.atService && (
+                <Text variant="label" tone="tonic">
+                  Add at service
+                </Text>
+              )}
+              <FlagBadges flags={row.flags} onEdit={onEdit} />
+            </View>
+            <Text variant="strong" tabular className="max-w-[30%] text-right">
+              {lineCost(row.cost, format)}
+            </Text>
+          </View>
+        );
+      })}
+    </RowCard>
+  );
+}

@@ -1,0 +1,45 @@
+import Globe from 'lucide-react-native/icons/globe';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { useState } from 'react';
+import { AddToListSheet } from '../../components/AddToListSheet';
+import { RowCard } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useDevice } from '../../contexts/DeviceContext';
+import type { Recipe } from '../../shared/records/types';
+import { showFailure } from '../../stores/overlayStore';
+
+export function RecipeLinks({ recipe }: { recipe: Recipe }) {
+  const { browser } = useDevice();
+  const [listing, setListing] = useState(false);
+  const { sourceUrl } = recipe;
+  return (
+    <>
+      <RowCard>
+        <Row
+          title="Add to list"
+          icon={ListPlus}
+          onPress={() => setListing(true)}
+        />
+        {sourceUrl !== null && (
+          <Row
+            role="link"
+            title="Source"
+            icon={Globe}
+            detail={
+              <Text variant="caption" numberOfLines={1}>
+                {sourceUrl}
+              </Text>
+            }
+            onPress={() => browser.open(sourceUrl).catch(showFailure)}
+          />
+        )}
+      </RowCard>
+      <AddToListSheet
+        recipe={recipe}
+        visible={listing}
+        onClose={() => setListing(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Scaling from 'lucide-react-native/icons/scaling';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { GoneScreen } from '../../components/GoneScreen';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Allergens } from '../../components/spec/Allergens';
+import { SpecRows } from '../../components/spec/SpecRows';
+import { Text } from '../../components/Text';
+import { useCosting } from '../../hooks/useCosting';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useLibrary';
+import type { RouteProps } from '../../navigation/types';
+import { recipeFigures } from '../../shared/bar/figures';
+import { yieldNote } from '../../shared/documents/wording';
+import type { Recipe } from '../../shared/records/types';
+import { ExportButton, MoreButton } from './RecipeActions';
+import { RecipeLinks } from './RecipeLinks';
+import { RecipeSummary } from './RecipeSummary';
+import { ScaleSheet } from './scale/ScaleSheet';
+
+function RecipeDetail({ recipe }: { recipe: Recipe }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const figures = recipeFigures(recipe, useCosting());
+  const [scaling, setScaling] = useState(false);
+  const [firstLine, ...otherLines] = figures.lines;
+  const method = recipe.method.trim();
+  const edit = () =>
+    navigation.navigate('RecipeEditor', { recipeId: recipe.id });
+
+  return (
+    <Screen
+      actions={
+        <>
+          <ExportButton recipe={recipe} />
+          <IconButton icon={Pencil} label="Edit" onPress={edit} />
+          <MoreButton recipe={recipe} />
+        </>
+      }
+      footer={
+        <View className="flex-row gap-2.5">
+          <Button
+            label="Service view"
+            icon={Maximize}
+            look="secondary"
+            className="flex-1"
+            onPress={() =>
+              navigation.navigate('Service', { recipeId: recipe.id })
+            }
+          />
+          <Button
+            label="Scale"
+            icon={Scaling}
+            className="flex-1"
+            disabled={!firstLine}
+            onPress={() => setScaling(true)}
+          />
+          {firstLine && (
+            <ScaleSheet
+              recipe={recipe}
+              lines={[firstLine, ...otherLines]}
+              visible={scaling}
+              onClose={() => setScaling(false)}
+            />
+          )}
+        </View>
+      }
+    >
+      <RecipeSummary recipe={recipe} figures={figures} />
+      <Section title="Spec" note={yieldNote(recipe, figures, format)}>
+        {firstLine ? (
+          <SpecRows lines={figures.lines} onEdit={edit} />
+        ) : (
+          <Notice
+            message="This recipe has no ingredients yet."
+            action={{ label: 'Add them', onPress: edit }}
+          />
+        )}
+      </Section>
+      {!!method && (
+        <Section title="Method">
+          <Text selectable>{method}</Text>
+        </Section>
+      )}
+      <Allergens allergens={figures.allergens} />
+      {recipe.tags.length > 0 && (
+        <View
+          role="group"
+          aria-label="Tags"
+          className="flex-row flex-wrap gap-1.5"
+        >
+          {recipe.tags.map(tag => (
+            <Badge key={tag} label={tag} accent="bitters" />
+          ))}
+        </View>
+      )}
+      <RecipeLinks recipe={recipe} />
+    </Screen>
+  );
+}
+
+export function RecipeScreen({ route }: RouteProps<'Recipe'>) {
+  const recipe = useRecord('recipe', route.params.recipeId);
+  return recipe ? (
+    <RecipeDetail key={recipe.id} recipe={recipe} />
+  ) : (
+    <GoneScreen what="recipe" />
+  );
+}

@@ -1,0 +1,94 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { CheckRow } from '../../../components/CheckRow';
+import { FigureStrip } from '../../../components/FigureStrip';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
+import { BatchRows } from '../../../components/spec/BatchRows';
+import { useExport } from '../../../hooks/useExport';
+import { useFormat } from '../../../hooks/useFormat';
+import type { LineFigures } from '../../../shared/bar/figures';
+import type { Batch } from '../../../shared/bar/scaling';
+import { batchSheet } from '../../../shared/documents/batchSheet';
+import {
+  batchHeadlines,
+  costHeadline,
+  costNote,
+} from '../../../shared/documents/wording';
+import type { Recipe } from '../../../shared/records/types';
+import { ScaleFields } from './ScaleFields';
+import { useScale } from './useScale';
+
+function BatchFigures({ batch }: { batch: Batch }) {
+  const format = useFormat();
+  const caveat = costNote(batch.cost);
+  return (
+    <>
+      <BatchRows batch={batch} />
+      <FigureStrip
+        figures={[
+          ...batchHeadlines(batch, format),
+          costHeadline(batch.cost, format, 'total cost'),
+        ]}
+      />
+      {!!caveat && <Notice accent="amber" message={caveat} />}
+    </>
+  );
+}
+
+interface Props {
+  recipe: Recipe;
+  lines: readonly [LineFigures, ...LineFigures[]];
+  visible: boolean;
+  onClose(): void;
+}
+
+export function ScaleSheet({ recipe, lines, visible, onClose }: Props) {
+  const { batch, ...form } = useScale(recipe, lines[0]);
+  const { exportPdf, exporting } = useExport();
+  const [withCosts, setWithCosts] = useState(false);
+  // Held while a field is cleared, or the sheet would drop away from under the thumb.
+  const [figuresHeight, setFiguresHeight] = useState(0);
+
+  return (
+    <Sheet
+      title={`Scale ${recipe.name}`}
+      visible={visible}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Export batch sheet"
+          icon={FileDown}
+          busy={exporting}
+          disabled={!batch}
+          onPress={() =>
+            batch &&
+            exportPdf(context =>
+              batchSheet(recipe, batch, { ...context, withCosts }),
+            )
+          }
+        />
+      }
+    >
+      <ScaleFields lines={lines} {...form} />
+      <View
+        className="gap-3.5"
+        style={batch ? undefined : { minHeight: figuresHeight }}
+        onLayout={event => setFiguresHeight(event.nativeEvent.layout.height)}
+      >
+        {batch ? (
+          <BatchFigures batch={batch} />
+        ) : (
+          <Notice message="Correct the marked field to see the batch." />
+        )}
+      </View>
+      <CheckRow
+        title="Show costs on the sheet"
+        checked={withCosts}
+        onChange={setWithCosts}
+      />
+    </Sheet>
+  );
+}
