@@ -16,6 +16,7 @@ export type RootRoutes = {
   Product: { productId: string };
   ProductEditor: { productId?: string } | undefined;
   List: { listId: string };
+  ArrangeList: { listId: string };
   Settings: undefined;
 };
 

@@ -1,3 +1,4 @@
+import { ArrangeScreen } from './ArrangeScreen';
 import { ListScreen } from './ListScreen';
 
-export const listRoutes = { List: ListScreen };
+export const listRoutes = { List: ListScreen, ArrangeList: ArrangeScreen };

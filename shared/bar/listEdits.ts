@@ -42,20 +42,20 @@ export const removeDrink = (list: DrinkList, recipeId: string): Edit =>
     entries: list.entries.filter(entry => entry.id !== recipeId),
   });
 
-/** Entries that aren't named, such as a deleted recipe's, keep their places in case it comes back. */
-export function orderDrinks(
+/** Puts one drink in another's place. Ids, not positions, since a deleted recipe's entry stays unseen. */
+export function moveDrink(
   list: DrinkList,
-  recipeIds: readonly string[],
+  recipeId: string,
+  placeOfId: string,
 ): Edit {
-  const byId = new Map(list.entries.map(entry => [entry.id, entry]));
-  const named = new Set(recipeIds);
-  const ordered = recipeIds.flatMap(id => byId.get(id) ?? []);
-  let next = 0;
-  return change(list, {
-    entries: list.entries.map(
-      entry => (named.has(entry.id) && ordered[next++]) || entry,
-    ),
-  });
+  const place = list.entries.findIndex(entry => entry.id === placeOfId);
+  const entries = list.entries.filter(entry => entry.id !== recipeId);
+  entries.splice(
+    place,
+    0,
+    ...list.entries.filter(entry => entry.id === recipeId),
+  );
+  return change(list, { entries });
 }
 
 /** Sets prices by recipe id. Null clears one. */
