@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useImperativeHandle } from 'react';
 import { useController } from 'react-hook-form';
 import {
   type KeyboardTypeOptions,
@@ -73,6 +74,8 @@ export function QuantityField({
         onPress: () => unit.onChange(option),
       })),
     );
+
+  useImperativeHandle(unit.ref, () => ({ focus: offerUnits }));
 
   return (
     <View className="flex-row items-end gap-1.5">

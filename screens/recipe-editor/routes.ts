@@ -1,1 +1,3 @@
-export const recipeEditorRoutes = {};
+import { RecipeEditorScreen } from './RecipeEditorScreen';
+
+export const recipeEditorRoutes = { RecipeEditor: RecipeEditorScreen };

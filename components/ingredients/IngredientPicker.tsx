@@ -1,0 +1,129 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useLibrary, useRecords } from '../../hooks/useLibrary';
+import { useResultList } from '../../hooks/useResultList';
+import { useSheetResult } from '../../hooks/useSheetResult';
+import type { Ingredient } from '../../shared/bar/ingredients';
+import { wouldContainItself } from '../../shared/bar/nesting';
+import { searchByName } from '../../shared/bar/search';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Hairline } from '../Card';
+import { joinFacts, productStrength } from '../products/labels';
+import { Row } from '../Row';
+import { SearchField } from '../SearchField';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+
+export type Choice =
+  | { kind: 'saved'; ingredient: Ingredient }
+  | { kind: 'newProduct' | 'freeText'; name: string };
+
+interface Props {
+  title: string;
+  initialQuery?: string;
+  /** The prep being edited, which can't be given anything that contains it. */
+  prepId?: string;
+  onDone(choice?: Choice): void;
+}
+
+/** Mount it to open it. */
+export function IngredientPicker({
+  title,
+  initialQuery = '',
+  prepId,
+  onDone,
+}: Props) {
+  const format = useFormat();
+  const library = useLibrary();
+  const products = useRecords('product');
+  const preps = useRecords('prep');
+  const { sheet, finish } = useSheetResult(onDone);
+  const [query, setQuery] = useState(initialQuery);
+  const name = query.trim();
+  const matches = useMemo(
+    () => searchByName<Ingredient>([...products, ...preps], query),
+    [products, preps, query],
+  );
+  const pick = (ingredient: Ingredient) =>
+    finish({ kind: 'saved', ingredient });
+  const loops = (ingredient: Ingredient) =>
+    !!prepId &&
+    ingredient.entity === 'prep' &&
+    wouldContainItself(prepId, ingredient, library);
+
+  function pickBestMatch() {
+    const best = matches.find(match => !loops(match));
+    if (name && best) {
+      pick(best);
+    }
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      title={title}
+      scrolls={false}
+      footer={
+        <View className="flex-row gap-2.5">
+          <Button
+            compact
+            look="secondary"
+            label="New product"
+            className="flex-auto"
+            onPress={() => finish({ kind: 'newProduct', name })}
+          />
+          <Button
+            compact
+            look="secondary"
+            label="Use as free text"
+            className="flex-auto"
+            disabled={!name}
+            onPress={() => finish({ kind: 'freeText', name })}
+          />
+        </View>
+      }
+    >
+      <SearchField
+        autoFocus
+        label="Search or name an ingredient"
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={pickBestMatch}
+      />
+      <FlashList
+        {...useResultList<Ingredient>(query)}
+        data={matches}
+        keyExtractor={item => item.id}
+        ItemSeparatorComponent={Hairline}
+        renderItem={({ item }) => (
+          <Row
+            title={item.name}
+            detail={
+              item.entity === 'product'
+                ? joinFacts(
+                    productStrength(item, format),
+                    format.productPrice(item) ?? 'No price',
+                  )
+                : loops(item) && 'A prep can’t contain itself'
+            }
+            trailing={
+              item.entity === 'prep' && <Badge label="Prep" accent="tonic" />
+            }
+            disabled={loops(item)}
+            onPress={() => pick(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text tone="smoke" className="px-4 py-6 text-center">
+            {name
+              ? `“${name}” isn’t in your Pantry. Make it a new product to cost it, or use it as free text.`
+              : 'Your Pantry is empty. Type an ingredient’s name to start.'}
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}

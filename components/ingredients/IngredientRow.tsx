@@ -1,0 +1,119 @@
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
+import { useCosting } from '../../hooks/useCosting';
+import { useFormat } from '../../hooks/useFormat';
+import { useFormFields } from '../../hooks/useFormFields';
+import { recipeFigures } from '../../shared/bar/figures';
+import type { Flag } from '../../shared/bar/flags';
+import { lineName } from '../../shared/bar/ingredients';
+import { ENTRY_UNITS } from '../../shared/parsing/quantities';
+import { Badge } from '../Badge';
+import { FieldError } from '../Field';
+import { FlagBadges } from '../products/FlagBadges';
+import { joinFacts } from '../products/labels';
+import { QuantityField } from '../QuantityField';
+import { Text } from '../Text';
+import type { HasLineValues, LineValues } from './lineValues';
+
+interface Place {
+  index: number;
+  line: LineValues['line'];
+}
+
+interface FlagActions {
+  onFlag(flag: Flag): void;
+  onNoAlcohol(): void;
+}
+
+interface Props extends Place, FlagActions {
+  onPressName(): void;
+}
+
+export function IngredientRow({ index, line, onPressName, ...actions }: Props) {
+  const { trigger } = useFormContext<HasLineValues>();
+  const name = lineName(line, useCosting().library);
+  return (
+    <View className="gap-1 py-2">
+      <View className="flex-row items-center gap-2">
+        <Pressable
+          role="button"
+          onPress={onPressName}
+          className="min-h-11 flex-1 justify-center active:opacity-60"
+        >
+          <Text variant="strong">{name}</Text>
+          <LineFacts index={index} line={line} />
+        </Pressable>
+        <QuantityField
+          hideLabel
+          selectTextOnFocus
+          name={`lines.${index}.quantity`}
+          label={`Amount of ${name}`}
+          unitLabel={`Unit for ${name}`}
+          units={ENTRY_UNITS}
+          schema={useFormFields().quantity}
+          onMistyped={() => trigger(`lines.${index}.quantity.amount`)}
+          returnKeyType="done"
+          align="right"
+          className="w-[70px]"
+        />
+      </View>
+      <LineProblems index={index} line={line} {...actions} />
+    </View>
+  );
+}
+
+/** Until its amount can be read, a line is worked out for one of its unit, which shows its strength and flags. */
+function useLineFigures({ index, line }: Place) {
+  const { quantity } = useFormFields();
+  const { control } = useFormContext<HasLineValues>();
+  const typed = useWatch({ control, name: `lines.${index}.quantity` });
+  const read = quantity.safeParse(typed).data;
+  const lines = [
+    { ...line, ...(read ?? quantity.parse({ ...typed, amount: '1' })) },
+  ];
+  const [figures] = recipeFigures(
+    { lines, dilutionPct: '0', serves: 1 },
+    useCosting(),
+  ).lines;
+  return { figures, measured: !!read };
+}
+
+function LineFacts(place: Place) {
+  const format = useFormat();
+  const { figures, measured } = useLineFigures(place);
+  if (!figures) {
+    return null;
+  }
+  const { strength, cost } = figures;
+  const soft = strength.alcoholFree && !strength.trace;
+  const costed = measured && !(cost.incomplete && cost.amount.isZero());
+  const facts = joinFacts(
+    strength.abv && (soft ? 'No alcohol' : format.abv(strength)),
+    costed && format.cost(cost),
+    !!place.line.atService && 'At service',
+  );
+  return facts ? <Text variant="caption">{facts}</Text> : null;
+}
+
+function LineProblems({ onFlag, onNoAlcohol, ...place }: Place & FlagActions) {
+  const { index, line } = place;
+  const { errors } = useFormState<HasLineValues>({
+    name: `lines.${index}.quantity.amount`,
+  });
+  const flags = useLineFigures(place).figures?.flags ?? [];
+  return (
+    <>
+      <FieldError message={errors.lines?.[index]?.quantity?.amount?.message} />
+      <FlagBadges flags={flags} onEdit={onFlag}>
+        {!!line.freeText && flags.some(flag => flag.kind === 'noStrength') && (
+          <Badge
+            accent="mint"
+            label="No alcohol?"
+            spokenLabel={`No alcohol: ${line.freeText}`}
+            onPress={onNoAlcohol}
+          />
+        )}
+      </FlagBadges>
+    </>
+  );
+}

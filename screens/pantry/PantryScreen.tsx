@@ -1,0 +1,139 @@
+import { FlashList } from '@shopify/flash-list';
+import BottleWine from 'lucide-react-native/icons/bottle-wine';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BlankSlate } from '../../components/BlankSlate';
+import { Button } from '../../components/Button';
+import { Hairline } from '../../components/Card';
+import { Chip, ChipStrip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { labelOf } from '../../components/products/labels';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useRecords } from '../../hooks/useLibrary';
+import { useResultList } from '../../hooks/useResultList';
+import type { RouteProps } from '../../navigation/types';
+import { searchByName } from '../../shared/bar/search';
+import { CATEGORIES, type Category } from '../../shared/records/enums';
+import type { Product } from '../../shared/records/types';
+import { ProductRow } from './ProductRow';
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: 16, paddingBottom: 24 },
+});
+
+const renderProduct = ({ item }: { item: Product }) => (
+  <ProductRow product={item} />
+);
+
+export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
+  const products = useRecords('product');
+  const addProduct = () => navigation.navigate('ProductEditor');
+  const stocked = products.length > 0;
+  return (
+    <Screen
+      title="Pantry"
+      scrolls={!stocked}
+      actions={
+        <IconButton
+          icon={Plus}
+          label="Add product"
+          look="primary"
+          onPress={addProduct}
+        />
+      }
+    >
+      {stocked ? (
+        <Shelves products={products} />
+      ) : (
+        <BlankSlate
+          icon={BottleWine}
+          title="Stock your Pantry"
+          message="Enter each bottle’s strength, size and price once, and every drink that uses it is costed."
+        >
+          <Button
+            label="Add your first product"
+            icon={Plus}
+            onPress={addProduct}
+          />
+        </BlankSlate>
+      )}
+    </Screen>
+  );
+}
+
+function Shelves({ products }: { products: readonly Product[] }) {
+  const [query, setQuery] = useState('');
+  const [chosen, setChosen] = useState<Category | null>(null);
+  const categories = useMemo(
+    () =>
+      CATEGORIES.filter(
+        category =>
+          category === chosen ||
+          products.some(product => product.category === category),
+      ),
+    [products, chosen],
+  );
+  const matches = useMemo(
+    () =>
+      searchByName(products, query).filter(
+        product => !chosen || product.category === chosen,
+      ),
+    [products, query, chosen],
+  );
+
+  function showAll() {
+    setQuery('');
+    setChosen(null);
+  }
+
+  return (
+    <>
+      <View className="gap-1.5 px-4 py-1">
+        <SearchField
+          label="Search products"
+          value={query}
+          onChangeText={setQuery}
+        />
+        <ChipStrip>
+          <Chip
+            label="All"
+            selected={!chosen}
+            onPress={() => setChosen(null)}
+          />
+          {categories.map(category => (
+            <Chip
+              key={category}
+              label={labelOf(category)}
+              selected={category === chosen}
+              onPress={() => setChosen(category === chosen ? null : category)}
+            />
+          ))}
+        </ChipStrip>
+      </View>
+      <FlashList
+        {...useResultList<Product>(`${chosen} ${query}`)}
+        data={matches}
+        renderItem={renderProduct}
+        keyExtractor={item => item.id}
+        ItemSeparatorComponent={Hairline}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <BlankSlate
+            icon={SearchX}
+            title="No products match"
+            message="Try another spelling or category."
+          >
+            <Button
+              label="Show all products"
+              look="secondary"
+              onPress={showAll}
+            />
+          </BlankSlate>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import {
+  joinFacts,
+  labelOf,
+  productStrength,
+} from '../../components/products/labels';
+import { Row } from '../../components/Row';
+import { SwipeRow } from '../../components/SwipeRow';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import type { Product } from '../../shared/records/types';
+import { CategoryTile } from './CategoryTile';
+import { useDeleteProduct } from './useDeleteProduct';
+
+export const ProductRow = memo(function ProductRow({
+  product,
+}: {
+  product: Product;
+}) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const deleteProduct = useDeleteProduct();
+  const { id, name, category, price } = product;
+  const size = format.productSize(product);
+  return (
+    <SwipeRow
+      id={id}
+      name={name}
+      onPress={() => navigation.navigate('Product', { productId: id })}
+      onDelete={() => deleteProduct(product)}
+    >
+      <Row
+        title={name}
+        detail={joinFacts(labelOf(category), productStrength(product, format))}
+        leading={<CategoryTile category={category} />}
+        trailing={
+          <View className="max-w-[40%] items-end gap-0.5">
+            {price === null ? (
+              <Badge label="No price" accent="amber" />
+            ) : (
+              <Text variant="strong" tabular>
+                {format.money(price, product.currency)}
+              </Text>
+            )}
+            {size ? (
+              <Text variant="caption" tabular>
+                {size}
+              </Text>
+            ) : (
+              Number(price) > 0 && <Badge label="No size" accent="amber" />
+            )}
+            {product.priceIsEstimate && (
+              <Badge label="Estimate" accent="amber" />
+            )}
+          </View>
+        }
+      />
+    </SwipeRow>
+  );
+});
