@@ -19,6 +19,15 @@ textarea {
   outline: none;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. With none, its list would
+ * measure every row as 0 high and draw them all.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #splash {
   position: fixed;
   inset: 0;
