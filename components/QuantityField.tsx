@@ -1,19 +1,11 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useImperativeHandle } from 'react';
 import { useController } from 'react-hook-form';
-import {
-  type KeyboardTypeOptions,
-  Platform,
-  Pressable,
-  View,
-} from 'react-native';
+import { type KeyboardTypeOptions, Platform, View } from 'react-native';
 import type { ZodType } from 'zod';
 import { useFormat } from '../hooks/useFormat';
 import type { EntryUnit, StoredQuantity } from '../shared/parsing/quantities';
-import { showMenu } from '../stores/overlayStore';
+import { amountText } from './amountText';
 import { Field, type FieldProps } from './Field';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { UnitButton } from './UnitButton';
 
 export interface TypedQuantity {
   amount: string;
@@ -26,9 +18,7 @@ export const AMOUNT_KEYBOARD = Platform.select<KeyboardTypeOptions>({
   android: 'visible-password',
 });
 
-const NAMES_A_UNIT = /[a-z]/i;
-
-const unitName = (unit: EntryUnit) => (unit === 'l' ? 'litre' : unit);
+const UNIT_OR_FRACTION = /[a-z/]/i;
 
 interface Props extends FieldProps {
   /** Where the surrounding form holds a `TypedQuantity`. */
@@ -57,25 +47,13 @@ export function QuantityField({
 
   function leave() {
     const typed = schema.safeParse({ amount: amount.value, unit: unit.value });
-    if (typed.data && NAMES_A_UNIT.test(amount.value)) {
+    if (typed.data && UNIT_OR_FRACTION.test(amount.value)) {
       unit.onChange(typed.data.unit);
-      amount.onChange(format.field(typed.data.amount));
+      amount.onChange(amountText(typed.data, format));
     } else if (!typed.success && amount.value !== '') {
       onMistyped();
     }
   }
-
-  const offerUnits = () =>
-    showMenu(
-      unitLabel,
-      units.map(option => ({
-        label: unitName(option),
-        selected: option === unit.value,
-        onPress: () => unit.onChange(option),
-      })),
-    );
-
-  useImperativeHandle(unit.ref, () => ({ focus: offerUnits }));
 
   return (
     <View className="flex-row items-end gap-1.5">
@@ -92,17 +70,13 @@ export function QuantityField({
         autoComplete="off"
         autoCorrect={false}
       />
-      <Pressable
-        role="button"
-        aria-label={`${unitLabel}: ${unitName(unit.value)}`}
-        onPress={offerUnits}
-        className="min-h-[46px] min-w-14 flex-row items-center justify-between gap-0.5 rounded-field border border-rim bg-card pl-2.5 pr-1.5 active:opacity-60"
-      >
-        <Text tone="stout">
-          {unit.value === 'barspoon' ? 'bsp' : unitName(unit.value)}
-        </Text>
-        <Icon of={ChevronDown} tone="smoke" size={14} />
-      </Pressable>
+      <UnitButton
+        ref={unit.ref}
+        label={unitLabel}
+        value={unit.value}
+        units={units}
+        onChange={unit.onChange}
+      />
     </View>
   );
 }

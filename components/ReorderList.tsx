@@ -59,6 +59,7 @@ export function ReorderList<Item extends { id: string }>({
     if (to !== from) {
       onMove(from, to);
     }
+    // The order may stay as it was, such as when saving it fails.
     requestAnimationFrame(() => drag.set(null));
   }
 

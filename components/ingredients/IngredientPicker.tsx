@@ -8,10 +8,11 @@ import { useSheetResult } from '../../hooks/useSheetResult';
 import type { Ingredient } from '../../shared/bar/ingredients';
 import { wouldContainItself } from '../../shared/bar/nesting';
 import { searchByName } from '../../shared/bar/search';
+import { dotted } from '../../shared/documents/wording';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Hairline } from '../Card';
-import { joinFacts, productStrength } from '../products/labels';
+import { productStrength } from '../products/labels';
 import { Row } from '../Row';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
@@ -103,7 +104,7 @@ export function IngredientPicker({
             title={item.name}
             detail={
               item.entity === 'product'
-                ? joinFacts(
+                ? dotted(
                     productStrength(item, format),
                     format.productPrice(item) ?? 'No price',
                   )

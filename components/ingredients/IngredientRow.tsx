@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { useCosting } from '../../hooks/useCosting';
@@ -6,11 +7,11 @@ import { useFormFields } from '../../hooks/useFormFields';
 import { recipeFigures } from '../../shared/bar/figures';
 import type { Flag } from '../../shared/bar/flags';
 import { lineName } from '../../shared/bar/ingredients';
+import { dotted } from '../../shared/documents/wording';
 import { ENTRY_UNITS } from '../../shared/parsing/quantities';
 import { Badge } from '../Badge';
 import { FieldError } from '../Field';
 import { FlagBadges } from '../products/FlagBadges';
-import { joinFacts } from '../products/labels';
 import { QuantityField } from '../QuantityField';
 import { Text } from '../Text';
 import type { HasLineValues, LineValues } from './lineValues';
@@ -30,7 +31,9 @@ interface Props extends Place, FlagActions {
 }
 
 export function IngredientRow({ index, line, onPressName, ...actions }: Props) {
-  const { trigger } = useFormContext<HasLineValues>();
+  const { getValues, trigger } = useFormContext<HasLineValues>();
+  // A new row takes the cursor at once, and a late select-all would swallow the first digit.
+  const [isNew] = useState(() => !getValues(`lines.${index}.quantity.amount`));
   const name = lineName(line, useCosting().library);
   return (
     <View className="gap-1 py-2">
@@ -45,7 +48,7 @@ export function IngredientRow({ index, line, onPressName, ...actions }: Props) {
         </Pressable>
         <QuantityField
           hideLabel
-          selectTextOnFocus
+          selectTextOnFocus={!isNew}
           name={`lines.${index}.quantity`}
           label={`Amount of ${name}`}
           unitLabel={`Unit for ${name}`}
@@ -87,7 +90,7 @@ function LineFacts(place: Place) {
   const { strength, cost } = figures;
   const soft = strength.alcoholFree && !strength.trace;
   const costed = measured && !(cost.incomplete && cost.amount.isZero());
-  const facts = joinFacts(
+  const facts = dotted(
     strength.abv && (soft ? 'No alcohol' : format.abv(strength)),
     costed && format.cost(cost),
     !!place.line.atService && 'At service',

@@ -10,8 +10,8 @@ const formatWith = (decimalSeparator: string) =>
   createFormat({ tag: 'en-GB', decimalSeparator, unit: 'oz' });
 
 test.each([
-  ['1.5', 'oz', '1 1/2'],
-  ['0.166666667', 'piece', '1/6'],
+  ['1.5', 'oz', '1½'],
+  ['0.166666667', 'piece', '⅙'],
   ['0.33', 'oz', '0.33'],
   ['2', 'dash', '2'],
   ['22.5', 'ml', '22.5'],

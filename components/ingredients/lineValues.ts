@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { decimal, toStored } from '../../shared/bar/decimal';
 import type { Format } from '../../shared/bar/format';
 import type { FormFields } from '../../shared/parsing/formFields';
-import type { StoredQuantity } from '../../shared/parsing/quantities';
 import type { Line } from '../../shared/records/types';
+import { amountText } from '../amountText';
 import type { TypedQuantity } from '../QuantityField';
 
 /** What a line pours: a product, a prep, or free text with its own strength and allergens. */
@@ -31,23 +30,6 @@ export const linesSchema = (fields: FormFields) =>
       })
       .transform(({ line, quantity }): Line => ({ ...line, ...quantity })),
   );
-
-const DENOMINATORS = [2, 3, 4, 6, 8];
-
-/** As a bartender would type it: "1 1/2" oz and "1/6" of a lime, but "22.5" ml. */
-function amountText({ amount, unit }: StoredQuantity, format: Format): string {
-  const whole = decimal(amount).floor();
-  const part = decimal(amount).minus(whole);
-  const over = (under: number) => part.times(under).round();
-  const under = DENOMINATORS.find(candidate =>
-    part.eq(toStored(over(candidate).div(candidate))),
-  );
-  if (!under || part.isZero() || unit === 'ml' || unit === 'g') {
-    return format.field(amount);
-  }
-  const fraction = `${over(under)}/${under}`;
-  return whole.isZero() ? fraction : `${format.field(whole)} ${fraction}`;
-}
 
 export function lineValues(stored: Line, format: Format): LineValues {
   const { amount, unit, ...line } = stored;

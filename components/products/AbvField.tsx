@@ -12,7 +12,7 @@ export function AbvField({ autoFocus }: { autoFocus?: boolean }) {
       label="ABV %"
       placeholder="Unknown"
       keyboardType="decimal-pad"
-      selectTextOnFocus
+      selectTextOnFocus={!autoFocus}
       autoFocus={autoFocus}
       ref={field.ref}
       value={field.value}

@@ -5,9 +5,6 @@ import type { Product } from '../../shared/records/types';
 export const labelOf = (word: Category | Allergen) =>
   word.charAt(0).toUpperCase() + word.slice(1);
 
-export const joinFacts = (...facts: (string | false | null)[]) =>
-  facts.filter(Boolean).join(' · ');
-
 /** "40%" or "No alcohol"; null when the strength is unknown. */
 export function productStrength({ abv }: Product, format: Format) {
   if (abv === null) {

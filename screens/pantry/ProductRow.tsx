@@ -2,15 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import {
-  joinFacts,
-  labelOf,
-  productStrength,
-} from '../../components/products/labels';
+import { labelOf, productStrength } from '../../components/products/labels';
 import { Row } from '../../components/Row';
 import { SwipeRow } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../shared/documents/wording';
 import type { Product } from '../../shared/records/types';
 import { CategoryTile } from './CategoryTile';
 import { useDeleteProduct } from './useDeleteProduct';
@@ -34,7 +31,7 @@ export const ProductRow = memo(function ProductRow({
     >
       <Row
         title={name}
-        detail={joinFacts(labelOf(category), productStrength(product, format))}
+        detail={dotted(labelOf(category), productStrength(product, format))}
         leading={<CategoryTile category={category} />}
         trailing={
           <View className="max-w-[40%] items-end gap-0.5">

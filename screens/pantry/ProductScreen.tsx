@@ -62,9 +62,7 @@ export function ProductScreen({ navigation, route }: RouteProps<'Product'>) {
             icon={Trash}
             label="Delete product"
             tone="cherry"
-            onPress={async () =>
-              (await deleteProduct(product)) && navigation.goBack()
-            }
+            onPress={() => deleteProduct(product, navigation.goBack)}
           />
         </>
       }

@@ -1,15 +1,12 @@
 import { View } from 'react-native';
 import { RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import {
-  joinFacts,
-  labelOf,
-  productStrength,
-} from '../../components/products/labels';
+import { labelOf, productStrength } from '../../components/products/labels';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useSettings } from '../../hooks/useLibrary';
+import { dotted } from '../../shared/documents/wording';
 import type { Product } from '../../shared/records/types';
 import { CategoryTile } from './CategoryTile';
 import { ProductFigures } from './ProductFigures';
@@ -27,7 +24,7 @@ export function ProductSummary({ product }: { product: Product }) {
             {product.name}
           </Text>
           <Text tone="smoke">
-            {joinFacts(
+            {dotted(
               labelOf(product.category),
               productStrength(product, format),
               format.productSize(product),

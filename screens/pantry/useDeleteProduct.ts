@@ -7,14 +7,14 @@ import { usedIn } from '../../shared/bar/usage';
 import type { Product } from '../../shared/records/types';
 import { askToConfirm } from '../../stores/overlayStore';
 
-/** Asks first if the product is in use, and gives whether it was deleted. */
+/** Asks first if the product is in use. */
 export function useDeleteProduct() {
   const store = useLibraryStore();
   const commit = useCommit();
   const format = useFormat();
 
   return useCallback(
-    async (product: Product) => {
+    async (product: Product, onDeleted?: () => void) => {
       const { recipes, preps } = usedIn(product, store.getState().library);
       const uses = [
         recipes.length > 0 && format.count(recipes.length, 'recipe'),
@@ -28,12 +28,11 @@ export function useDeleteProduct() {
           confirmLabel: 'Convert to free text and delete',
           danger: true,
         }));
-      return (
-        agreed &&
-        commit(deleteIngredient(product, store.getState().library), {
-          undoable: `Deleted ${product.name}`,
-        })
-      );
+      const undoable = `Deleted ${product.name}`;
+      const { library } = store.getState();
+      if (agreed && commit(deleteIngredient(product, library), { undoable })) {
+        onDeleted?.();
+      }
     },
     [store, commit, format],
   );

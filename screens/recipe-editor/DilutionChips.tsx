@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Chip, ChipStrip } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { useFormat } from '../../hooks/useFormat';
 import {
   type DilutionSuggestion,
@@ -31,11 +31,7 @@ const Suggestion = memo(function Suggestion({
 
 export function DilutionChips() {
   const { undilutedAbv } = useDraftFigures().figures;
-  return (
-    <ChipStrip>
-      {suggestDilutions(undilutedAbv).map(suggestion => (
-        <Suggestion key={suggestion.technique} {...suggestion} />
-      ))}
-    </ChipStrip>
-  );
+  return suggestDilutions(undilutedAbv).map(suggestion => (
+    <Suggestion key={suggestion.technique} {...suggestion} />
+  ));
 }

@@ -50,7 +50,9 @@ export function RecipeFields() {
           />
           <ServesField />
         </View>
-        <DilutionChips />
+        <ChipStrip>
+          <DilutionChips />
+        </ChipStrip>
       </View>
       <View className="gap-1.5">
         <View className="flex-row gap-3">

@@ -1,0 +1,50 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, type Ref, useImperativeHandle } from 'react';
+import { Pressable } from 'react-native';
+import type { EntryUnit } from '../shared/parsing/quantities';
+import { showMenu } from '../stores/overlayStore';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  value: EntryUnit;
+  units: readonly EntryUnit[];
+  onChange(unit: EntryUnit): void;
+  /** Focusing it opens its menu. */
+  ref?: Ref<{ focus(): void }>;
+}
+
+const unitName = (unit: EntryUnit) => (unit === 'l' ? 'litre' : unit);
+
+/** Stands beside an amount field. */
+export const UnitButton = memo(function UnitButton({
+  label,
+  value,
+  units,
+  onChange,
+  ref,
+}: Props) {
+  const offerUnits = () =>
+    showMenu(
+      label,
+      units.map(unit => ({
+        label: unitName(unit),
+        selected: unit === value,
+        onPress: () => onChange(unit),
+      })),
+    );
+  useImperativeHandle(ref, () => ({ focus: offerUnits }));
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${unitName(value)}`}
+      onPress={offerUnits}
+      className="min-h-[46px] min-w-14 flex-row items-center justify-between gap-0.5 rounded-field border border-rim bg-card pl-2.5 pr-1.5 active:opacity-60"
+    >
+      <Text tone="stout">{value === 'barspoon' ? 'bsp' : unitName(value)}</Text>
+      <Icon of={ChevronDown} tone="smoke" size={14} />
+    </Pressable>
+  );
+});
