@@ -47,7 +47,7 @@ function MoreActions({ list }: { list: DrinkList }) {
         onPress: () => deleteRecord(list) && goBack(),
       },
     ]);
-  return <IconButton icon={Ellipsis} label="More actions" onPress={offer} />;
+  return <IconButton icon={Ellipsis} label="More" onPress={offer} />;
 }
 
 function OpenList({ list }: { list: DrinkList }) {

@@ -3,6 +3,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import type { MenuFigures } from '../../shared/bar/menus';
+import { COST_BASIS, costNote } from '../../shared/documents/wording';
 
 /** The foot of the menu's card. */
 export function MenuTotals({ figures }: { figures: MenuFigures }) {
@@ -22,7 +23,7 @@ export function MenuTotals({ figures }: { figures: MenuFigures }) {
         />
       </View>
       <Text variant="caption">
-        Ingredient cost only. VAT, labour and overheads are not deducted.
+        {COST_BASIS} {costNote(cost)}
       </Text>
     </View>
   );

@@ -34,12 +34,17 @@ export function useMenuPrices(listId: string) {
   );
   const [unsaved] = useState(() => new Map<string, string | null>());
 
+  const readList = useCallback(
+    () => store.getState().library.list.get(listId),
+    [listId, store],
+  );
+
   const write = useCallback(
     (prices: ReadonlyMap<string, string | null>, undoable?: string) => {
-      const list = store.getState().library.list.get(listId);
+      const list = readList();
       return !!list && commit([priceDrinks(list, prices)], { undoable });
     },
-    [commit, listId, store],
+    [commit, readList],
   );
 
   const save = useCallback(() => {
@@ -63,16 +68,18 @@ export function useMenuPrices(listId: string) {
 
   const pricing = useMemo((): Pricing => {
     const schema = optional(fields.price);
+    let editing: { recipeId: string; was: string | null } | undefined;
     const keepOnly = (keep: (entry: [string, TypedPrice]) => boolean) =>
       setTyped(all => new Map([...all].filter(keep)));
     return {
       type(recipeId, text) {
         const { success, data, error } = schema.safeParse(text);
-        if (success) {
-          unsaved.set(recipeId, data);
-        } else {
-          unsaved.delete(recipeId);
+        if (editing?.recipeId !== recipeId) {
+          const entry = readList()?.entries.find(({ id }) => id === recipeId);
+          editing = { recipeId, was: entry?.price ?? null };
         }
+        // A pause may have saved the start of what has turned out to be a bad price.
+        unsaved.set(recipeId, success ? data : editing.was);
         setTyped(all =>
           new Map(all).set(recipeId, {
             text,
@@ -81,17 +88,19 @@ export function useMenuPrices(listId: string) {
         );
       },
       finish() {
+        editing = undefined;
         save();
         keepOnly(([id, { error }]) => !!error || unsaved.has(id));
       },
       replace(prices, undoable) {
+        editing = undefined;
         save();
         if (unsaved.size === 0 && write(prices, undoable)) {
           keepOnly(([id]) => !prices.has(id));
         }
       },
     };
-  }, [fields, save, unsaved, write]);
+  }, [fields, readList, save, unsaved, write]);
 
   return { typed, pricing };
 }

@@ -12,7 +12,7 @@ const CLEAR: Dye = ['#D5E4E2', 0.12];
 
 /** The first match wins, so the particular comes before the general. */
 const DYES: [RegExp, ...Dye][] = [
-  [/espresso|coffee|kahlua|cold brew|\bcafe|stout|tia maria/, '#3A1F12', 14],
+  [/espresso|coffee|kahlua|cold brew|\bcafe|stout|tia maria/, '#562E16', 14],
   [/\bblue cura|curacao (blue|bleu)|butterfly pea/, '#1F9BDB', 14],
   [/violet|yvette|lavender|parfait amour/, '#9C8AD6', 10],
   [/cassis|\bmure|blackberr|blackcurrant|blueberr|sloe/, '#7E1F4B', 8],
@@ -33,7 +33,7 @@ const DYES: [RegExp, ...Dye][] = [
   ],
   [
     /\bcola\b|\bcoke\b|pepsi|fernet|amaro|averna|cynar|jagermeister/,
-    '#54280F',
+    '#622F12',
     4,
   ],
   [
