@@ -1,7 +1,12 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useFormat } from '../../hooks/useFormat';
 import type { Batch } from '../../shared/bar/scaling';
-import { bottlesNote, dotted, pourNote } from '../../shared/documents/wording';
+import {
+  bottlesNote,
+  dotted,
+  pourNote,
+  totalNote,
+} from '../../shared/documents/wording';
 import { RowCard } from '../Card';
 import { Section } from '../Section';
 import { MeasureRow, ScaledRow } from './ScaledRow';
@@ -23,6 +28,7 @@ export function BatchRows({ batch }: { batch: Batch }) {
         />
         <MeasureRow
           title="In the batch"
+          detail={totalNote(batch, format)}
           tone="smoke"
           amount={format.volume(batch.batchMl)}
         />

@@ -6,6 +6,7 @@ import { dotted, lineCost } from '../../shared/documents/wording';
 import { RowCard } from '../Card';
 import { FlagBadges } from '../products/FlagBadges';
 import { Text } from '../Text';
+import { Measure } from './Measure';
 
 const detailOf = ({ strength, product, prep }: LineFigures, format: Format) =>
   dotted(
@@ -34,9 +35,7 @@ export function SpecRows({ lines, onEdit }: Props) {
             aria-label={row.name}
             className="min-h-12 flex-row items-center gap-2.5 py-2.5"
           >
-            <Text variant="strong" tone="bitters" className="w-1/4">
-              {format.amount(row.line)}
-            </Text>
+            <Measure quantity={row.line} className="min-w-[25%] max-w-[40%]" />
             <View className="flex-1 gap-0.5">
               <Text variant="strong">{row.name}</Text>
               {!!detail && <Text variant="caption">{detail}</Text>}

@@ -8,12 +8,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { ActivityIndicator } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useCommit } from '../../hooks/useCommit';
+import { useDelete } from '../../hooks/useDelete';
 import { useExport } from '../../hooks/useExport';
 import { useLibrary } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { duplicateRecipe } from '../../shared/bar/changes';
 import { specSheet } from '../../shared/documents/specSheet';
-import { add, remove } from '../../shared/records/edits';
+import { add } from '../../shared/records/edits';
 import type { Recipe } from '../../shared/records/types';
 import { showMenu } from '../../stores/overlayStore';
 import { usePalette } from '../../theme/usePalette';
@@ -53,6 +54,7 @@ export function MoreButton({ recipe }: { recipe: Recipe }) {
   const navigation = useNavigation<RouteProps<'Recipe'>['navigation']>();
   const library = useLibrary();
   const commit = useCommit();
+  const deleteRecord = useDelete();
 
   function duplicate() {
     const copy = duplicateRecipe(recipe, library);
@@ -62,7 +64,7 @@ export function MoreButton({ recipe }: { recipe: Recipe }) {
   }
 
   function discard() {
-    if (commit([remove(recipe)], { undoable: `Deleted ${recipe.name}` })) {
+    if (deleteRecord(recipe)) {
       navigation.goBack();
     }
   }

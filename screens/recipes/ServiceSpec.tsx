@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { GlassTile } from '../../components/GlassTile';
+import { Measure } from '../../components/spec/Measure';
 import { Text } from '../../components/Text';
 import { useCosting } from '../../hooks/useCosting';
 import { useFormat } from '../../hooks/useFormat';
@@ -47,13 +48,7 @@ export function ServiceSpec({ recipe }: { recipe: Recipe }) {
             aria-label={`${format.amount(line)} ${name}`}
             className={`flex-row flex-wrap items-center gap-x-4 border-rim py-3.5 ${index > 0 ? 'border-t' : ''}`}
           >
-            <Text
-              variant="giant"
-              tone="bitters"
-              className="min-w-[44%] max-w-full"
-            >
-              {format.amount(line)}
-            </Text>
+            <Measure large quantity={line} className="min-w-[44%] max-w-full" />
             <View className="grow basis-[44%]">
               <Text variant="large">{name}</Text>
               {line.atService && (

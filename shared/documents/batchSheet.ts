@@ -10,6 +10,7 @@ import {
   costNotes,
   headlines,
   note,
+  passage,
   prose,
   section,
 } from './parts';
@@ -23,6 +24,7 @@ import {
   pourNote,
   strengthHeadline,
   strengthNote,
+  totalNote,
 } from './wording';
 
 /** `measured` is the column that the reader pours from. */
@@ -70,7 +72,7 @@ function batchTable(batch: Batch, context: PrintContext) {
     {
       look: 'total',
       cells: [
-        'In the batch',
+        withDetail('In the batch', totalNote(batch, format)),
         format.volume(batch.pourMl),
         format.volume(batch.batchMl),
         format.cost(cost),
@@ -82,7 +84,7 @@ function batchTable(batch: Batch, context: PrintContext) {
 function serviceSection(batch: Batch, context: PrintContext) {
   const pour = prose(pourNote(batch, context.format));
   return batch.atService.length === 0
-    ? section('To serve', pour)
+    ? passage('To serve', pour)
     : section('Add at service', [
         pour,
         table(
@@ -99,7 +101,7 @@ function methodSection(recipe: Recipe, batch: Batch) {
     note(
       'The batch already holds its water. Shaking or stirring it with ice adds more.',
     );
-  return section('Method', method && [method, diluted]);
+  return passage('Method', method && [method, diluted]);
 }
 
 export function batchSheet(

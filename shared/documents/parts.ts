@@ -2,7 +2,7 @@ import type { Cost } from '../bar/money';
 import type { Allergen } from '../records/enums';
 import type { PrintContext } from './document';
 import { type Content, html } from './html';
-import { type Headline, allergenNote, costNote } from './wording';
+import { COST_BASIS, type Headline, allergenNote, costNote } from './wording';
 
 interface Heading {
   /** Such as "Spec sheet". */
@@ -51,6 +51,13 @@ export const section = (title: string, content: Content) =>
     ${content}
   </section>`;
 
+/** A section of running text, with its title in the margin. */
+export const passage = (title: string, content: Content) =>
+  content &&
+  html`<div class="passage">
+    ${section(title, html`<div>${content}</div>`)}
+  </div>`;
+
 /** Keeps the line breaks that were typed. */
 export const prose = (text: string) =>
   text.trim() && html`<p class="prose">${text.trim()}</p>`;
@@ -59,12 +66,10 @@ export const note = (text: string | null | undefined) =>
   text && html`<p class="note">${text}</p>`;
 
 export const costNotes = (cost: Cost) =>
-  note(
-    `${costNote(cost)} Ingredient cost only. VAT, labour and overheads are not deducted.`,
-  );
+  note(`${costNote(cost)} ${COST_BASIS}`);
 
 export const allergenSection = (allergens: readonly Allergen[]) =>
-  section(
+  passage(
     'Allergens',
     allergens.length > 0
       ? html`<strong>${allergenNote(allergens)}</strong>`

@@ -7,6 +7,7 @@ import {
   costNotes,
   headlines,
   note,
+  passage,
   prose,
   section,
 } from './parts';
@@ -73,7 +74,7 @@ export function specSheet(recipe: Recipe, context: PrintContext) {
       specTable(figures, context),
       withCosts && costNotes(figures.cost),
     ]),
-    section('Method', prose(recipe.method)),
+    passage('Method', prose(recipe.method)),
     allergenSection(figures.allergens),
     note(recipe.sourceUrl && `Source: ${recipe.sourceUrl}`),
   ];

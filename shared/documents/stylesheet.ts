@@ -55,7 +55,7 @@ export const STYLESHEET = html`<style>
   }
   h2 {
     font-size: 14pt;
-    margin: 18pt 0 5pt;
+    margin: 15pt 0 3pt;
     break-after: avoid;
   }
   small,
@@ -67,6 +67,8 @@ export const STYLESHEET = html`<style>
   }
   small {
     display: block;
+    font-family: 'PlusJakartaSans-Regular', var(--fallback);
+    font-weight: 400;
   }
   article,
   tr,
@@ -88,7 +90,7 @@ export const STYLESHEET = html`<style>
     align-items: center;
     justify-content: space-between;
     gap: 16pt;
-    margin: 12pt 0;
+    margin: 8pt 0;
   }
   .title p {
     margin-top: 3pt;
@@ -97,15 +99,15 @@ export const STYLESHEET = html`<style>
   }
   .glass {
     flex: none;
-    width: 72pt;
-    height: 72pt;
+    width: 62pt;
+    height: 62pt;
     fill: none;
     stroke-linecap: round;
     stroke-linejoin: round;
   }
   .figures {
     display: flex;
-    padding: 10pt 0;
+    padding: 8pt 0;
     border: 1pt solid var(--rim);
     border-radius: 12pt;
     text-align: center;
@@ -126,13 +128,13 @@ export const STYLESHEET = html`<style>
   }
   th,
   td {
-    padding: 6pt 0 6pt 14pt;
+    padding: 4pt 0 4pt 14pt;
+    line-height: 1.3;
     border-bottom: 0.75pt solid var(--rim);
     text-align: left;
     vertical-align: baseline;
   }
   th {
-    padding-top: 2pt;
     font-weight: 400;
     white-space: nowrap;
   }
@@ -143,8 +145,14 @@ export const STYLESHEET = html`<style>
   td.name {
     color: var(--stout);
     font:
-      500 11.5pt/1.35 'PlusJakartaSans-Medium',
+      500 11.5pt/1.3 'PlusJakartaSans-Medium',
       var(--fallback);
+  }
+  .name small {
+    display: inline-block;
+  }
+  .name span {
+    margin-right: 4pt;
   }
   .amount,
   .figure {
@@ -174,9 +182,18 @@ export const STYLESHEET = html`<style>
     font-family: inherit;
     font-weight: inherit;
   }
+  .passage {
+    margin-top: 14pt;
+    padding-left: 88pt;
+    font-size: 11pt;
+  }
+  .passage h2 {
+    float: left;
+    margin: 0 0 0 -88pt;
+    line-height: 16pt;
+  }
   .prose {
     white-space: pre-wrap;
-    font-size: 11pt;
     orphans: 3;
     widows: 3;
   }
@@ -186,7 +203,8 @@ export const STYLESHEET = html`<style>
   .blanks {
     display: flex;
     gap: 18pt;
-    padding-top: 40pt;
+    padding-top: 28pt;
+    break-before: avoid;
   }
   .blanks small {
     flex: 1;

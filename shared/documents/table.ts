@@ -44,8 +44,6 @@ export function table(
   </table>`;
 }
 
-/** A cell's text with a smaller line under it. */
-export const withDetail = (text: string, detail: Content): Content => [
-  text,
-  detail && html`<small>${detail}</small>`,
-];
+/** A cell's text, followed by a smaller remark. */
+export const withDetail = (text: string, detail: Content): Content =>
+  detail ? html`<span>${text}</span> <small>${detail}</small>` : text;

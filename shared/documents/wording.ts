@@ -73,6 +73,12 @@ export const yieldNote = (
 export const pourNote = (batch: Batch, format: Format) =>
   `Pour ${format.volume(batch.pourMl)} of the batch for each drink${batch.atService.length > 0 ? ', then add:' : '.'}`;
 
+/** Accounts for a batch that is smaller than the total asked for. */
+export const totalNote = ({ totalMl, batchMl }: Batch, format: Format) =>
+  totalMl.gt(batchMl)
+    ? `${format.volume(totalMl)} with what is added at service`
+    : '';
+
 export function bottlesNote({ bottles }: ScaledLine, format: Format): string {
   if (!bottles) {
     return '';
@@ -93,6 +99,9 @@ export function strengthNote({ incomplete, alcoholFree, trace }: Strength) {
   }
   return alcoholFree ? 'Alcohol-free.' : '';
 }
+
+export const COST_BASIS =
+  'Ingredient cost only. VAT, labour and overheads are not deducted.';
 
 export const costNote = ({ incomplete, estimate }: Cost) =>
   [

@@ -1,14 +1,11 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { Pressable } from 'react-native';
-import { Field } from '../../../components/Field';
-import { Icon } from '../../../components/Icon';
+import { View } from 'react-native';
+import { Field, FieldError } from '../../../components/Field';
 import {
   AMOUNT_KEYBOARD,
   type TypedQuantity,
 } from '../../../components/QuantityField';
-import { Text } from '../../../components/Text';
+import { UnitButton } from '../../../components/UnitButton';
 import type { EntryUnit } from '../../../shared/parsing/quantities';
-import { showMenu } from '../../../stores/overlayStore';
 
 interface Props {
   label: string;
@@ -19,36 +16,29 @@ interface Props {
 }
 
 export function TargetField({ label, value, units, error, onChange }: Props) {
-  const pickUnit = () =>
-    showMenu(
-      'Unit',
-      units.map(unit => ({
-        label: unit,
-        selected: unit === value.unit,
-        onPress: () => onChange({ ...value, unit }),
-      })),
-    );
   return (
-    <Field
-      label={label}
-      value={value.amount}
-      onChangeText={amount => onChange({ ...value, amount })}
-      error={error}
-      keyboardType={AMOUNT_KEYBOARD}
-      autoCapitalize="none"
-      autoCorrect={false}
-      selectTextOnFocus
-      trailing={
-        <Pressable
-          role="button"
-          aria-label={`Unit: ${value.unit}`}
-          onPress={pickUnit}
-          className="min-h-11 min-w-11 flex-row items-center justify-end gap-1 active:opacity-60"
-        >
-          <Text>{value.unit}</Text>
-          <Icon of={ChevronDown} size={16} />
-        </Pressable>
-      }
-    />
+    <View className="gap-1">
+      <View className="flex-row items-end gap-1.5">
+        <Field
+          label={label}
+          value={value.amount}
+          onChangeText={amount => onChange({ ...value, amount })}
+          error={error}
+          hideError
+          keyboardType={AMOUNT_KEYBOARD}
+          autoCapitalize="none"
+          autoCorrect={false}
+          selectTextOnFocus
+          className="flex-1"
+        />
+        <UnitButton
+          label="Unit"
+          value={value.unit}
+          units={units}
+          onChange={unit => onChange({ ...value, unit })}
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
   );
 }
