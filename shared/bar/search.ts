@@ -12,9 +12,13 @@ export interface RecipeFilter {
   alcoholFree?: boolean;
 }
 
+const PUNCTUATED = /['.,()-]|[^\S ]| {2}/;
+
 /** "pimms" finds Pimm's, "vsop" finds V.S.O.P. and "st germain" finds St-Germain. */
 const unpunctuated = (folded: string) =>
-  folded.replace(/['.]/g, '').replace(/[\s,()-]+/g, ' ');
+  PUNCTUATED.test(folded)
+    ? folded.replace(/['.]/g, '').replace(/[\s,()-]+/g, ' ')
+    : folded;
 
 const searchName = memoByIdentity((record: Named) =>
   unpunctuated(foldedName(record)),
@@ -80,13 +84,20 @@ export function searchRecipes(
     : recipes;
 }
 
+function countSpellings(recipes: readonly Recipe[]) {
+  const counts = new Map<string, number>();
+  const count = (tag: string) => counts.set(tag, (counts.get(tag) ?? 0) + 1);
+  recipes.forEach(recipe => recipe.tags.forEach(count));
+  return counts;
+}
+
 const tagsIn = memoByIdentity(
   (recipes: Library['recipe']): readonly string[] => {
     const uses = new Map<string, { tag: string; count: number }>();
-    for (const tag of liveByName(recipes).flatMap(recipe => recipe.tags)) {
+    for (const [tag, count] of countSpellings(liveByName(recipes))) {
       const key = fold(tag);
       const use = uses.get(key) ?? { tag, count: 0 };
-      use.count++;
+      use.count += count;
       uses.set(key, use);
     }
     return [...uses]
