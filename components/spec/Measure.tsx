@@ -3,7 +3,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Quantity } from '../../shared/bar/units';
 import { Text } from '../Text';
 
-const BEFORE_A_WORD = / (?=[a-z]{4})/;
+const BEFORE_A_WORD = /\s(?=[a-z]{4})/;
 
 interface Props {
   quantity: Quantity;

@@ -85,12 +85,12 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
           />
         )}
       </Section>
+      <Allergens allergens={figures.allergens} />
       {!!method && (
         <Section title="Method">
           <Text selectable>{method}</Text>
         </Section>
       )}
-      <Allergens allergens={figures.allergens} />
       {recipe.tags.length > 0 && (
         <View
           role="group"

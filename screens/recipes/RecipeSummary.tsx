@@ -13,6 +13,8 @@ import {
 } from '../../shared/documents/wording';
 import type { Recipe } from '../../shared/records/types';
 
+const LONG_NAME = 28;
+
 interface Props {
   recipe: Recipe;
   figures: RecipeFigures;
@@ -28,7 +30,10 @@ export function RecipeSummary({ recipe, figures }: Props) {
       <View className="flex-row items-center gap-4">
         <GlassTile recipe={recipe} size={88} />
         <View className="flex-1 gap-1">
-          <Text variant="title" role="heading">
+          <Text
+            variant={recipe.name.length > LONG_NAME ? 'figure' : 'title'}
+            role="heading"
+          >
             {recipe.name}
           </Text>
           {!!serve && <Text tone="smoke">{serve}</Text>}

@@ -188,7 +188,8 @@ export const STYLESHEET = html`<style>
     font-size: 11pt;
   }
   .passage h2 {
-    float: left;
+    /* A float would come first in the PDF's reading order. */
+    height: 0;
     margin: 0 0 0 -88pt;
     line-height: 16pt;
   }

@@ -75,9 +75,7 @@ export const pourNote = (batch: Batch, format: Format) =>
 
 /** Accounts for a batch that is smaller than the total asked for. */
 export const totalNote = ({ totalMl, batchMl }: Batch, format: Format) =>
-  totalMl.gt(batchMl)
-    ? `${format.volume(totalMl)} with what is added at service`
-    : '';
+  totalMl.gt(batchMl) ? `out of ${format.volume(totalMl)} served` : '';
 
 export function bottlesNote({ bottles }: ScaledLine, format: Format): string {
   if (!bottles) {

@@ -52,9 +52,7 @@ test('a batch sheet prints the scaled amounts, the water and what waits for serv
   expect(pages).toHaveLength(1);
   expect(batch).toContain('Bourbon 2 bottles of 700 ml 50 ml 1,000 ml');
   expect(batch).toContain('Water 0% dilution 0 ml 0 ml');
-  expect(batch).toContain(
-    'In the batch 2,200 ml with what is added at service 95 ml 1,900 ml',
-  );
+  expect(batch).toContain('In the batch out of 2,200 ml served 95 ml 1,900 ml');
   expect(batch).not.toMatch(/egg white/i);
   expect(service).toMatch(/Pour 95 ml.*egg white.*15 ml 300 ml/i);
   expect(text).not.toContain('£');
@@ -85,7 +83,7 @@ test('a long method flows across pages, and names come out as typed', async ({
   expect(pages[0]).toContain(name);
   expect(pages[0]).toContain('Step 1:');
   expect(text).toContain('30 ml =SUM(A1)');
-  expect(text).toContain(steps.join(' '));
+  expect(text).toContain(`Method ${steps.join(' ')} Allergens`);
 });
 
 test.describe('in the United States', () => {

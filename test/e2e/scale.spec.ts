@@ -66,10 +66,7 @@ test.describe('in a stocked bar', () => {
     await openRecipe(page, 'Spritz');
     const sheet = await openScale(page);
     await expect(
-      spoken(
-        sheet,
-        'In the batch · 780 ml · 1,980 ml with what is added at service',
-      ),
+      spoken(sheet, 'In the batch · 780 ml · out of 1,980 ml served'),
     ).toBeVisible();
     await expect(sheet.getByText('Pour 78 ml of the batch')).toBeVisible();
     await expect(
