@@ -18,7 +18,7 @@ interface Props {
 const unitName = (unit: EntryUnit) => (unit === 'l' ? 'litre' : unit);
 
 /** Stands beside an amount field. */
-export const UnitButton = memo(function UnitButton({
+export const UnitButton = memo(function UnitMenuButton({
   label,
   value,
   units,

@@ -13,29 +13,35 @@ import { SizeField } from './SizeField';
 
 export interface ProductOpening {
   product: Product;
-  /** The field that the cursor starts in. */
+  /** The field that the cursor starts in. It comes first, where no keyboard covers it. */
   focus?: 'name' | 'abv' | 'size' | 'price';
 }
 
 /** Goes inside a FormProvider that holds the form from `useProductForm`. */
 export function ProductFields({ product, focus }: ProductOpening) {
   const { control } = useFormContext<ProductValues>();
+  const parts = [
+    <FormField
+      key="name"
+      control={control}
+      name="name"
+      label="Product name"
+      autoCorrect={false}
+      autoFocus={focus === 'name'}
+    />,
+    <CategoryChips key="category" />,
+    <AbvField key="abv" autoFocus={focus === 'abv'} />,
+    <SizeField key="size" autoFocus={focus === 'size'} />,
+    <PriceFields
+      key="price"
+      estimated={product.priceIsEstimate}
+      autoFocus={focus === 'price'}
+    />,
+  ];
   return (
     <>
-      <FormField
-        control={control}
-        name="name"
-        label="Product name"
-        autoCorrect={false}
-        autoFocus={focus === 'name'}
-      />
-      <CategoryChips />
-      <AbvField autoFocus={focus === 'abv'} />
-      <SizeField autoFocus={focus === 'size'} />
-      <PriceFields
-        estimated={product.priceIsEstimate}
-        autoFocus={focus === 'price'}
-      />
+      {parts.filter(part => part.key === focus)}
+      {parts.filter(part => part.key !== focus)}
       <AllergenChips />
       <FormField
         control={control}

@@ -1,32 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
-import { Hairline } from '../../components/Card';
 import { Chip, ChipStrip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { labelOf } from '../../components/products/labels';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useRecords } from '../../hooks/useLibrary';
-import { useResultList } from '../../hooks/useResultList';
 import type { RouteProps } from '../../navigation/types';
-import { searchByName } from '../../shared/bar/search';
 import { CATEGORIES, type Category } from '../../shared/records/enums';
 import type { Product } from '../../shared/records/types';
-import { ProductRow } from './ProductRow';
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: 16, paddingBottom: 24 },
-});
-
-const renderProduct = ({ item }: { item: Product }) => (
-  <ProductRow product={item} />
-);
+import { ProductList } from './ProductList';
 
 export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
   const products = useRecords('product');
@@ -76,18 +63,11 @@ function Shelves({ products }: { products: readonly Product[] }) {
       ),
     [products, chosen],
   );
-  const matches = useMemo(
-    () =>
-      searchByName(products, query).filter(
-        product => !chosen || product.category === chosen,
-      ),
-    [products, query, chosen],
-  );
-
-  function showAll() {
+  const settledQuery = useDeferredValue(query);
+  const showAll = useCallback(() => {
     setQuery('');
     setChosen(null);
-  }
+  }, []);
 
   return (
     <>
@@ -113,27 +93,7 @@ function Shelves({ products }: { products: readonly Product[] }) {
           ))}
         </ChipStrip>
       </View>
-      <FlashList
-        {...useResultList<Product>(`${chosen} ${query}`)}
-        data={matches}
-        renderItem={renderProduct}
-        keyExtractor={item => item.id}
-        ItemSeparatorComponent={Hairline}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <BlankSlate
-            icon={SearchX}
-            title="No products match"
-            message="Try another spelling or category."
-          >
-            <Button
-              label="Show all products"
-              look="secondary"
-              onPress={showAll}
-            />
-          </BlankSlate>
-        }
-      />
+      <ProductList query={settledQuery} category={chosen} onShowAll={showAll} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import type { Product } from '../../shared/records/types';
 import { CategoryTile } from './CategoryTile';
 import { useDeleteProduct } from './useDeleteProduct';
 
-export const ProductRow = memo(function ProductRow({
+export const ProductRow = memo(function SwipeableProduct({
   product,
 }: {
   product: Product;

@@ -9,7 +9,7 @@ import {
 import type { RecipeValues } from './recipeValues';
 import { useDraftFigures } from './useDraftFigures';
 
-const Suggestion = memo(function Suggestion({
+const Suggestion = memo(function SuggestionChip({
   technique,
   dilutionPct,
 }: DilutionSuggestion) {

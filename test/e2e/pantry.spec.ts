@@ -110,3 +110,20 @@ test('a new price reaches a recipe, and deleting the product leaves free text un
   await button(page, 'Undo').click();
   await expect(drink).toContainText('£2.50');
 });
+
+test('an unused product is swiped away without a question, and brought back', async ({
+  page,
+}) => {
+  await openApp(page);
+  await addProduct(page, GIN);
+  await button(page, 'Pantry').click();
+  const row = button(page, /^Gin/);
+  await row.hover();
+  const { y, height } = (await row.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(4, y + height / 2, { steps: 20 });
+  await page.mouse.up();
+  await expect(row).toBeHidden();
+  await button(page, 'Undo').click();
+  await expect(row).toContainText('£28.00');
+});

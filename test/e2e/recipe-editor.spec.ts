@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   draftLine,
+  draftPrep,
   draftProduct,
   draftRecipe,
 } from '../../shared/records/drafts';
@@ -244,6 +245,18 @@ test('a spirit measured by weight is flagged, and the flag offers the units', as
   await button(page, 'Measure by volume for ABV: Gin').click();
   await page.getByRole('radio', { name: 'ml' }).click();
   await expect(figure(page, '27% ABV')).toBeVisible();
+});
+
+test('a prep is poured like a product', async ({ page }) => {
+  const infusion = draftPrep({
+    name: 'Tea gin',
+    yieldMl: '560',
+    containerMl: '700',
+    lines: [draftLine({ pantryItemId: gin.id, amount: '700', unit: 'ml' })],
+  });
+  await openApp(page, { records: [gin, infusion] });
+  await addRecipe(page, { name: 'Teatime', lines: [['Tea gin', '50']] });
+  await expect(figure(page, '£2.50 per serve')).toBeVisible();
 });
 
 test.describe('in a bar that pours ounces', () => {
