@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SCREENS } from './navigation/screens';
+import { goTo, renderApp } from './test/support/renderApp';
+import { testDevice } from './test/support/testDevice';
+
+jest.useFakeTimers();
+
+/** Each route, its parameters, and something that only it shows. */
+const VISITS = [
+  ['Library', { screen: 'Recipes' }, 'Daiquiri'],
+  ['Library', { screen: 'Lists' }, /menu/i],
+  ['Library', { screen: 'Preps' }, /a litre|per litre/],
+  ['Recipe', { recipeId: 'sample-negroni' }, 'Service view'],
+  ['RecipeEditor', { recipeId: 'sample-negroni' }, 'Edit recipe'],
+  ['RecipeEditor', undefined, 'New recipe'],
+  ['Service', { listId: 'sample-menu' }, /^1 of \d+/],
+  ['Pantry', undefined, 'Spirit'],
+  ['Product', { productId: 'sample-gin' }, /Used in/],
+  ['ProductEditor', { productId: 'sample-gin' }, 'Edit product'],
+  ['List', { listId: 'sample-menu' }, /VAT, labour and overheads/],
+  ['ArrangeList', { listId: 'sample-menu' }, 'Negroni'],
+  ['Settings', undefined, 'Currency'],
+];
+
+test('every screen is visited', () => {
+  expect(new Set(VISITS.map(([name]) => name))).toEqual(
+    new Set(Object.keys(SCREENS)),
+  );
+});
+
+test.each(VISITS)('%s renders with %j', async (name, params, text) => {
+  await renderApp();
+  await goTo(name, params);
+  expect(screen.queryByText('This screen hit a problem')).toBeNull();
+  expect(await screen.findAllByText(text)).not.toHaveLength(0);
+});
+
+test('the splash goes once the library is on screen', async () => {
+  const device = testDevice();
+  await renderApp(device);
+  expect(device.splash.hide).toHaveBeenCalled();
+  expect(screen.getByRole('heading', { name: 'Recipes' })).toHaveStyle({
+    fontFamily: 'Fraunces-Bold',
+    color: '#1e1613',
+  });
+});
+
+test('a crash in one screen offers a way back', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await renderApp();
+  await goTo('Recipe', undefined);
+  expect(screen.getByText('This screen hit a problem')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Go back' }));
+  expect(screen.queryByText('This screen hit a problem')).toBeNull();
+  expect(screen.getByText('Daiquiri')).toBeOnTheScreen();
+});
