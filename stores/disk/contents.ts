@@ -13,7 +13,7 @@ export const clockSchema = z.object({
 });
 
 /** A record's place in the offline queue: each unsent path with the number of its change. */
-export const unsentSchema = z.record(z.string(), z.int());
+export const unsentSchema = z.compile(z.record(z.string(), z.int()));
 
 export type Clock = z.infer<typeof clockSchema>;
 export type Unsent = z.infer<typeof unsentSchema>;
