@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** A drink's picture: its glass, filled with the colour of what goes in it. */
-export const GlassTile = memo(function GlassTile({ recipe, size = 52 }: Props) {
+export const GlassTile = memo(({ recipe, size = 52 }: Props) => {
   const { well, oak } = usePalette();
   const tint = useStored(state => drinkTint(recipe, state.library));
   const { outline, liquid, sparkle } = glassShape(recipe.glass);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
 import { useStored } from '../hooks/useLibrary';
 import { recipeFigures } from '../shared/bar/figures';
+import { lineCost } from '../shared/documents/wording';
 import type { Recipe } from '../shared/records/types';
 import { Badge } from './Badge';
 import { CostMark } from './CostMark';
@@ -10,11 +11,7 @@ import { GlassTile } from './GlassTile';
 import { Text } from './Text';
 
 /** A drink at a glance. It has no press of its own: put it in a `SwipeRow` or a `Pressable`. */
-export const RecipeRow = memo(function RecipeRow({
-  recipe,
-}: {
-  recipe: Recipe;
-}) {
+export const RecipeRow = memo(({ recipe }: { recipe: Recipe }) => {
   const format = useFormat();
   const { lines, costPerServe, strength } = useStored(({ library, settings }) =>
     recipeFigures(recipe, { library, currency: settings.currency }),
@@ -32,14 +29,16 @@ export const RecipeRow = memo(function RecipeRow({
       </View>
       <View className="max-w-[45%] items-end">
         <Text variant="strong" tabular>
-          {format.cost(costPerServe)}
+          {lineCost(costPerServe, format)}
         </Text>
         <View className="items-end gap-0.5">
           {strength.alcoholFree ? (
             <Badge label="Alcohol-free" accent="mint" />
           ) : (
             <Text variant="caption" tabular>
-              {format.abv(strength)}
+              {strength.incomplete && !strength.abv?.gt(0)
+                ? 'ABV unknown'
+                : format.abv(strength)}
             </Text>
           )}
           <CostMark cost={costPerServe} />

@@ -13,11 +13,7 @@ import type { Recipe } from '../../shared/records/types';
 import { LibraryPage } from './LibraryPage';
 import { RecipeFilters } from './RecipeFilters';
 
-const RecipeResult = memo(function RecipeResult({
-  recipe,
-}: {
-  recipe: Recipe;
-}) {
+const RecipeResult = memo(({ recipe }: { recipe: Recipe }) => {
   const { navigate } = useNavigation();
   const deleteRecord = useDelete();
   return (

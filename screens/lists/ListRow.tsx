@@ -33,7 +33,7 @@ function PourCost({ menu }: { menu: DrinkList }) {
   );
 }
 
-export const ListRow = memo(function ListRow({ list }: { list: DrinkList }) {
+export const ListRow = memo(({ list }: { list: DrinkList }) => {
   const { navigate } = useNavigation();
   const deleteRecord = useDelete();
   const summary = useListSummary(list);

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { openSuggestions } from '../../shared/bar/listEdits';
 import type { MenuDrink } from '../../shared/bar/menus';
+import { lineCost } from '../../shared/documents/wording';
 import { ListedRow } from './ListedRow';
 import { PourCostBar, pourCostTone } from './PourCostBar';
 import type { Pricing, TypedPrice } from './useMenuPrices';
@@ -61,7 +62,7 @@ function TakeSuggestion({ drink, pricing }: Pick<Props, 'drink' | 'pricing'>) {
   ) : null;
 }
 
-export const MenuRow = memo(function MenuRow({ listId, ...props }: Props) {
+export const MenuRow = memo(({ listId, ...props }: Props) => {
   const format = useFormat();
   const { drink, typed } = props;
   const { recipe, cost, suggested, pourCostPct, overTarget } = drink;
@@ -108,8 +109,8 @@ export const MenuRow = memo(function MenuRow({ listId, ...props }: Props) {
           {recipe.name}
         </Text>
         <Text variant="caption">
-          Cost {format.cost(cost)}
-          {suggested && ` · suggested ${format.cost(suggested)}`}
+          Cost {lineCost(cost, format)}
+          {suggested && ` · suggested ${lineCost(suggested, format)}`}
         </Text>
         <CostMark cost={cost} />
       </View>

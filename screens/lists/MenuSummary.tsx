@@ -17,76 +17,73 @@ interface Props {
   onEditTarget(): void;
 }
 
-export const MenuSummary = memo(function MenuSummary({
-  figures,
-  targetPct,
-  pricing,
-  onEditTarget,
-}: Props) {
-  const format = useFormat();
-  const { drinks, pourCostPct, pricedCost, overTarget, overTargetCount } =
-    figures;
-  const costed = drinks.filter(drink => !drink.cost.incomplete);
-  const incomplete = drinks.length - costed.length;
-  const suggestions = openSuggestions(costed);
+export const MenuSummary = memo(
+  ({ figures, targetPct, pricing, onEditTarget }: Props) => {
+    const format = useFormat();
+    const { drinks, pourCostPct, pricedCost, overTarget, overTargetCount } =
+      figures;
+    const costed = drinks.filter(drink => !drink.cost.incomplete);
+    const incomplete = drinks.length - costed.length;
+    const suggestions = openSuggestions(costed);
 
-  const choice = (label: string, prices: Map<string, string>) => {
-    const counted = format.count(prices.size, 'drink');
+    const choice = (label: string, prices: Map<string, string>) => {
+      const counted = format.count(prices.size, 'drink');
+      return (
+        prices.size > 0 && {
+          label,
+          detail: `Changes ${counted}`,
+          onPress: () => pricing.replace(prices, `Priced ${counted}`),
+        }
+      );
+    };
+    const offerSuggestions = () =>
+      showMenu(
+        'Use suggested prices',
+        [
+          choice(
+            'For drinks with no price',
+            openSuggestions(costed.filter(drink => !drink.price)),
+          ),
+          choice('For the whole menu', suggestions),
+        ],
+        incomplete > 0
+          ? 'Drinks with an incomplete cost are left as they are, since their suggestions are too low.'
+          : undefined,
+      );
+
     return (
-      prices.size > 0 && {
-        label,
-        detail: `Changes ${counted}`,
-        onPress: () => pricing.replace(prices, `Priced ${counted}`),
-      }
-    );
-  };
-  const offerSuggestions = () =>
-    showMenu(
-      'Use suggested prices',
-      [
-        choice(
-          'For drinks with no price',
-          openSuggestions(costed.filter(drink => !drink.price)),
-        ),
-        choice('For the whole menu', suggestions),
-      ],
-      incomplete > 0
-        ? 'Drinks with an incomplete cost are left as they are, since their suggestions are too low.'
-        : undefined,
-    );
-
-  return (
-    <View className="gap-2">
-      <FigureStrip
-        figures={[
-          {
-            value: format.pourCost(pourCostPct, pricedCost.incomplete),
-            label: pricedCost.estimate ? 'pour cost, estimate' : 'pour cost',
-            accent: overTarget ? 'amber' : undefined,
-          },
-          { value: format.percent(targetPct), label: 'target' },
-          {
-            value: targetPct ? format.number(overTargetCount) : NO_FIGURE,
-            label: 'over target',
-            accent: overTargetCount > 0 ? 'amber' : undefined,
-          },
-        ]}
-      />
-      <ChipGroup>
-        <Chip
-          label={targetPct ? 'Change target' : 'Set a target'}
-          onPress={onEditTarget}
+      <View className="gap-2">
+        <FigureStrip
+          figures={[
+            {
+              value: format.pourCost(pourCostPct, pricedCost.incomplete),
+              label: pricedCost.estimate ? 'pour cost, estimate' : 'pour cost',
+              accent: overTarget ? 'amber' : undefined,
+            },
+            { value: format.percent(targetPct), label: 'target' },
+            {
+              value: targetPct ? format.number(overTargetCount) : NO_FIGURE,
+              label: 'over target',
+              accent: overTargetCount > 0 ? 'amber' : undefined,
+            },
+          ]}
         />
-        {suggestions.size > 0 && (
-          <Chip label="Use suggested prices" onPress={offerSuggestions} />
+        <ChipGroup>
+          <Chip
+            label={targetPct ? 'Change target' : 'Set a target'}
+            onPress={onEditTarget}
+          />
+          {suggestions.size > 0 && (
+            <Chip label="Use suggested prices" onPress={offerSuggestions} />
+          )}
+        </ChipGroup>
+        {incomplete > 0 && (
+          <Notice
+            accent="amber"
+            message={`${format.count(incomplete, 'drink has', 'drinks have')} an incomplete cost, so figures marked + are too low. Open a drink to fill its gaps.`}
+          />
         )}
-      </ChipGroup>
-      {incomplete > 0 && (
-        <Notice
-          accent="amber"
-          message={`${format.count(incomplete, 'drink has', 'drinks have')} an incomplete cost, so figures marked + are too low. Open a drink to fill its gaps.`}
-        />
-      )}
-    </View>
-  );
-});
+      </View>
+    );
+  },
+);

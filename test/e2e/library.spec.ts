@@ -1,5 +1,4 @@
-import { expect, openApp, restart, test } from './support';
-import { button } from './support/entry';
+import { button, expect, openApp, restart, test } from './support';
 import { openTab, rowOf, swipeLeft } from './support/library';
 
 test('an empty library says how to start', async ({ page }) => {

@@ -1,5 +1,4 @@
-import { expect, openApp, test } from './support';
-import { button } from './support/entry';
+import { button, expect, openApp, test } from './support';
 import { openList, rowOf, swipeLeft } from './support/library';
 import { openRecipe } from './support/recipeDetail';
 
@@ -54,6 +53,12 @@ test('a recipe joins a menu, and a list that is made on the spot', async ({
   await expect(
     page.getByRole('checkbox', { name: 'Tiki night' }),
   ).toBeChecked();
+  await button(page, 'New menu').click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('');
+  await page
+    .getByRole('dialog', { name: 'New menu' })
+    .getByLabel('Close')
+    .click();
   await button(page, 'Done').click();
   await button(page, 'Back').click();
   await openList(page, 'Tiki night');

@@ -2,12 +2,13 @@ import type { Page } from '@playwright/test';
 import {
   addProduct,
   addRecipe,
+  button,
+  figure,
   expect,
   openApp,
   restart,
   test,
 } from './support';
-import { button, figure } from './support/entry';
 import { addMenu, openList, rowOf } from './support/library';
 
 const priceOf = (page: Page, drink: string) =>

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, openApp, restart, test } from './support';
-import { button } from './support/entry';
+import { button, expect, openApp, restart, test } from './support';
 import { rowOf } from './support/library';
 
 async function pickEuros(page: Page) {
