@@ -41,7 +41,7 @@ export const UnitButton = memo(function UnitMenuButton({
       role="button"
       aria-label={`${label}: ${unitName(value)}`}
       onPress={offerUnits}
-      className="min-h-[46px] min-w-14 flex-row items-center justify-between gap-0.5 rounded-field border border-rim bg-card pl-2.5 pr-1.5 active:opacity-60"
+      className="min-h-[46px] min-w-[66px] flex-row items-center justify-between gap-0.5 rounded-field border border-rim bg-card pl-2 pr-1 active:opacity-60"
     >
       <Text tone="stout">{value === 'barspoon' ? 'bsp' : unitName(value)}</Text>
       <Icon of={ChevronDown} tone="smoke" size={14} />

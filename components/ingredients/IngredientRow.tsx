@@ -57,7 +57,7 @@ export function IngredientRow({ index, line, onPressName, ...actions }: Props) {
           onMistyped={() => trigger(`lines.${index}.quantity.amount`)}
           returnKeyType="done"
           align="right"
-          className="w-[70px]"
+          className="w-[66px]"
         />
       </View>
       <LineProblems index={index} line={line} {...actions} />

@@ -11,6 +11,8 @@ import type { Product } from '../../shared/records/types';
 import { CategoryTile } from './CategoryTile';
 import { ProductFigures } from './ProductFigures';
 
+const LONG_NAME = 30;
+
 /** Everything on a product's screen above the list of where it is used. */
 export function ProductSummary({ product }: { product: Product }) {
   const format = useFormat();
@@ -20,7 +22,10 @@ export function ProductSummary({ product }: { product: Product }) {
       <View className="flex-row items-center gap-4">
         <CategoryTile large category={product.category} />
         <View className="flex-1">
-          <Text variant="title" role="heading">
+          <Text
+            variant={product.name.length > LONG_NAME ? 'heading' : 'title'}
+            role="heading"
+          >
             {product.name}
           </Text>
           <Text tone="smoke">
