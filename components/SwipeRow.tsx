@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { memo, type ReactNode, useLayoutEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -31,6 +31,18 @@ const DELETE_AT = 120;
 const SETTLE = { duration: 160 };
 const styles = StyleSheet.create({ slider: { flexDirection: 'row' } });
 
+const Backdrop = memo(({ label }: { label: string }) => (
+  <View
+    aria-hidden
+    className="my-1.5 ml-3 w-full flex-row items-center gap-2 rounded-field bg-cherry pl-4"
+  >
+    <Icon of={Trash} tone="on-bitters" />
+    <Text variant="strong" tone="on-bitters">
+      {label}
+    </Text>
+  </View>
+));
+
 /** A row that opens on a tap, and is deleted by a swipe left, a long press or a screen reader's action. */
 export function SwipeRow({
   id,
@@ -49,21 +61,26 @@ export function SwipeRow({
     [offset],
   );
 
+  // Letting go of a mouse after a swipe also counts as a click, which comes before any timer.
+  const swiping = useSharedValue(false);
+  const release = (deletes: boolean) => {
+    setTimeout(() => swiping.set(false), 0);
+    if (deletes) {
+      onDelete();
+    }
+  };
+
   const swipe = Gesture.Pan()
     .activeOffsetX(-SLOP)
     .failOffsetY([-SLOP, SLOP])
     .onUpdate(({ translationX }) => {
+      swiping.set(true);
       offset.set(Math.min(translationX, -1));
     })
     .onEnd(({ translationX }, completed) => {
       offset.set(withTiming(0, SETTLE));
-      if (completed && translationX < -DELETE_AT) {
-        scheduleOnRN(onDelete);
-      }
+      scheduleOnRN(release, completed && translationX < -DELETE_AT);
     });
-
-  // Letting go of a mouse after a swipe also counts as a click.
-  const pressIfAtRest = () => offset.get() === 0 && onPress();
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -75,8 +92,9 @@ export function SwipeRow({
                 role="button"
                 accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
                 onAccessibilityAction={() => onDelete()}
-                onPress={pressIfAtRest}
+                onPress={() => swiping.get() || onPress()}
                 onLongPress={() =>
+                  swiping.get() ||
                   showMenu(name, [
                     {
                       label: deleteLabel,
@@ -94,15 +112,7 @@ export function SwipeRow({
             </View>
             {below}
           </View>
-          <View
-            aria-hidden
-            className="my-1.5 ml-3 w-full flex-row items-center gap-2 rounded-field bg-cherry pl-4"
-          >
-            <Icon of={Trash} tone="on-bitters" />
-            <Text variant="strong" tone="on-bitters">
-              {deleteLabel}
-            </Text>
-          </View>
+          <Backdrop label={deleteLabel} />
         </Animated.View>
       </View>
     </GestureDetector>

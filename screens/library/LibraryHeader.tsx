@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Martini from 'lucide-react-native/icons/martini';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -10,7 +11,7 @@ import { showMenu } from '../../stores/overlayStore';
 import { KIND_ICONS } from '../lists/kindIcons';
 import { NewListSheet } from '../lists/NewListSheet';
 
-export function LibraryHeader({ title }: { title: string }) {
+export const LibraryHeader = memo(({ title }: { title: string }) => {
   const { navigate } = useNavigation();
   const [listForm, startList] = useNewList();
   const offerAdditions = () =>
@@ -51,4 +52,4 @@ export function LibraryHeader({ title }: { title: string }) {
       <NewListSheet {...listForm} />
     </View>
   );
-}
+});

@@ -48,7 +48,13 @@ export function RecipesTab() {
       searchLabel="Search drinks or ingredients"
       filter={filter}
       onFilter={setFilter}
-      chips={<RecipeFilters filter={filter} onChange={setFilter} />}
+      chips={
+        <RecipeFilters
+          tag={filter.tag}
+          alcoholFree={filter.alcoholFree}
+          onChange={setFilter}
+        />
+      }
       results={results}
       renderItem={renderRecipe}
       welcome={

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -9,7 +10,7 @@ const SHORTCUTS = [{ route: 'Pantry', icon: BottleWine }] as const;
 
 const LAYOUT = SHORTCUTS.length > 2 ? 'gap-1' : 'flex-row gap-2';
 
-export function Shortcuts() {
+export const Shortcuts = memo(() => {
   const { navigate } = useNavigation();
   return (
     <View className="flex-row gap-2">
@@ -28,4 +29,4 @@ export function Shortcuts() {
       ))}
     </View>
   );
-}
+});
