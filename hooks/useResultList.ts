@@ -1,8 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
-/** Rows drawn beyond the screen are redrawn on every keystroke, so keep them few. */
-const UNSEEN_PX = 150;
 const NO_ANCHOR = { disabled: true };
 /** Every keystroke redraws the rows beyond the screen's edge too, so they are kept few. */
 const DRAW_DISTANCE = 150;
@@ -15,7 +13,6 @@ export function useResultList<Item>(search: unknown) {
   }, [search]);
   return {
     ref,
-    drawDistance: UNSEEN_PX,
     drawDistance: DRAW_DISTANCE,
     maintainVisibleContentPosition: NO_ANCHOR,
     keyboardShouldPersistTaps: 'handled',
