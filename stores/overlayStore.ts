@@ -110,8 +110,18 @@ export const askToConfirm = ({ confirmLabel, danger, ...question }: Question) =>
     }),
   );
 
-export const showToast = (toast: Toast | null) =>
+const GLANCE_MS = 3_000;
+const READ_AND_ACT_MS = 9_000;
+let toastTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function showToast(toast: Toast | null) {
+  clearTimeout(toastTimer);
   useOverlays.setState({ toast });
+  if (toast) {
+    const stays = toast.action || toast.failed ? READ_AND_ACT_MS : GLANCE_MS;
+    toastTimer = setTimeout(() => showToast(null), stays);
+  }
+}
 
 export const messageOf = (error: unknown) =>
   error instanceof Error && error.message

@@ -7,8 +7,6 @@ import { lift } from '../../theme/shadows';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
-const GLANCE_MS = 3_000;
-const READ_AND_ACT_MS = 9_000;
 /** Clears the tab bar, and a screen's footer buttons. */
 const CLEARANCE = 84;
 
@@ -17,13 +15,8 @@ export function ToastBar({ toast }: { toast: Toast }) {
   const { message, failed, action } = toast;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      () => showToast(null),
-      toast.action || toast.failed ? READ_AND_ACT_MS : GLANCE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   return (
     <View
