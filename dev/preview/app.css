@@ -4,6 +4,13 @@ body {
   overflow: hidden;
 }
 
+/* Font hinting on Linux squeezes the spaces between words. */
+body,
+input,
+textarea {
+  text-rendering: geometricPrecision;
+}
+
 #root {
   display: flex;
   flex-direction: column;
