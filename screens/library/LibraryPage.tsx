@@ -19,6 +19,7 @@ interface Props<Item> {
   searchLabel: string;
   filter: RecipeFilter;
   onFilter(filter: RecipeFilter): void;
+  onSearchFocus?(): void;
   /** More ways to filter, under the search field. */
   chips?: ReactNode;
   results: readonly Item[];
@@ -37,6 +38,7 @@ export function LibraryPage<Item extends { id: string }>({
   searchLabel,
   filter,
   onFilter,
+  onSearchFocus,
   chips,
   results,
   renderItem,
@@ -71,6 +73,7 @@ export function LibraryPage<Item extends { id: string }>({
                 <>
                   <SearchField
                     label={searchLabel}
+                    onFocus={onSearchFocus}
                     value={filter.query ?? ''}
                     onChangeText={query => onFilter({ ...filter, query })}
                   />

@@ -8,7 +8,11 @@ import { RecipeRow } from '../../components/RecipeRow';
 import { SwipeRow } from '../../components/SwipeRow';
 import { useDelete } from '../../hooks/useDelete';
 import { useLibrary, useRecords } from '../../hooks/useLibrary';
-import { type RecipeFilter, searchRecipes } from '../../shared/bar/search';
+import {
+  indexRecipes,
+  type RecipeFilter,
+  searchRecipes,
+} from '../../shared/bar/search';
 import type { Recipe } from '../../shared/records/types';
 import { LibraryPage } from './LibraryPage';
 import { RecipeFilters } from './RecipeFilters';
@@ -48,6 +52,7 @@ export function RecipesTab() {
       searchLabel="Search drinks or ingredients"
       filter={filter}
       onFilter={setFilter}
+      onSearchFocus={() => setTimeout(() => indexRecipes(library), 0)}
       chips={
         <RecipeFilters
           tag={filter.tag}

@@ -23,16 +23,61 @@ const unpunctuated = (folded: string) =>
 const searchName = memoByIdentity((record: Named) =>
   unpunctuated(foldedName(record)),
 );
-const searchFreeText = memoByIdentity((line: Line) =>
-  unpunctuated(fold(line.freeText ?? '')),
-);
 const foldedTags = memoByIdentity((recipe: Recipe) => recipe.tags.map(fold));
 
-/** Names that start with the query, then names that hold every word, then matches that needed `alsoHolds`. */
-function ranked<R extends Named>(
+/** A record as it is searched: `text` is its name, then anything else that finds it. */
+interface Entry<R> {
+  record: R;
+  text: string;
+  nameLength: number;
+}
+
+function entryOf<R extends Named>(record: R, more: string[] = []): Entry<R> {
+  const name = searchName(record);
+  return { record, text: [name, ...more].join('\n'), nameLength: name.length };
+}
+
+let lastIndex:
+  | {
+      library: Library;
+      entryFor(recipe: Recipe): Entry<Recipe>;
+      entries: Entry<Recipe>[];
+    }
+  | undefined;
+
+/** Kept from one search to the next. Calling it ahead of time spares the first keystroke the work. */
+export function indexRecipes(library: Library): Entry<Recipe>[] {
+  const last = lastIndex;
+  const sameIngredients =
+    last?.library.product === library.product &&
+    last.library.prep === library.prep;
+  if (sameIngredients && last.library.recipe === library.recipe) {
+    return last.entries;
+  }
+  const textOf = (line: Line) => {
+    const ingredient = ingredientOf(line, library);
+    return ingredient
+      ? searchName(ingredient)
+      : unpunctuated(fold(line.freeText ?? ''));
+  };
+  const entryFor = sameIngredients
+    ? last.entryFor
+    : memoByIdentity((recipe: Recipe) =>
+        entryOf(recipe, recipe.lines.map(textOf)),
+      );
+  lastIndex = {
+    library,
+    entryFor,
+    entries: liveByName(library.recipe).map(entryFor),
+  };
+  return lastIndex.entries;
+}
+
+/** Names that start with the query, then names that hold every word, then the other matches. */
+function ranked<R>(
   records: readonly R[],
   query: string,
-  alsoHolds?: (record: R, word: string) => boolean,
+  entries: () => readonly Entry<R>[],
 ): readonly R[] {
   const phrase = unpunctuated(fold(query)).trim();
   if (!phrase) {
@@ -42,39 +87,41 @@ function ranked<R extends Named>(
   const starting: R[] = [];
   const named: R[] = [];
   const others: R[] = [];
-  records.forEach(record => {
-    const name = searchName(record);
-    if (words.every(word => name.includes(word))) {
-      (name.startsWith(phrase) ? starting : named).push(record);
-    } else if (
-      alsoHolds &&
-      words.every(word => name.includes(word) || alsoHolds(record, word))
-    ) {
-      others.push(record);
+  const matches = words.reduce(
+    (found, word) => found.filter(entry => entry.text.includes(word)),
+    entries(),
+  );
+  matches.forEach(({ record, text, nameLength }) => {
+    if (text.startsWith(phrase)) {
+      starting.push(record);
+    } else {
+      (words.every(word => text.indexOf(word) < nameLength)
+        ? named
+        : others
+      ).push(record);
     }
   });
   return starting.concat(named, others);
 }
 
+const nameEntries = memoByIdentity((records: readonly Named[]) =>
+  records.map(record => entryOf(record)),
+);
+
 /** Ignores case and accents, and takes words in any order. A blank query gives the same array back. */
 export const searchByName = <R extends Named>(
   records: readonly R[],
   query: string,
-) => ranked(records, query);
+) => ranked(records, query, () => nameEntries(records) as Entry<R>[]);
 
 /** By name or ingredient: name matches first, each group from A to Z. */
 export function searchRecipes(
   library: Library,
   { query = '', tag, alcoholFree }: RecipeFilter,
 ): readonly Recipe[] {
-  const hasIngredient = (recipe: Recipe, word: string) =>
-    recipe.lines.some(line => {
-      const ingredient = ingredientOf(line, library);
-      return (
-        ingredient ? searchName(ingredient) : searchFreeText(line)
-      ).includes(word);
-    });
-  let recipes = ranked(liveByName(library.recipe), query, hasIngredient);
+  let recipes = ranked(liveByName(library.recipe), query, () =>
+    indexRecipes(library),
+  );
   if (tag) {
     const wanted = fold(tag);
     recipes = recipes.filter(recipe => foldedTags(recipe).includes(wanted));
