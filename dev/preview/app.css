@@ -33,6 +33,7 @@ textarea {
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+  contain: strict;
 }
 
 #splash {
