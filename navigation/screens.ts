@@ -1,5 +1,8 @@
+import { duplicateRoutes } from '../screens/duplicates/routes';
+import { eventRoutes } from '../screens/events/routes';
 import { listRoutes } from '../screens/lists/routes';
 import { pantryRoutes } from '../screens/pantry/routes';
+import { prepRoutes } from '../screens/preps/routes';
 import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
 import { recipeRoutes } from '../screens/recipes/routes';
 import { settingsRoutes } from '../screens/settings/routes';
@@ -11,5 +14,8 @@ export const SCREENS = {
   ...recipeEditorRoutes,
   ...listRoutes,
   ...pantryRoutes,
+  ...duplicateRoutes,
+  ...prepRoutes,
+  ...eventRoutes,
   ...settingsRoutes,
 };

@@ -17,6 +17,13 @@ export type RootRoutes = {
   ProductEditor: { productId?: string } | undefined;
   List: { listId: string };
   ArrangeList: { listId: string };
+  Duplicates: undefined;
+  Prep: { prepId: string };
+  PrepEditor: { prepId?: string } | undefined;
+  Events: undefined;
+  Event: { eventId: string };
+  /** `listId` starts a new event from that menu. */
+  EventEditor: { eventId?: string; listId?: string } | undefined;
   Settings: undefined;
 };
 
