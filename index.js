@@ -4,6 +4,8 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
 import { browser } from './services/device/browser';
+import { DatePicker } from './services/device/DatePicker';
+import { files } from './services/device/files';
 import { readLocale } from './services/device/locale';
 import { network } from './services/device/network';
 import { pdf } from './services/device/pdf';
@@ -17,6 +19,8 @@ const services = {
   locale: readLocale(),
   network,
   pdf,
+  files,
+  DatePicker,
   shareSheet,
   browser,
   splash,

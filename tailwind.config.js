@@ -11,7 +11,7 @@ module.exports = {
     relative: true,
     files: [
       './App.tsx',
-      './{components,navigation,screens,theme}/**/*.{ts,tsx}',
+      './{components,navigation,screens,services,theme}/**/*.{ts,tsx}',
     ],
   },
   presets: [require('nativewind/preset')],

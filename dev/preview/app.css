@@ -100,3 +100,14 @@ textarea {
   transform: translateX(-50%) scale(var(--fit));
   transform-origin: top;
 }
+
+input[type='date'] {
+  flex: 1;
+  min-height: 44px;
+  background: none;
+  color: var(--stout);
+  color-scheme: light dark;
+  font:
+    16px PlusJakartaSans-Regular,
+    sans-serif;
+}

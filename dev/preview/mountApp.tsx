@@ -2,6 +2,8 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import type { DeviceStorage } from '../../services/device/types';
 import { browser } from './device/browser';
+import { DatePicker } from './device/DatePicker';
+import { files } from './device/files';
 import { locale } from './device/locale';
 import { network } from './device/network';
 import { pdf } from './device/pdf';
@@ -15,6 +17,8 @@ export function mountApp(storage: DeviceStorage) {
     locale,
     network,
     pdf,
+    files,
+    DatePicker,
     shareSheet,
     browser,
     splash,

@@ -19,6 +19,10 @@ export function safeFileName(text: string, extension: string): string {
   return `${stem || 'Pourbook'}${suffix}`;
 }
 
+/** The same, for text that ends in its own extension. */
+export const safeFullName = (text: string) =>
+  safeFileName(text, text.slice(text.lastIndexOf('.') + 1));
+
 function trimEnds(text: string): string {
   return text.replace(/^[. ]+|[. ]+$/g, '');
 }

@@ -1,7 +1,7 @@
-import { nanoid } from 'nanoid';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { exportedFile } from './exportedFile';
 import { safeFileName } from './fileName';
 import { androidPrintOptions, iosPrintOptions } from './printOptions';
 import type { PdfMaker } from './types';
@@ -12,17 +12,10 @@ const printOptions =
 const printNow: PdfMaker['print'] = async ({ html, fileName, paper }) => {
   // Android would add random digits to a name given here, so the file is renamed afterwards.
   const { filePath } = await generatePDF(printOptions(html, paper));
-  // The cache is the only private folder that Android's share sheet may read. A folder for each
-  // export keeps a later one from replacing a file that a mail app has yet to send.
-  const folder = `${BlobUtil.fs.dirs.CacheDir}/exports/${nanoid()}`;
-  const name = safeFileName(fileName, 'pdf');
-  await BlobUtil.fs.mkdir(folder);
-  await BlobUtil.fs.mv(filePath, `${folder}/${name}`);
-  return {
-    uri: `file://${encodeURI(folder)}/${encodeURIComponent(name)}`,
-    name,
-    mimeType: 'application/pdf',
-  };
+  return exportedFile(
+    { name: safeFileName(fileName, 'pdf'), mimeType: 'application/pdf' },
+    path => BlobUtil.fs.mv(filePath, path),
+  );
 };
 
 let lastJob: Promise<unknown> = Promise.resolve();

@@ -1,3 +1,5 @@
+import type { ComponentType, ReactNode } from 'react';
+
 /** Synchronous text storage. A write that fails throws. */
 export interface KeyValueStore {
   get(key: string): string | undefined;
@@ -35,6 +37,22 @@ export interface PdfMaker {
   }): Promise<LocalFile>;
 }
 
+export interface FileWriter {
+  write(file: {
+    fileName: string;
+    mimeType: string;
+    bytes: Uint8Array;
+  }): Promise<LocalFile>;
+}
+
+export interface DatePickerProps {
+  label: string;
+  value: Date;
+  onChange(date: Date): void;
+  /** The date in words, for a system whose picker doesn't show it. */
+  children: ReactNode;
+}
+
 export interface ShareSheet {
   /** Resolves when the sheet closes, also if the user cancelled. */
   shareFile(file: LocalFile): Promise<void>;
@@ -59,6 +77,8 @@ export interface DeviceServices {
   locale: DeviceLocale;
   network: NetworkState;
   pdf: PdfMaker;
+  files: FileWriter;
+  DatePicker: ComponentType<DatePickerProps>;
   shareSheet: ShareSheet;
   browser: InAppBrowser;
   splash: Splash;

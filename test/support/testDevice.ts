@@ -26,6 +26,14 @@ export const testDevice = (
       mimeType: 'application/pdf',
     })),
   },
+  files: {
+    write: jest.fn(async ({ fileName, mimeType }) => ({
+      uri: 'file:///exported',
+      name: fileName,
+      mimeType,
+    })),
+  },
+  DatePicker: ({ children }) => children,
   shareSheet: { shareFile: jest.fn(async () => {}) },
   browser: { open: jest.fn(async () => {}) },
   splash: { hide: jest.fn() },

@@ -49,5 +49,11 @@ function showViewer(file: LocalFile, onClose: () => void) {
 }
 
 export const shareSheet: ShareSheet = {
-  shareFile: file => new Promise(resolve => showViewer(file, resolve)),
+  async shareFile(file) {
+    if (file.mimeType === 'text/html') {
+      await new Promise<void>(resolve => showViewer(file, resolve));
+    } else {
+      element('a', { href: file.uri, download: file.name }).click();
+    }
+  },
 };
