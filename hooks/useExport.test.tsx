@@ -7,6 +7,8 @@ import { showToast, useOverlays } from '../stores/overlayStore';
 import { testDevice } from '../test/support/testDevice';
 import { useExport } from './useExport';
 
+jest.useFakeTimers();
+
 async function startExport(services: Partial<DeviceServices>) {
   const device = testDevice(services);
   const wrapper = ({ children }: { children: ReactNode }) => (
@@ -17,6 +19,7 @@ async function startExport(services: Partial<DeviceServices>) {
   const { result } = renderHook(useExport, { wrapper });
   await act(async () => {
     result.current.exportPdf(() => ({ title: 'Negroni', html: '<p></p>' }));
+    await jest.advanceTimersByTimeAsync(100);
   });
   return result;
 }

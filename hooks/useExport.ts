@@ -1,27 +1,34 @@
 import { useState } from 'react';
 import { useDevice } from '../contexts/DeviceContext';
+import type { LocalFile } from '../services/device/types';
 import type { Printable, PrintContext } from '../shared/documents/document';
 import { paperFor } from '../shared/documents/paper';
+import type { Spreadsheet } from '../shared/documents/spreadsheet';
 import { messageOf, showToast } from '../stores/overlayStore';
 import { useCosting } from './useCosting';
 import { useFormat } from './useFormat';
 
-/** Builds a document, prints it to a PDF and hands that to the share sheet. */
+const XLSX_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+const afterNextFrame = () =>
+  new Promise<void>(resolve =>
+    requestAnimationFrame(() => setTimeout(resolve, 0)),
+  );
+
+/** Builds a document, makes a PDF or a spreadsheet of it and hands that to the share sheet. */
 export function useExport() {
-  const { pdf, shareSheet, locale } = useDevice();
+  const { pdf, files, shareSheet, locale } = useDevice();
   const costing = useCosting();
   const format = useFormat();
   const [exporting, setExporting] = useState(false);
 
-  async function exportPdf(build: (context: PrintContext) => Printable) {
+  async function share(make: (context: PrintContext) => Promise<LocalFile>) {
     setExporting(true);
     try {
-      const { title, html } = build({ costing, format, printedOn: new Date() });
-      const file = await pdf.print({
-        html,
-        fileName: title,
-        paper: paperFor(locale.region),
-      });
+      // Building a long book holds the thread, so the busy state is drawn first.
+      await afterNextFrame();
+      const file = await make({ costing, format, printedOn: new Date() });
       await shareSheet.shareFile(file);
     } catch (error) {
       showToast({
@@ -33,5 +40,26 @@ export function useExport() {
     }
   }
 
-  return { exportPdf, exporting };
+  const exportPdf = (build: (context: PrintContext) => Printable) =>
+    share(context => {
+      const { title, html } = build(context);
+      return pdf.print({
+        html,
+        fileName: title,
+        paper: paperFor(locale.region),
+      });
+    });
+
+  const exportSheet = (build: (context: PrintContext) => Spreadsheet) =>
+    share(async context => {
+      const spreadsheet = build(context);
+      const { workbookBytes } = await import('../shared/documents/workbook');
+      return files.write({
+        fileName: `${spreadsheet.title}.xlsx`,
+        mimeType: XLSX_TYPE,
+        bytes: workbookBytes(spreadsheet),
+      });
+    });
+
+  return { exportPdf, exportSheet, exporting };
 }

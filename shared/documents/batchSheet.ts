@@ -104,11 +104,8 @@ function methodSection(recipe: Recipe, batch: Batch) {
   return passage('Method', method && [method, diluted]);
 }
 
-export function batchSheet(
-  recipe: Recipe,
-  batch: Batch,
-  context: PrintContext,
-) {
+/** One batch, to set inside any document. */
+export function batchPage(recipe: Recipe, batch: Batch, context: PrintContext) {
   const { costing, format, withCosts } = context;
   const parts = [
     recipeHeading('Batch sheet', recipe, context),
@@ -126,8 +123,11 @@ export function batchSheet(
     allergenSection(allergensIn(recipe.lines, costing.library)),
     blanks('Batched by', 'Batched on', 'Use by'),
   ];
-  return printable(
-    `${recipe.name} batch sheet`,
-    html`<article>${parts}</article>`,
-  );
+  return html`<article>${parts}</article>`;
 }
+
+export const batchSheet = (
+  recipe: Recipe,
+  batch: Batch,
+  context: PrintContext,
+) => printable(`${recipe.name} batch sheet`, batchPage(recipe, batch, context));

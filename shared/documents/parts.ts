@@ -1,3 +1,4 @@
+import { writtenDate } from '../bar/calendar';
 import type { Cost } from '../bar/money';
 import type { Allergen } from '../records/enums';
 import type { PrintContext } from './document';
@@ -16,11 +17,7 @@ export function heading(
   { kind, title, subtitle, picture }: Heading,
   { format, printedOn }: PrintContext,
 ) {
-  const date = printedOn.toLocaleDateString(format.tag, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
+  const date = writtenDate(printedOn, format.tag);
   return html`<header>
     <div class="masthead">
       <span class="kind">${kind}</span> <span>${date}</span>
@@ -34,6 +31,23 @@ export function heading(
     </div>
   </header>`;
 }
+
+/** A title page. Set it first in `pages`. */
+export const cover = (
+  { kind, title, subtitle, picture }: Heading,
+  { format, printedOn }: PrintContext,
+) =>
+  html`<header class="cover">
+    <div class="shelf">${picture}</div>
+    <p class="kind">${kind}</p>
+    <h1>${title}</h1>
+    <p>${subtitle}</p>
+    <small>Printed ${writtenDate(printedOn, format.tag)}</small>
+  </header>`;
+
+/** Starts each part on a new page, and leaves out those with no content. */
+export const pages = (parts: readonly Content[]) =>
+  parts.map(part => part && html`<div class="page">${part}</div>`);
 
 const headline = ({ value, label, accent }: Headline) =>
   html`<div><b>${value}</b> <small class="${accent}">${label}</small></div>`;

@@ -6,7 +6,7 @@ import { html } from './html';
 import { heading } from './parts';
 import { dotted } from './wording';
 
-function glassPicture(recipe: Recipe, library: Library) {
+export function glassPicture(recipe: Recipe, library: Library) {
   const { outline, liquid, sparkle } = glassShape(recipe.glass);
   const viewBox = `0 0 ${GLASS_CANVAS} ${GLASS_CANVAS}`;
   return html`<svg class="glass" viewBox="${viewBox}" aria-hidden="true">

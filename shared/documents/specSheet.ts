@@ -58,11 +58,16 @@ function specTable(
   );
 }
 
-export function specSheet(recipe: Recipe, context: PrintContext) {
+/** One spec, to set inside any document. */
+export function specPage(
+  recipe: Recipe,
+  context: PrintContext,
+  kind = 'Spec sheet',
+) {
   const { costing, format, withCosts } = context;
   const figures = recipeFigures(recipe, costing);
   const parts = [
-    recipeHeading('Spec sheet', recipe, context),
+    recipeHeading(kind, recipe, context),
     headlines([
       strengthHeadline(figures.strength, format),
       volumeHeadline(recipe, figures, format),
@@ -78,8 +83,8 @@ export function specSheet(recipe: Recipe, context: PrintContext) {
     allergenSection(figures.allergens),
     note(recipe.sourceUrl && `Source: ${recipe.sourceUrl}`),
   ];
-  return printable(
-    `${recipe.name} spec sheet`,
-    html`<article>${parts}</article>`,
-  );
+  return html`<article>${parts}</article>`;
 }
+
+export const specSheet = (recipe: Recipe, context: PrintContext) =>
+  printable(`${recipe.name} spec sheet`, specPage(recipe, context));

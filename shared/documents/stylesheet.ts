@@ -25,6 +25,8 @@ export const STYLESHEET = html`<style>
     margin: 0;
   }
   body {
+    /* Paper is not a whole number of pixels wide, so a border at its edge is clipped. */
+    padding: 0 1.5pt;
     color: var(--oak);
     font:
       400 10.5pt/1.5 'PlusJakartaSans-Regular',
@@ -75,6 +77,31 @@ export const STYLESHEET = html`<style>
   .figures,
   .blanks {
     break-inside: avoid;
+  }
+  .page + .page {
+    /* The older name, since iOS prints without regard to break-before. */
+    page-break-before: always;
+  }
+  .cover {
+    padding-top: 150pt;
+    font-size: 14pt;
+  }
+  .cover h1 {
+    margin: 4pt 0 10pt;
+    font-size: 44pt;
+    line-height: 1.1;
+  }
+  .cover small {
+    margin-top: 28pt;
+  }
+  .shelf {
+    display: flex;
+    margin-bottom: 20pt;
+    border-bottom: 1.5pt solid var(--stout);
+  }
+  .shelf .glass {
+    width: 92pt;
+    height: 92pt;
   }
   .masthead {
     display: flex;
