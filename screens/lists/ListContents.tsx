@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useListSummary } from '../../hooks/useListSummary';
 import type { ListedDrink } from '../../shared/bar/menus';
 import type { DrinkList } from '../../shared/records/types';
+import { AddDrinksRow } from './AddDrinksRow';
 import { DrinkRows } from './DrinkRows';
 import { KIND_ICONS } from './kindIcons';
 import { ListedRow } from './ListedRow';
@@ -14,6 +15,7 @@ import { MenuDrinks } from './MenuDrinks';
 interface Props {
   list: DrinkList;
   drinks: ListedDrink[];
+  onAdd(): void;
   onEditTarget(): void;
 }
 
@@ -22,7 +24,7 @@ const WHY_ADD = {
   menu: 'Add drinks to see what each one costs, and what to charge for it.',
 };
 
-export function ListContents({ list, drinks, onEditTarget }: Props) {
+export function ListContents({ list, drinks, onAdd, onEditTarget }: Props) {
   const summary = useListSummary(list);
   const heading = (
     <View>
@@ -46,11 +48,17 @@ export function ListContents({ list, drinks, onEditTarget }: Props) {
     );
   }
   return list.kind === 'menu' ? (
-    <MenuDrinks menu={list} heading={heading} onEditTarget={onEditTarget} />
+    <MenuDrinks
+      menu={list}
+      heading={heading}
+      onAdd={onAdd}
+      onEditTarget={onEditTarget}
+    />
   ) : (
     <DrinkRows
       data={drinks}
       ListHeaderComponent={<View className="pb-2">{heading}</View>}
+      ListFooterComponent={<AddDrinksRow onAdd={onAdd} />}
       ItemSeparatorComponent={Hairline}
       renderItem={({ item: { recipe } }) => (
         <ListedRow listId={list.id} recipe={recipe}>

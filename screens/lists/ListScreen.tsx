@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,16 +22,24 @@ import { addDrinks, switchKind } from '../../shared/bar/listEdits';
 import { listedDrinks } from '../../shared/bar/menus';
 import type { DrinkList } from '../../shared/records/types';
 import { showMenu } from '../../stores/overlayStore';
+import { ExportMenuButton, RecipeBookButton } from './ExportButtons';
 import { KIND_ICONS } from './kindIcons';
 import { ListContents } from './ListContents';
 
-function MoreActions({ list }: { list: DrinkList }) {
-  const { goBack } = useNavigation();
+function MoreActions({ list, onAdd }: { list: DrinkList; onAdd(): void }) {
+  const { goBack, navigate } = useNavigation();
   const commit = useCommit();
   const deleteRecord = useDelete();
   const otherKind = list.kind === 'menu' ? 'list' : 'menu';
   const offer = () =>
     showMenu(list.name, [
+      { label: 'Add drinks', icon: Plus, onPress: onAdd },
+      list.kind === 'menu' && {
+        label: 'Plan an event',
+        detail: 'Work out what to buy, prep and batch',
+        icon: CalendarPlus,
+        onPress: () => navigate('EventEditor', { listId: list.id }),
+      },
       {
         label: `Turn into a ${otherKind}`,
         detail:
@@ -58,13 +67,22 @@ function OpenList({ list }: { list: DrinkList }) {
   const [sheet, setSheet] = useState<'name' | 'target' | 'drinks'>();
   const editTarget = useCallback(() => setSheet('target'), []);
   const close = () => setSheet(undefined);
+  const pickDrinks = () => setSheet('drinks');
   const listId = list.id;
+  const openService = () => navigate('Service', { listId });
 
   return (
     <Screen
       scrolls={false}
       actions={
         <>
+          {list.kind === 'menu' && drinks.length > 0 && (
+            <IconButton
+              icon={Maximize}
+              label="Service view"
+              onPress={openService}
+            />
+          )}
           {drinks.length > 0 && (
             <IconButton
               icon={ArrowUpDown}
@@ -77,30 +95,35 @@ function OpenList({ list }: { list: DrinkList }) {
             label={`Edit ${list.kind}`}
             onPress={() => setSheet('name')}
           />
-          <MoreActions list={list} />
+          <MoreActions list={list} onAdd={pickDrinks} />
         </>
       }
       footer={
-        <View className="flex-row gap-2.5">
-          {drinks.length > 0 && (
-            <Button
-              label="Service view"
-              icon={Maximize}
-              look="secondary"
-              className="flex-1"
-              onPress={() => navigate('Service', { listId })}
-            />
-          )}
-          <Button
-            label="Add drinks"
-            icon={Plus}
-            className="flex-1"
-            onPress={() => setSheet('drinks')}
-          />
-        </View>
+        drinks.length === 0 ? (
+          <Button label="Add drinks" icon={Plus} onPress={pickDrinks} />
+        ) : (
+          <View className="flex-row gap-2.5">
+            <RecipeBookButton list={list} drinks={drinks} />
+            {list.kind === 'menu' ? (
+              <ExportMenuButton menu={list} />
+            ) : (
+              <Button
+                label="Service view"
+                icon={Maximize}
+                className="flex-1"
+                onPress={openService}
+              />
+            )}
+          </View>
+        )
       }
     >
-      <ListContents list={list} drinks={drinks} onEditTarget={editTarget} />
+      <ListContents
+        list={list}
+        drinks={drinks}
+        onAdd={pickDrinks}
+        onEditTarget={editTarget}
+      />
       <DrinkPicker
         visible={sheet === 'drinks'}
         takenIds={list.entries.map(entry => entry.id)}

@@ -14,10 +14,11 @@ import { useMenuPrices } from './useMenuPrices';
 interface Props {
   menu: DrinkList;
   heading: ReactNode;
+  onAdd(): void;
   onEditTarget(): void;
 }
 
-export function MenuDrinks({ menu, heading, onEditTarget }: Props) {
+export function MenuDrinks({ menu, heading, onAdd, onEditTarget }: Props) {
   const library = useLibrary();
   const figures = useMemo(() => menuFigures(menu, library), [menu, library]);
   const { typed, pricing } = useMenuPrices(menu.id);
@@ -48,7 +49,7 @@ export function MenuDrinks({ menu, heading, onEditTarget }: Props) {
           <Hairline />
         </View>
       )}
-      ListFooterComponent={<MenuTotals figures={figures} />}
+      ListFooterComponent={<MenuTotals figures={figures} onAdd={onAdd} />}
     />
   );
 }

@@ -4,9 +4,9 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { FigureStrip } from '../../components/FigureStrip';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
-import { NO_FIGURE } from '../../shared/bar/format';
 import { openSuggestions } from '../../shared/bar/listEdits';
 import type { MenuFigures } from '../../shared/bar/menus';
+import { menuHeadlines } from '../../shared/documents/menuWording';
 import { showMenu } from '../../stores/overlayStore';
 import type { Pricing } from './useMenuPrices';
 
@@ -20,8 +20,7 @@ interface Props {
 export const MenuSummary = memo(
   ({ figures, targetPct, pricing, onEditTarget }: Props) => {
     const format = useFormat();
-    const { drinks, pourCostPct, pricedCost, overTarget, overTargetCount } =
-      figures;
+    const { drinks } = figures;
     const costed = drinks.filter(drink => !drink.cost.incomplete);
     const incomplete = drinks.length - costed.length;
     const suggestions = openSuggestions(costed);
@@ -53,21 +52,7 @@ export const MenuSummary = memo(
 
     return (
       <View className="gap-2">
-        <FigureStrip
-          figures={[
-            {
-              value: format.pourCost(pourCostPct, pricedCost.incomplete),
-              label: pricedCost.estimate ? 'pour cost, estimate' : 'pour cost',
-              accent: overTarget ? 'amber' : undefined,
-            },
-            { value: format.percent(targetPct), label: 'target' },
-            {
-              value: targetPct ? format.number(overTargetCount) : NO_FIGURE,
-              label: 'over target',
-              accent: overTargetCount > 0 ? 'amber' : undefined,
-            },
-          ]}
-        />
+        <FigureStrip figures={menuHeadlines(figures, targetPct, format)} />
         <ChipGroup>
           <Chip
             label={targetPct ? 'Change target' : 'Set a target'}

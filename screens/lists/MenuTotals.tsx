@@ -3,24 +3,29 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import type { MenuFigures } from '../../shared/bar/menus';
+import { pricedCostNote } from '../../shared/documents/menuWording';
 import { COST_BASIS, costNote } from '../../shared/documents/wording';
+import { AddDrinksRow } from './AddDrinksRow';
+
+interface Props {
+  figures: MenuFigures;
+  onAdd(): void;
+}
 
 /** The foot of the menu's card. */
-export function MenuTotals({ figures }: { figures: MenuFigures }) {
+export function MenuTotals({ figures, onAdd }: Props) {
   const format = useFormat();
-  const { cost, pricedCost, price, unpricedCount } = figures;
-  const leftOut =
-    price && unpricedCount > 0
-      ? `, or ${format.cost(pricedCost)} without the ${format.count(unpricedCount, 'unpriced drink')}`
-      : '';
+  const { cost, price } = figures;
+  const priced = pricedCostNote(figures, format);
   return (
     <View className="gap-3 pb-4">
       <View className="rounded-b-card bg-card px-4 pb-1">
         <Row
           title="One of each"
-          detail={`Cost ${format.cost(cost)}${leftOut}`}
+          detail={`Cost ${format.cost(cost)}${priced && `, or ${priced}`}`}
           trailing={format.money(price, cost.currency)}
         />
+        <AddDrinksRow onAdd={onAdd} />
       </View>
       <Text variant="caption">
         {COST_BASIS} {costNote(cost)}

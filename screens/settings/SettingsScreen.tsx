@@ -7,6 +7,7 @@ import { SetAsideNotice } from '../../components/SetAsideNotice';
 import { Text } from '../../components/Text';
 import { useCommit } from '../../hooks/useCommit';
 import { useSettings } from '../../hooks/useLibrary';
+import { LibraryBook } from './LibraryBook';
 import { useChangeCurrency } from './useChangeCurrency';
 
 const UNITS = { ml: 'Millilitres (ml)', oz: 'Ounces (oz)' };
@@ -45,6 +46,7 @@ export function SettingsScreen() {
           </Text>
         </Card>
       </Section>
+      <LibraryBook />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ import {
   yieldNote,
 } from './wording';
 
-function specTable(
+export function specTable(
   { lines, cost }: RecipeFigures,
   { format, withCosts }: PrintContext,
 ) {

@@ -1,6 +1,7 @@
 import { type Numeric, settle } from '../bar/decimal';
 import type { Format } from '../bar/format';
-import { currencyPlaces } from '../bar/money';
+import { type Cost, currencyPlaces } from '../bar/money';
+import { dotted, knownCost } from './wording';
 
 interface NumberCell {
   value: number;
@@ -32,3 +33,10 @@ export function moneyCell(
   const digits = (0).toFixed(currencyPlaces(currency));
   return numberCell(amount, `"${format.currencySign(currency)}"#,##${digits}`);
 }
+
+/** A number can't carry a cost's marks, so set `costMarks` in the same row. */
+export const costCell = (cost: Cost | null, format: Format) =>
+  cost && knownCost(cost) && moneyCell(cost.amount, cost.currency, format);
+
+export const costMarks = ({ incomplete, estimate }: Cost) =>
+  dotted(incomplete && 'Incomplete cost', estimate && 'Estimated price');

@@ -79,7 +79,7 @@ export const STYLESHEET = html`<style>
     break-inside: avoid;
   }
   .page + .page {
-    /* The older name, since iOS prints without regard to break-before. */
+    /* The older name, which every phone’s web view honours in print. */
     page-break-before: always;
   }
   .cover {
@@ -102,6 +102,25 @@ export const STYLESHEET = html`<style>
   .shelf .glass {
     width: 92pt;
     height: 92pt;
+  }
+  .entry {
+    display: flex;
+    align-items: baseline;
+    gap: 6pt;
+    color: var(--stout);
+    text-decoration: none;
+    break-inside: avoid;
+  }
+  .leader {
+    flex: 1 0 12pt;
+    border-bottom: 0.75pt dotted var(--smoke);
+  }
+  nav .entry {
+    padding: 2.5pt 0;
+  }
+  nav strong {
+    color: var(--bitters);
+    white-space: nowrap;
   }
   .masthead {
     display: flex;

@@ -110,9 +110,12 @@ export const costNote = ({ incomplete, estimate }: Cost) =>
     .filter(Boolean)
     .join(' ');
 
-/** A line with no known cost at all gets a dash, since "0.00" would read as free. */
-export const lineCost = (cost: Cost, format: Format) =>
-  format.cost(cost.incomplete && cost.amount.isZero() ? null : cost);
+/** Null when nothing at all could be priced, since "0.00" would read as free. */
+export const knownCost = (cost: Cost | null) =>
+  cost?.incomplete && cost.amount.isZero() ? null : cost;
+
+export const lineCost = (cost: Cost | null, format: Format) =>
+  format.cost(knownCost(cost));
 
 export const allergenNote = (allergens: readonly Allergen[]) =>
   allergens.length > 0

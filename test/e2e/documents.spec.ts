@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 import { draftLine, draftRecipe } from '../../shared/records/drafts';
-import { expect, openApp, printPdf, sharedDocument, test } from './support';
+import { expect, openApp, test } from './support';
+import { exportedPdf } from './support/documents';
 import { openRecipe, openScale } from './support/recipeDetail';
-
-async function exported(page: Page, button: string) {
-  await page.getByRole('button', { name: button }).click();
-  const shared = await sharedDocument(page);
-  const { pages } = await printPdf(page, shared.html);
-  return { ...shared, pages, text: pages.join(' ').replace(/\s+/g, ' ') };
-}
 
 async function exportedSpec(page: Page, choice = 'Export spec sheet') {
   await page.getByRole('button', { name: 'Share', exact: true }).click();
-  return exported(page, choice);
+  return exportedPdf(page, choice);
 }
 
 test('a spec sheet is one A4 page, with costs only when asked', async ({
@@ -47,7 +41,7 @@ test('a batch sheet prints the scaled amounts, the water and what waits for serv
   await sheet.getByRole('textbox', { name: 'Serves' }).fill('20');
   await sheet.getByRole('textbox', { name: 'Dilution' }).fill('0');
 
-  const { text, pages } = await exported(page, 'Export batch sheet');
+  const { text, pages } = await exportedPdf(page, 'Export batch sheet');
   const [batch, service] = text.split('Add at service');
   expect(pages).toHaveLength(1);
   expect(batch).toContain('Bourbon 2 bottles of 700 ml 50 ml 1,000 ml');
@@ -59,7 +53,7 @@ test('a batch sheet prints the scaled amounts, the water and what waits for serv
 
   await sheet.getByRole('checkbox', { name: 'Show costs' }).click();
   const cost = await sheet.getByText('£').innerText();
-  const costed = await exported(page, 'Export batch sheet');
+  const costed = await exportedPdf(page, 'Export batch sheet');
   expect(costed.text).toContain(`${cost} total cost`);
 });
 
@@ -120,7 +114,7 @@ test.describe('in the United States', () => {
     await openRecipe(page, 'Zombie');
     const sheet = await openScale(page);
     await sheet.getByRole('checkbox', { name: 'Show costs' }).click();
-    const { pages } = await exported(page, 'Export batch sheet');
+    const { pages } = await exportedPdf(page, 'Export batch sheet');
     expect(pages).toHaveLength(1);
   });
 });

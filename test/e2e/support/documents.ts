@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { read, utils } from '@e965/xlsx';
 import type { Page } from '@playwright/test';
 import { extractText } from 'unpdf';
 
@@ -28,4 +30,28 @@ export async function printPdf(page: Page, html: string) {
   await printer.close();
   const { text } = await extractText(new Uint8Array(bytes));
   return { pages: text, bytes };
+}
+
+/** Presses an export button and prints what it shares. `text` is every page, on one line. */
+export async function exportedPdf(page: Page, button: string | RegExp) {
+  await page.getByRole('button', { name: button }).click();
+  const shared = await sharedDocument(page);
+  const printed = await printPdf(page, shared.html);
+  const text = printed.pages.join(' ').replace(/\s+/g, ' ');
+  return { ...shared, ...printed, text };
+}
+
+/** Presses an export button and reads the file back. `rows` are the values in its first tab. */
+export async function exportedSheet(page: Page, button: string | RegExp) {
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: button }).click();
+  const download = await downloading;
+  const { Sheets: tabs } = read(await readFile(await download.path()), {
+    cellStyles: true,
+  });
+  const rows = utils.sheet_to_json<unknown[]>(Object.values(tabs)[0]!, {
+    header: 1,
+    defval: null,
+  });
+  return { fileName: download.suggestedFilename(), rows, tabs };
 }
