@@ -1,1 +1,3 @@
-export const duplicateRoutes = {};
+import { DuplicatesScreen } from './DuplicatesScreen';
+
+export const duplicateRoutes = { Duplicates: DuplicatesScreen };

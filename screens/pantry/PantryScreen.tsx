@@ -24,12 +24,22 @@ export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
       title="Pantry"
       scrolls={!stocked}
       actions={
-        <IconButton
-          icon={Plus}
-          label="Add product"
-          look="primary"
-          onPress={addProduct}
-        />
+        <>
+          {products.length > 1 && (
+            <Button
+              compact
+              look="secondary"
+              label="Duplicates"
+              onPress={() => navigation.navigate('Duplicates')}
+            />
+          )}
+          <IconButton
+            icon={Plus}
+            label="Add product"
+            look="primary"
+            onPress={addProduct}
+          />
+        </>
       }
     >
       {stocked ? (

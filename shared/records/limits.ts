@@ -7,6 +7,7 @@ export const LIMITS = {
   url: 2_000,
   sources: 20,
   barcode: 64,
+  distinctFrom: 2_000,
   lines: 100,
   listEntries: 5_000,
   eventDrinks: 200,

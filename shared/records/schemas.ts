@@ -70,6 +70,11 @@ export const productSchema = z.object({
   sources: z.array(field.webAddress).max(LIMITS.sources),
   allergens: field.allergens,
   mergedInto: field.id.nullable(),
+  /** The products that someone has said are not duplicates of this one. */
+  distinctFrom: z
+    .array(field.id)
+    .max(LIMITS.distinctFrom, 'Too many products look like this one')
+    .optional(),
 });
 
 export const prepSchema = z.object({

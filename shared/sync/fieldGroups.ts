@@ -25,7 +25,15 @@ const LINE: FieldGroups = {
 export const LAYOUTS: Record<Entity, Layout> = {
   product: {
     groups: {
-      ...each('name', 'category', 'abv', 'barcode', 'sources', 'allergens'),
+      ...each(
+        'name',
+        'category',
+        'abv',
+        'barcode',
+        'sources',
+        'allergens',
+        'distinctFrom',
+      ),
       deleted: ['deleted', 'mergedInto'],
       price: [
         'price',
