@@ -103,11 +103,12 @@ function LineProblems({ onFlag, onNoAlcohol, ...place }: Place & FlagActions) {
   const { errors } = useFormState<HasLineValues>({
     name: `lines.${index}.quantity.amount`,
   });
-  const flags = useLineFigures(place).figures?.flags ?? [];
+  const { figures } = useLineFigures(place);
+  const flags = figures?.flags ?? [];
   return (
     <>
       <FieldError message={errors.lines?.[index]?.quantity?.amount?.message} />
-      <FlagBadges flags={flags} onEdit={onFlag}>
+      <FlagBadges flags={flags} prep={figures?.prep} onEdit={onFlag}>
         {!!line.freeText && flags.some(flag => flag.kind === 'noStrength') && (
           <Badge
             accent="mint"

@@ -57,7 +57,7 @@ export function IngredientRows({ prepId }: Props) {
       label: 'Remove',
       icon: Trash,
       danger: true,
-      onPress: () => remove(index),
+      onPress: () => remove(index, lineName(line, library)),
     },
   ];
 

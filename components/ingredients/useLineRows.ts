@@ -1,14 +1,34 @@
+import { useEffect, useRef } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useSettings } from '../../hooks/useLibrary';
 import { newRowId } from '../../shared/records/drafts';
 import type { SizeUnit } from '../../shared/records/enums';
+import { type Toast, showToast, useOverlays } from '../../stores/overlayStore';
 import { type HasLineValues, type Source, withSource } from './lineValues';
+
+/** Shows toasts that leave with the editor, after which their Undo could do nothing. */
+function useEditorToast() {
+  const shown = useRef<Toast>(undefined);
+  useEffect(
+    () => () => {
+      if (useOverlays.getState().toast === shown.current) {
+        showToast(null);
+      }
+    },
+    [],
+  );
+  return (toast: Toast) => {
+    shown.current = toast;
+    showToast(toast);
+  };
+}
 
 /** The `lines` of the surrounding form, and the ways to change them. */
 export function useLineRows() {
   const { unit: pouredIn } = useSettings();
+  const toast = useEditorToast();
   const { control, getValues } = useFormContext<HasLineValues>();
-  const { fields, append, update, move, remove } = useFieldArray({
+  const { fields, append, insert, update, move, remove } = useFieldArray({
     control,
     name: 'lines',
   });
@@ -42,5 +62,18 @@ export function useLineRows() {
     });
   }
 
-  return { rows: fields, put, toggleAtService, move, remove };
+  function removeWithUndo(index: number, name: string) {
+    const { line, quantity } = getValues(`lines.${index}`);
+    const row = { line, quantity: { ...quantity } };
+    remove(index);
+    toast({
+      message: `Removed ${name}`,
+      action: {
+        label: 'Undo',
+        onPress: () => insert(index, row, { shouldFocus: false }),
+      },
+    });
+  }
+
+  return { rows: fields, put, toggleAtService, move, remove: removeWithUndo };
 }

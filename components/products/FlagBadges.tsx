@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { FLAG_LABELS, type Flag, type FlagKind } from '../../shared/bar/flags';
+import type { Prep } from '../../shared/records/types';
 import { Badge } from '../Badge';
 import type { ProductOpening } from './ProductFields';
 import { ProductSheet } from './ProductSheet';
@@ -15,6 +17,8 @@ const FIELD_TO_FIX: Partial<Record<FlagKind, ProductOpening['focus']>> = {
 
 interface Props {
   flags: readonly Flag[];
+  /** The prep that the line pours, if it is one. */
+  prep?: Prep | null;
   /** For a gap that is in the line itself, and not in a product or a prep. */
   onEdit?(flag: Flag): void;
   /** More badges, shown after the flags. */
@@ -22,7 +26,8 @@ interface Props {
 }
 
 /** What a line lacks, as buttons that fix it. It holds a sheet, so keep it out of a Pressable. */
-export function FlagBadges({ flags, onEdit, children }: Props) {
+export function FlagBadges({ flags, prep, onEdit, children }: Props) {
+  const open = useOpenRecord();
   const [fixing, setFixing] = useState<ProductOpening>();
 
   function fixFor(flag: Flag) {
@@ -31,7 +36,11 @@ export function FlagBadges({ flags, onEdit, children }: Props) {
     if (product && focus) {
       return () => setFixing({ product, focus });
     }
-    return onEdit && !flag.inPrep ? () => onEdit(flag) : undefined;
+    const holder = flag.inPrep ?? (flag.kind === 'emptyPrep' && prep);
+    if (holder) {
+      return () => open(holder);
+    }
+    return onEdit && (() => onEdit(flag));
   }
 
   return (

@@ -18,7 +18,7 @@ export interface ProductOpening {
 }
 
 /** Goes inside a FormProvider that holds the form from `useProductForm`. */
-export function ProductFields({ product, focus }: ProductOpening) {
+export function ProductFields({ focus }: Pick<ProductOpening, 'focus'>) {
   const { control } = useFormContext<ProductValues>();
   const parts = [
     <FormField
@@ -32,11 +32,7 @@ export function ProductFields({ product, focus }: ProductOpening) {
     <CategoryChips key="category" />,
     <AbvField key="abv" autoFocus={focus === 'abv'} />,
     <SizeField key="size" autoFocus={focus === 'size'} />,
-    <PriceFields
-      key="price"
-      estimated={product.priceIsEstimate}
-      autoFocus={focus === 'price'}
-    />,
+    <PriceFields key="price" autoFocus={focus === 'price'} />,
   ];
   return (
     <>

@@ -22,7 +22,7 @@ export function ProductSheet({ product, focus, onDone }: Props) {
       footer={<Button label="Save product" onPress={() => save(finish)} />}
     >
       <FormProvider {...form}>
-        <ProductFields product={product} focus={focus} />
+        <ProductFields focus={focus} />
       </FormProvider>
     </Sheet>
   );

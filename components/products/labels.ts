@@ -1,8 +1,8 @@
 import type { Format } from '../../shared/bar/format';
-import type { Allergen, Category } from '../../shared/records/enums';
+import type { Allergen, Category, PrepType } from '../../shared/records/enums';
 import type { Product } from '../../shared/records/types';
 
-export const labelOf = (word: Category | Allergen) =>
+export const labelOf = (word: Category | Allergen | PrepType) =>
   word.charAt(0).toUpperCase() + word.slice(1);
 
 /** "40%" or "No alcohol"; null when the strength is unknown. */

@@ -20,6 +20,7 @@ export const productFormSchema = memoByIdentity((fields: FormFields) =>
         z.object({ kind: z.literal('case'), count: fields.count }),
       ]),
       price: optional(fields.price),
+      priceIsEstimate: stored.priceIsEstimate,
       currency: stored.currency,
       allergens: stored.allergens,
       barcode: optional(z.string().trim().pipe(stored.barcode.unwrap())),
@@ -47,6 +48,7 @@ export const productValues = (
       ? { kind: 'case', count: format.field(product.packCount) }
       : { kind: 'single', count: '' },
   price: format.moneyField(product.price, product.currency),
+  priceIsEstimate: product.priceIsEstimate,
   currency: product.currency,
   allergens: product.allergens,
   barcode: product.barcode ?? '',

@@ -20,7 +20,7 @@ export function useProductForm(product: Product) {
 
   const save = (onSaved: (saved: Product) => void) =>
     form.handleSubmit(typed => {
-      const fields = { ...typed, ...typedPrice(opened, typed.price) };
+      const fields = { ...typed, ...typedPrice(opened, typed) };
       if (commit([addOrChange(opened, fields)])) {
         onSaved({ ...opened, ...fields });
       }

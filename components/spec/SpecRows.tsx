@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Pressable, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
 import type { LineFigures } from '../../shared/bar/figures';
 import type { Format } from '../../shared/bar/format';
 import { dotted, lineCost } from '../../shared/documents/wording';
 import { RowCard } from '../Card';
+import { Icon } from '../Icon';
 import { FlagBadges } from '../products/FlagBadges';
 import { Text } from '../Text';
 import { Measure } from './Measure';
@@ -14,6 +17,35 @@ const detailOf = ({ strength, product, prep }: LineFigures, format: Format) =>
     product && format.productPrice(product),
     prep && 'House prep',
   );
+
+/** Opens the line's product or prep. Free text has neither. */
+function LineName({ row }: { row: LineFigures }) {
+  const open = useOpenRecord();
+  const detail = detailOf(row, useFormat());
+  const ingredient = row.product ?? row.prep;
+  const words = (
+    <>
+      <View className="flex-row items-center gap-0.5">
+        <Text variant="strong" className="shrink">
+          {row.name}
+        </Text>
+        {ingredient && <Icon of={ChevronRight} tone="smoke" size={14} />}
+      </View>
+      {!!detail && <Text variant="caption">{detail}</Text>}
+    </>
+  );
+  return ingredient ? (
+    <Pressable
+      role="link"
+      onPress={() => open(ingredient)}
+      className="min-h-11 justify-center gap-0.5 active:opacity-60"
+    >
+      {words}
+    </Pressable>
+  ) : (
+    words
+  );
+}
 
 interface Props {
   lines: readonly LineFigures[];
@@ -26,32 +58,28 @@ export function SpecRows({ lines, onEdit }: Props) {
   const format = useFormat();
   return (
     <RowCard>
-      {lines.map(row => {
-        const detail = detailOf(row, format);
-        return (
-          <View
-            key={row.line.id}
-            role="group"
-            aria-label={row.name}
-            className="min-h-12 flex-row items-center gap-2.5 py-2.5"
-          >
-            <Measure quantity={row.line} className="min-w-[25%] max-w-[40%]" />
-            <View className="flex-1 gap-0.5">
-              <Text variant="strong">{row.name}</Text>
-              {!!detail && <Text variant="caption">{detail}</Text>}
-              {row.line.atService && (
-                <Text variant="label" tone="tonic">
-                  Add at service
-                </Text>
-              )}
-              <FlagBadges flags={row.flags} onEdit={onEdit} />
-            </View>
-            <Text variant="strong" tabular className="max-w-[30%] text-right">
-              {lineCost(row.cost, format)}
-            </Text>
+      {lines.map(row => (
+        <View
+          key={row.line.id}
+          role="group"
+          aria-label={row.name}
+          className="min-h-12 flex-row items-center gap-2.5 py-2.5"
+        >
+          <Measure quantity={row.line} className="min-w-[25%] max-w-[40%]" />
+          <View className="flex-1 gap-0.5">
+            <LineName row={row} />
+            {row.line.atService && (
+              <Text variant="label" tone="tonic">
+                Add at service
+              </Text>
+            )}
+            <FlagBadges flags={row.flags} prep={row.prep} onEdit={onEdit} />
           </View>
-        );
-      })}
+          <Text variant="strong" tabular className="max-w-[30%] text-right">
+            {lineCost(row.cost, format)}
+          </Text>
+        </View>
+      ))}
     </RowCard>
   );
 }

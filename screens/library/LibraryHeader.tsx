@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Martini from 'lucide-react-native/icons/martini';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
@@ -22,6 +24,11 @@ export const LibraryHeader = memo(({ title }: { title: string }) => {
         onPress: () => navigate('RecipeEditor'),
       },
       {
+        label: 'New prep',
+        icon: FlaskConical,
+        onPress: () => navigate('PrepEditor'),
+      },
+      {
         label: 'New menu',
         icon: KIND_ICONS.menu,
         onPress: () => startList('menu'),
@@ -30,6 +37,11 @@ export const LibraryHeader = memo(({ title }: { title: string }) => {
         label: 'New list',
         icon: KIND_ICONS.list,
         onPress: () => startList('list'),
+      },
+      {
+        label: 'New event',
+        icon: CalendarDays,
+        onPress: () => navigate('EventEditor'),
       },
     ]);
 

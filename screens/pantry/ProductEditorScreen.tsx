@@ -53,7 +53,7 @@ function ProductEditor({
         title={isNew ? 'New product' : 'Edit product'}
         actions={<SaveButton save={save} onSaved={leave} />}
       >
-        <ProductFields product={product} focus={isNew ? 'name' : undefined} />
+        <ProductFields focus={isNew ? 'name' : undefined} />
       </Screen>
     </FormProvider>
   );

@@ -6,11 +6,11 @@ import { labelOf, productStrength } from '../../components/products/labels';
 import { Row } from '../../components/Row';
 import { SwipeRow } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
+import { useDeleteIngredient } from '../../hooks/useDeleteIngredient';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../shared/documents/wording';
 import type { Product } from '../../shared/records/types';
 import { CategoryTile } from './CategoryTile';
-import { useDeleteProduct } from './useDeleteProduct';
 
 export const ProductRow = memo(function SwipeableProduct({
   product,
@@ -19,7 +19,7 @@ export const ProductRow = memo(function SwipeableProduct({
 }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const deleteProduct = useDeleteProduct();
+  const deleteProduct = useDeleteIngredient();
   const { id, name, category, price } = product;
   const size = format.productSize(product);
   return (

@@ -1,4 +1,3 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { CostMark } from '../../components/CostMark';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -8,6 +7,7 @@ import { prepFigures } from '../../shared/bar/figures';
 import type { Prep } from '../../shared/records/types';
 import { IconTile } from '../library/IconTile';
 import { RowFigure } from '../library/RowFigure';
+import { TYPE_ICONS } from './typeIcons';
 
 export function PrepRow({ prep }: { prep: Prep }) {
   const format = useFormat();
@@ -17,10 +17,10 @@ export function PrepRow({ prep }: { prep: Prep }) {
       title={prep.name}
       detail={
         <Text variant="caption" numberOfLines={2}>
-          {lines.map(line => line.name).join(', ')}
+          {lines.map(line => line.name).join(', ') || 'No ingredients yet'}
         </Text>
       }
-      leading={<IconTile icon={FlaskConical} />}
+      leading={<IconTile icon={TYPE_ICONS[prep.type]} />}
       trailing={
         <RowFigure value={format.cost(costPerLitre)} label="per litre">
           <CostMark cost={costPerLitre} />

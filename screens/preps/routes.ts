@@ -1,1 +1,4 @@
-export const prepRoutes = {};
+import { PrepEditorScreen } from './PrepEditorScreen';
+import { PrepScreen } from './PrepScreen';
+
+export const prepRoutes = { Prep: PrepScreen, PrepEditor: PrepEditorScreen };

@@ -1,47 +1,35 @@
-import { type Figure, FigureStrip } from '../../components/FigureStrip';
+import { FigureStrip } from '../../components/FigureStrip';
+import {
+  draftCost,
+  draftFigure,
+} from '../../components/ingredients/draftFigures';
 import { useFormat } from '../../hooks/useFormat';
-import { NO_FIGURE } from '../../shared/bar/format';
 import { useDraftFigures } from './useDraftFigures';
 
 export function LiveFigures() {
   const format = useFormat();
   const { figures, unread } = useDraftFigures();
   const { lines, strength, dilutedMl, costPerServe } = figures;
-  const cost = {
-    ...costPerServe,
-    incomplete: costPerServe.incomplete || unread.amounts,
-  };
-
-  function figure(
-    value: string | false,
-    label: string,
-    caveat: string | false,
-  ): Figure {
-    if (!value || lines.length === 0) {
-      return { value: NO_FIGURE, label };
-    }
-    return caveat
-      ? { value, label: caveat, accent: 'amber' }
-      : { value, label };
-  }
+  const started = lines.length > 0;
 
   return (
     <FigureStrip
       figures={[
-        figure(
-          !unread.dilution && format.abv(strength),
+        draftFigure(
+          started && !unread.dilution && format.abv(strength),
           'ABV',
           (strength.incomplete || unread.amounts) && 'ABV so far',
         ),
-        figure(
-          !unread.dilution && format.volume(dilutedMl),
+        draftFigure(
+          started && !unread.dilution && format.volume(dilutedMl),
           'total',
           unread.amounts && 'so far',
         ),
-        figure(
-          !unread.serves && format.cost(cost),
+        draftCost(
+          started && !unread.serves && costPerServe,
           'per serve',
-          cost.incomplete ? 'incomplete' : cost.estimate && 'estimate',
+          unread.amounts,
+          format,
         ),
       ]}
     />

@@ -12,22 +12,25 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Allergens } from '../../components/spec/Allergens';
+import { MoreButton } from '../../components/spec/MoreButton';
 import { SpecRows } from '../../components/spec/SpecRows';
 import { Text } from '../../components/Text';
 import { useCosting } from '../../hooks/useCosting';
+import { useDelete } from '../../hooks/useDelete';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { recipeFigures } from '../../shared/bar/figures';
 import { yieldNote } from '../../shared/documents/wording';
 import type { Recipe } from '../../shared/records/types';
-import { ExportButton, MoreButton } from './RecipeActions';
+import { ExportButton } from './ExportButton';
 import { RecipeLinks } from './RecipeLinks';
 import { RecipeSummary } from './RecipeSummary';
 import { ScaleSheet } from './scale/ScaleSheet';
 
 function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const navigation = useNavigation();
+  const deleteRecord = useDelete();
   const format = useFormat();
   const figures = recipeFigures(recipe, useCosting());
   const [scaling, setScaling] = useState(false);
@@ -42,7 +45,10 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
         <>
           <ExportButton recipe={recipe} />
           <IconButton icon={Pencil} label="Edit" onPress={edit} />
-          <MoreButton recipe={recipe} />
+          <MoreButton
+            spec={recipe}
+            onDelete={() => deleteRecord(recipe) && navigation.goBack()}
+          />
         </>
       }
       footer={

@@ -1,8 +1,6 @@
-import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { FigureStrip } from '../../components/FigureStrip';
 import { GlassTile } from '../../components/GlassTile';
-import { Text } from '../../components/Text';
+import { SpecHeading } from '../../components/spec/SpecHeading';
 import { useFormat } from '../../hooks/useFormat';
 import type { RecipeFigures } from '../../shared/bar/figures';
 import {
@@ -13,8 +11,6 @@ import {
 } from '../../shared/documents/wording';
 import type { Recipe } from '../../shared/records/types';
 
-const LONG_NAME = 28;
-
 interface Props {
   recipe: Recipe;
   figures: RecipeFigures;
@@ -24,35 +20,15 @@ interface Props {
 export function RecipeSummary({ recipe, figures }: Props) {
   const format = useFormat();
   const { strength, costPerServe } = figures;
-  const serve = dotted(recipe.glass, recipe.garnish);
   return (
     <>
-      <View className="flex-row items-center gap-4">
-        <GlassTile recipe={recipe} size={88} />
-        <View className="flex-1 gap-1">
-          <Text
-            variant={recipe.name.length > LONG_NAME ? 'figure' : 'title'}
-            role="heading"
-          >
-            {recipe.name}
-          </Text>
-          {!!serve && <Text tone="smoke">{serve}</Text>}
-          <View className="flex-row flex-wrap gap-1.5">
-            {strength.alcoholFree && (
-              <Badge label="Alcohol-free" accent="mint" />
-            )}
-            {strength.trace && (
-              <Badge label="Holds a trace of alcohol" accent="amber" />
-            )}
-            {costPerServe.incomplete && (
-              <Badge label="Cost incomplete" accent="amber" />
-            )}
-            {costPerServe.estimate && (
-              <Badge label="Cost is an estimate" accent="amber" />
-            )}
-          </View>
-        </View>
-      </View>
+      <SpecHeading
+        picture={<GlassTile recipe={recipe} size={88} />}
+        name={recipe.name}
+        subtitle={dotted(recipe.glass, recipe.garnish)}
+        strength={strength}
+        cost={costPerServe}
+      />
       <FigureStrip
         figures={[
           strengthHeadline(strength, format),

@@ -9,7 +9,7 @@ import { draftList } from '../records/drafts';
 import { libraryOf, withRecords } from '../records/library';
 import {
   deleteIngredient,
-  duplicateRecipe,
+  duplicateSpec,
   relabelCurrency,
   typedPrice,
 } from './changes';
@@ -95,7 +95,7 @@ test.each([
 );
 
 test('a duplicate is private, with its own ids and name', () => {
-  const copy = duplicateRecipe(
+  const copy = duplicateSpec(
     { ...sour, teamId: 'team', version: 7, removed: { lines: flip.lines } },
     library,
   );
@@ -108,16 +108,13 @@ test('a duplicate is private, with its own ids and name', () => {
   expect(
     new Set([copy.id, sour.id, copy.lines[0].id, sour.lines[0].id]).size,
   ).toBe(4);
-  expect(duplicateRecipe(copy, withRecords(library, [copy])).name).toBe(
+  expect(duplicateSpec(copy, withRecords(library, [copy])).name).toBe(
     'Sour (copy 2)',
   );
 });
 
 test('the copy of the longest name can be saved', () => {
-  const { name } = duplicateRecipe(
-    { ...sour, name: '🍸'.repeat(100) },
-    library,
-  );
+  const { name } = duplicateSpec({ ...sour, name: '🍸'.repeat(100) }, library);
   expect(name).toBe(`${'🍸'.repeat(96)} (copy)`);
 });
 
@@ -139,11 +136,14 @@ test('relabelling touches only private records in the old currency', () => {
 
 test('typing a price clears its estimate mark, and leaving it alone does not', () => {
   const researched = { ...amaretto, price: '28.00', priceIsEstimate: true };
-  expect(typedPrice(researched, '27.5')).toEqual({
+  expect(typedPrice(researched, { ...researched, price: '27.5' })).toEqual({
     price: '27.5',
     priceIsEstimate: false,
   });
-  expect(typedPrice(researched, '28')).toEqual({
+  expect(
+    typedPrice(researched, { price: '28', priceIsEstimate: false }),
+  ).toEqual({ price: '28.00', priceIsEstimate: false });
+  expect(typedPrice(researched, { ...researched, price: '28' })).toEqual({
     price: '28.00',
     priceIsEstimate: true,
   });

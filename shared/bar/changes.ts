@@ -59,8 +59,13 @@ export function deleteIngredient(
 const COPY_SUFFIX = / \(copy(?: \d+)?\)$/;
 const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
 
-function nameForCopy(name: string, library: Library): string {
-  const taken = new Set(liveByName(library.recipe).map(foldedName));
+function nameForCopy(
+  { name, entity }: Recipe | Prep,
+  library: Library,
+): string {
+  const taken = new Set(
+    liveByName<Recipe | Prep>(library[entity]).map(foldedName),
+  );
   const stem = name.replace(COPY_SUFFIX, '');
   for (let number = 1; ; number++) {
     const suffix = number === 1 ? ' (copy)' : ` (copy ${number})`;
@@ -74,18 +79,20 @@ function nameForCopy(name: string, library: Library): string {
 }
 
 /** A private copy under a name of its own, ready for `add`. */
-export const duplicateRecipe = (recipe: Recipe, library: Library): Recipe => {
-  const copy: Recipe = {
-    ...recipe,
+export function duplicateSpec<Spec extends Recipe | Prep>(
+  spec: Spec,
+  library: Library,
+): Spec {
+  const copy: Spec = {
+    ...spec,
     ...freshIdentity(),
-    name: nameForCopy(recipe.name, library),
-    origin: 'manual',
-    parentId: null,
-    lines: recipe.lines.map(line => ({ ...line, id: newRowId() })),
+    ...(spec.entity === 'recipe' && { origin: 'manual', parentId: null }),
+    name: nameForCopy(spec, library),
+    lines: spec.lines.map(line => ({ ...line, id: newRowId() })),
   };
   delete copy.removed;
   return copy;
-};
+}
 
 /** Moves private products, lists and events from one currency to another. No figure is converted. */
 export const relabelCurrency = (
@@ -107,16 +114,18 @@ export const relabelCurrency = (
     )
     .map(record => change(record, { currency: to }));
 
-/** The fields to save for the price in a form. Typing a new one clears the estimate mark. */
+type Pricing = Pick<Product, 'price' | 'priceIsEstimate'>;
+
+/** The fields to save for the price in a form. Only a price that was left alone stays an estimate. */
 export function typedPrice(
   product: Product,
-  price: string | null,
-): Pick<Product, 'price' | 'priceIsEstimate'> {
-  const untouched =
+  { price, priceIsEstimate }: Pricing,
+): Pricing {
+  const same =
     price !== null &&
     product.price !== null &&
     decimal(price).eq(product.price);
-  return untouched
-    ? { price: product.price, priceIsEstimate: product.priceIsEstimate }
+  return same
+    ? { price: product.price, priceIsEstimate }
     : { price, priceIsEstimate: false };
 }

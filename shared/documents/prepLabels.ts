@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { writtenDate } from '../bar/calendar';
 import { prepFigures } from '../bar/figures';
 import type { PrepBatch } from '../bar/scaling';
 import type { Prep } from '../records/types';
@@ -43,26 +45,13 @@ const LABEL_STYLES = html`<style>
   }
 </style>`;
 
-/** Counts calendar days, which a change of the clocks can't shift. */
-const dayAfter = (start: Date, days: number, tag: string) =>
-  new Date(
-    start.getFullYear(),
-    start.getMonth(),
-    start.getDate() + days,
-    12,
-  ).toLocaleDateString(tag, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
-
 /** A date that isn't known is a ruled space. */
 function labelDates({ shelfLifeDays }: Prep, madeOn: Date | null, tag: string) {
-  const date = (title: string, days: number | null) =>
-    html`<div>
-      <small>${title}</small>
-      <strong>${madeOn && days !== null && dayAfter(madeOn, days, tag)}</strong>
-    </div>`;
+  const date = (title: string, days: number | null) => {
+    const written =
+      madeOn && days !== null && writtenDate(addDays(madeOn, days), tag);
+    return html`<div><small>${title}</small> <strong>${written}</strong></div>`;
+  };
   return html`<div class="label-dates">
     ${date('Made on', 0)} ${date('Use by', shelfLifeDays)}
   </div>`;
@@ -87,7 +76,7 @@ export function containerLabels(
     const contents = dotted(
       numbered && `${format.number(index + 1)} of ${format.number(count)}`,
       format.volume(
-        index === count - 1 ? lastFillMl(prep, batch) : prep.containerMl,
+        index === containers - 1 ? lastFillMl(prep, batch) : prep.containerMl,
       ),
       abv,
     );

@@ -25,7 +25,9 @@ import {
   strengthHeadline,
 } from './wording';
 
-interface Labelling {
+interface Options {
+  /** What heads the page. */
+  kind?: string;
   labels?: boolean;
   /** The day of printing, unless given. Null leaves the dates to be written in. */
   madeOn?: Date | null;
@@ -58,7 +60,11 @@ export function prepPages(
   prep: Prep,
   targetMl: Numeric,
   context: PrintContext,
-  { labels = true, madeOn = context.printedOn }: Labelling = {},
+  {
+    kind = 'Prep sheet',
+    labels = true,
+    madeOn = context.printedOn,
+  }: Options = {},
 ) {
   const { costing, format, withCosts } = context;
   const batch = scalePrep(prep, targetMl, costing);
@@ -66,15 +72,18 @@ export function prepPages(
   const parts = [
     heading(
       {
-        kind: 'Prep sheet',
+        kind,
         title: prep.name,
-        subtitle: prepSubtitle(prep, format),
+        subtitle: dotted(
+          prepSubtitle(prep, format),
+          `${format.size(prep.containerMl, 'ml')} containers`,
+        ),
       },
       context,
     ),
     headlines([
       { value: format.volume(targetMl), label: 'to make' },
-      ...containerHeadlines(prep, batch, format),
+      ...containerHeadlines(batch, format),
       strengthHeadline(strength, format),
       withCosts && costHeadline(batch.cost, format, 'total cost'),
     ]),
@@ -95,9 +104,9 @@ export const prepSheet = (
   prep: Prep,
   targetMl: Numeric,
   context: PrintContext,
-  labelling?: Labelling,
+  options?: Options,
 ) =>
   printable(
     `${prep.name} prep sheet`,
-    prepPages(prep, targetMl, context, labelling),
+    prepPages(prep, targetMl, context, options),
   );

@@ -19,13 +19,12 @@ export const prepSubtitle = ({ type, shelfLifeDays }: Prep, format: Format) =>
   );
 
 export const containerHeadlines = (
-  { containerMl }: Prep,
   { containers, leftoverMl }: PrepBatch,
   format: Format,
 ): Headline[] => [
   {
     value: format.number(containers),
-    label: `${containers === 1 ? 'container' : 'containers'} of ${format.size(containerMl, 'ml')}`,
+    label: containers === 1 ? 'container' : 'containers',
   },
   { value: format.volume(leftoverMl), label: 'leftover' },
 ];
@@ -36,5 +35,5 @@ export const lastFillMl = ({ containerMl }: Prep, { leftoverMl }: PrepBatch) =>
 /** "Leftover" alone could be read as spare liquid. */
 export const leftoverNote = (prep: Prep, batch: PrepBatch, format: Format) =>
   batch.leftoverMl.gt(0)
-    ? `The ${batch.containers > 1 ? 'last ' : ''}container holds ${format.volume(lastFillMl(prep, batch))}, with ${format.volume(batch.leftoverMl)} of room left over.`
+    ? `The ${batch.containers > 1 ? 'last ' : ''}${format.size(prep.containerMl, 'ml')} container holds ${format.volume(lastFillMl(prep, batch))}, with ${format.volume(batch.leftoverMl)} of room left over.`
     : '';

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { Segments } from '../../../components/Segments';
+import { TargetField } from '../../../components/spec/TargetField';
 import { useFormat } from '../../../hooks/useFormat';
 import type { LineFigures } from '../../../shared/bar/figures';
 import {
@@ -10,7 +11,6 @@ import {
   anchorOn,
   unitsLike,
 } from './scaleForm';
-import { TargetField } from './TargetField';
 
 const MODES = {
   serves: 'Serves',

@@ -1,12 +1,12 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CheckRow } from '../../../components/CheckRow';
 import { FigureStrip } from '../../../components/FigureStrip';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { BatchRows } from '../../../components/spec/BatchRows';
+import { ScaleResult } from '../../../components/spec/ScaleResult';
 import { useExport } from '../../../hooks/useExport';
 import { useFormat } from '../../../hooks/useFormat';
 import type { LineFigures } from '../../../shared/bar/figures';
@@ -49,8 +49,6 @@ export function ScaleSheet({ recipe, lines, visible, onClose }: Props) {
   const { batch, ...form } = useScale(recipe, lines[0]);
   const { exportPdf, exporting } = useExport();
   const [withCosts, setWithCosts] = useState(false);
-  // Held while a field is cleared, or the sheet would drop away from under the thumb.
-  const [figuresHeight, setFiguresHeight] = useState(0);
 
   return (
     <Sheet
@@ -73,17 +71,7 @@ export function ScaleSheet({ recipe, lines, visible, onClose }: Props) {
       }
     >
       <ScaleFields lines={lines} {...form} />
-      <View
-        className="gap-3.5"
-        style={batch ? undefined : { minHeight: figuresHeight }}
-        onLayout={event => setFiguresHeight(event.nativeEvent.layout.height)}
-      >
-        {batch ? (
-          <BatchFigures batch={batch} />
-        ) : (
-          <Notice message="Correct the marked field to see the batch." />
-        )}
-      </View>
+      <ScaleResult>{batch && <BatchFigures batch={batch} />}</ScaleResult>
       <CheckRow
         title="Show costs on the sheet"
         checked={withCosts}

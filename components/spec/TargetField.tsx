@@ -1,11 +1,8 @@
 import { View } from 'react-native';
-import { Field, FieldError } from '../../../components/Field';
-import {
-  AMOUNT_KEYBOARD,
-  type TypedQuantity,
-} from '../../../components/QuantityField';
-import { UnitButton } from '../../../components/UnitButton';
-import type { EntryUnit } from '../../../shared/parsing/quantities';
+import { Field, FieldError } from '../Field';
+import { AMOUNT_KEYBOARD, type TypedQuantity } from '../QuantityField';
+import { UnitButton } from '../UnitButton';
+import type { EntryUnit } from '../../shared/parsing/quantities';
 
 interface Props {
   label: string;

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { RootRoutes } from '../navigation/types';
+import type { Prep, Product, Recipe } from '../shared/records/types';
+
+/** Opens a record on a new screen, so that Back retraces a path through nested preps. */
+export function useOpenRecord() {
+  const navigation = useNavigation<NativeStackNavigationProp<RootRoutes>>();
+  return ({ entity, id }: Prep | Product | Recipe) => {
+    switch (entity) {
+      case 'prep':
+        return navigation.push('Prep', { prepId: id });
+      case 'product':
+        return navigation.push('Product', { productId: id });
+      case 'recipe':
+        return navigation.push('Recipe', { recipeId: id });
+    }
+  };
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { GoneScreen } from '../../components/GoneScreen';
+import { SaveButton } from '../../components/SaveButton';
+import { Screen } from '../../components/Screen';
+import { useRecord } from '../../hooks/useLibrary';
+import type { RouteProps } from '../../navigation/types';
+import { draftPrep } from '../../shared/records/drafts';
+import { isDraft } from '../../shared/records/saving';
+import type { Prep } from '../../shared/records/types';
+import { LivePrepFigures } from './LivePrepFigures';
+import { PrepFields } from './PrepFields';
+import { usePrepForm } from './usePrepForm';
+
+/** The yield starts blank, since a guessed one would misprice every drink. */
+const blankPrep = () =>
+  draftPrep({ name: '', type: 'syrup', yieldMl: '', containerMl: '750' });
+
+function PrepEditor({ prep, onSaved }: { prep: Prep; onSaved(): void }) {
+  const { form, save } = usePrepForm(prep);
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={isDraft(prep) ? 'New prep' : 'Edit prep'}
+        actions={<SaveButton save={save} onSaved={onSaved} />}
+        footer={<LivePrepFigures />}
+      >
+        <PrepFields prep={prep} />
+      </Screen>
+    </FormProvider>
+  );
+}
+
+export function PrepEditorScreen({
+  navigation,
+  route,
+}: RouteProps<'PrepEditor'>) {
+  const prepId = route.params?.prepId;
+  const saved = useRecord('prep', prepId);
+  const [prep] = useState(() => (prepId ? saved : blankPrep()));
+  if (!prep) {
+    return <GoneScreen what="prep" />;
+  }
+  const showNew = () => navigation.replace('Prep', { prepId: prep.id });
+  return (
+    <PrepEditor prep={prep} onSaved={prepId ? navigation.goBack : showNew} />
+  );
+}
