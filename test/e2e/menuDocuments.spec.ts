@@ -172,7 +172,5 @@ test('an event starts from a menu’s drinks', async ({ page }) => {
   await openList(page, 'Winter');
   await button(page, 'More').click();
   await button(page, /^Plan an event/).click();
-  await expect(
-    page.getByRole('textbox', { name: /share.*007|007.*share/i }),
-  ).toBeVisible();
+  await expect(textbox(page, 'Share of 007')).toBeVisible();
 });

@@ -16,6 +16,10 @@ export async function sharedDocument(page: Page) {
   return shared;
 }
 
+/** A font draws 山 and its dictionary radical with one glyph, and a PDF names the radical. */
+const withoutRadicals = (text: string) =>
+  text.replace(/\p{Radical}/gu, radical => radical.normalize('NFKC'));
+
 /** Prints with Chromium and reads the PDF back: the text of each page, and the file's bytes. */
 export async function printPdf(page: Page, html: string) {
   const printer = await page.context().newPage();
@@ -29,7 +33,7 @@ export async function printPdf(page: Page, html: string) {
   });
   await printer.close();
   const { text } = await extractText(new Uint8Array(bytes));
-  return { pages: text, bytes };
+  return { pages: text.map(withoutRadicals), bytes };
 }
 
 /** Presses an export button and prints what it shares. `text` is every page, on one line. */
