@@ -2,7 +2,14 @@ import { freshIdentity, newRowId } from '../records/drafts';
 import { type Edit, change, remove } from '../records/edits';
 import { LIMITS } from '../records/limits';
 import { fold, foldedName, liveByName } from '../records/names';
-import type { Library, Line, Prep, Product, Recipe } from '../records/types';
+import type {
+  BarRecord,
+  Library,
+  Line,
+  Prep,
+  Product,
+  Recipe,
+} from '../records/types';
 import { type Part, blendOf } from './blend';
 import { decimal, toStored } from './decimal';
 import { type Ingredient, allergensIn, nameOf } from './ingredients';
@@ -59,13 +66,11 @@ export function deleteIngredient(
 const COPY_SUFFIX = / \(copy(?: \d+)?\)$/;
 const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
 
-function nameForCopy(
-  { name, entity }: Recipe | Prep,
+export function nameForCopy(
+  { name, entity }: BarRecord,
   library: Library,
 ): string {
-  const taken = new Set(
-    liveByName<Recipe | Prep>(library[entity]).map(foldedName),
-  );
+  const taken = new Set(liveByName<BarRecord>(library[entity]).map(foldedName));
   const stem = name.replace(COPY_SUFFIX, '');
   for (let number = 1; ; number++) {
     const suffix = number === 1 ? ' (copy)' : ` (copy ${number})`;
