@@ -8,10 +8,11 @@ import type {
   Product,
   Recipe,
 } from '../records/types';
-import { decimal, sum, toStored } from './decimal';
+import { sum, toStored } from './decimal';
 import { survivorOf } from './ingredients';
 import { type Picks, mergedProduct } from './mergeChoices';
 import { prepsNamedBy, prepsWithin } from './nesting';
+import { recount } from './recount';
 
 type StockRow = BarEvent['stock'][number];
 
@@ -51,12 +52,6 @@ function repointLines(holder: Recipe | Prep, { merged, memberFor }: Merge) {
   return holder.lines.some(moves) ? [change(holder, { lines })] : [];
 }
 
-/** Two litre bottles in stock are four of 500 ml. Sizes that can't be compared keep their count. */
-const inBottlesOf = (to: Product, count: string, from: Product | undefined) =>
-  from?.size && to.size && from.sizeUnit === to.sizeUnit
-    ? decimal(count).times(from.size).div(to.size)
-    : count;
-
 function membersPouredAt(event: BarEvent, { library, memberFor }: Merge) {
   const lines = event.mix.flatMap(
     ({ recipeId }) => library.recipe.get(recipeId)?.lines ?? [],
@@ -71,7 +66,7 @@ function membersPouredAt(event: BarEvent, { library, memberFor }: Merge) {
 function joinStock(rows: StockRow[], event: BarEvent, merge: Merge) {
   const { merged, memberFor } = merge;
   const counts = rows.flatMap(({ id, have }) =>
-    have ? [inBottlesOf(merged, have, memberFor(id))] : [],
+    have ? [recount(have, memberFor(id), merged)] : [],
   );
   const bought = rows.filter(row => row.ticked).map(row => memberFor(row.id));
   const ticked =

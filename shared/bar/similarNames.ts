@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise -- a name's set of letters is held as bits */
 import { fold } from '../records/names';
 import { memoByValue } from './memo';
 
@@ -58,13 +59,22 @@ function spell(name: string) {
   // Running totals give any stretch of the name a checksum in one subtraction.
   const totals = [0];
   let total = 0;
+  let alphabet = 0;
   for (const letter of name) {
     const code = letter.codePointAt(0) ?? 0;
     total += (code * code * code) % CHECKSUM_PRIME;
+    alphabet |= 1 << (code % 32);
     letters.push(code);
     totals.push(total);
   }
-  return { name, letters, totals };
+  return { name, letters, totals, alphabet };
+}
+
+/** Each letter that a name lacks takes an edit, which rules most pairs out cheaply. */
+function lacksAtMostTwo(alphabet: number, wanted: number) {
+  const lacking = wanted & ~alphabet;
+  const afterFirst = lacking & (lacking - 1);
+  return (afterFirst & (afterFirst - 1)) === 0;
 }
 
 /** Stands for one third of a name of `length` letters, read `shift` places along. A clash only costs a comparison. */
@@ -83,10 +93,14 @@ export function createNameIndex() {
   const filed = new Map<number, ReturnType<typeof spell>[]>();
   return memoByValue((name: string): ReadonlySet<string> => {
     const spelling = spell(name);
-    const { letters, totals } = spelling;
+    const { letters, totals, alphabet } = spelling;
     const close = new Set<string>();
     const compare = (other: typeof spelling) => {
-      if (withinEdits(letters, other.letters, MOST_EDITS)) {
+      if (
+        lacksAtMostTwo(alphabet, other.alphabet) &&
+        lacksAtMostTwo(other.alphabet, alphabet) &&
+        withinEdits(letters, other.letters, MOST_EDITS)
+      ) {
         close.add(other.name);
       }
     };
