@@ -7,6 +7,7 @@ import {
 } from '../../shared/records/drafts';
 import type { Category, LineUnit } from '../../shared/records/enums';
 import type { BarRecord, Product, Recipe } from '../../shared/records/types';
+import { eventsFrom } from './events';
 import { localPrice } from './localPrice';
 import { drinkName, listName, productName } from './names';
 import { PRODUCTS } from './products';
@@ -110,5 +111,6 @@ export function largeLibrary({
   const random = seededRandom(seed);
   const pantry = makeProducts(random, products, currency);
   const drinks = makeRecipes(random, recipes, pantry);
-  return [...pantry, ...drinks, ...makeLists(random, drinks, currency)];
+  const lists = makeLists(random, drinks, currency);
+  return [...pantry, ...drinks, ...lists, ...eventsFrom(lists, random)];
 }

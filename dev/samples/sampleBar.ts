@@ -5,6 +5,7 @@ import {
   draftRecipe,
 } from '../../shared/records/drafts';
 import type { BarRecord } from '../../shared/records/types';
+import { sampleEvent } from './events';
 import { localPrice } from './localPrice';
 import { sampleId } from './pours';
 import { PREPS } from './preps';
@@ -70,4 +71,5 @@ export const sampleBar = (currency = 'GBP'): BarRecord[] => [
     draftRecipe({ ...recipe, id: sampleId(key) }),
   ),
   ...lists(currency),
+  sampleEvent(currency),
 ];

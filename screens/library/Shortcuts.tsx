@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 
 /** Each is labelled with its route's name. */
-const SHORTCUTS = [{ route: 'Pantry', icon: BottleWine }] as const;
+const SHORTCUTS = [
+  { route: 'Pantry', icon: BottleWine },
+  { route: 'Events', icon: CalendarDays },
+] as const;
 
 const LAYOUT = SHORTCUTS.length > 2 ? 'gap-1' : 'flex-row gap-2';
 

@@ -87,6 +87,7 @@ export function createFormFields(decimalSeparator: string) {
     name: z.string().trim().pipe(field.name),
     /** More than 0, with no unit. */
     amount: typed(parseNumber, 'Enter an amount').pipe(field.positiveDecimal),
+    zeroOrMore: typed(parseNumber, 'Enter a number').pipe(field.decimal),
     price: typed(parseMoney, 'Enter a price').pipe(field.decimal),
     /** 0 to 100, such as an ABV. */
     percent: percentage.pipe(field.percent),

@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid';
-import type { DrinkList, Line, Prep, Product, Recipe } from './types';
+import type { BarEvent, DrinkList, Line, Prep, Product, Recipe } from './types';
 
 type Given<T, Needed extends keyof T> = Partial<T> & Pick<T, Needed>;
 
@@ -72,6 +72,21 @@ export const draftList = (
   kind: 'list',
   targetPourCostPct: null,
   entries: [],
+  ...given,
+});
+
+export const draftEvent = (
+  given: Given<BarEvent, 'name' | 'date' | 'currency'>,
+): BarEvent => ({
+  ...freshIdentity(),
+  entity: 'event',
+  guests: 50,
+  drinksPerGuest: '2',
+  mix: [],
+  sparePct: '0',
+  expenses: [],
+  expensesIncludeIngredients: false,
+  stock: [],
   ...given,
 });
 

@@ -1,0 +1,128 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Hairline } from '../../../components/Card';
+import { Segments } from '../../../components/Segments';
+import { MeasureRow } from '../../../components/spec/ScaledRow';
+import { Text } from '../../../components/Text';
+import { useCommit } from '../../../hooks/useCommit';
+import { useFormat } from '../../../hooks/useFormat';
+import { type EventPlan, eventBatches } from '../../../shared/bar/events';
+import type { ShoppingItem } from '../../../shared/bar/eventShopping';
+import { tickItem } from '../../../shared/bar/eventStock';
+import { spareNote } from '../../../shared/documents/eventWording';
+import { BuyRow } from './BuyRow';
+import { HaveSheet } from './HaveSheet';
+import { BatchCard, PrepCard } from './MakeCards';
+
+const JOBS = { buy: 'Buy', prep: 'Prep', batch: 'Batch' };
+type Job = keyof typeof JOBS;
+
+function guidance(job: Job, { preps, shopping, served }: EventPlan): string {
+  switch (job) {
+    case 'buy':
+      return shopping.length > 0
+        ? 'Tap a quantity to say what you already have.'
+        : 'Nothing to buy. Check the drinks’ counts and ingredients.';
+    case 'prep':
+      return preps.length > 0
+        ? 'Make them in this order.'
+        : 'Nothing to make: these drinks use no house preps.';
+    case 'batch':
+      return served.gt(0)
+        ? 'Each batch holds its water, ready to chill and pour.'
+        : 'Nothing to batch: every count rounds to 0.';
+  }
+}
+
+function BuyTotal({ plan: { shopping, toBuy } }: { plan: EventPlan }) {
+  const format = useFormat();
+  const ticked = shopping.filter(item => item.ticked).length;
+  return (
+    <View className="rounded-b-card bg-card px-4 pb-1">
+      <MeasureRow
+        title="To buy"
+        detail={`${format.number(ticked)} of ${format.number(shopping.length)} ticked`}
+        amount={format.cost(toBuy)}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  plan: EventPlan;
+  /** Scrolls above the results. */
+  summary: ReactNode;
+}
+
+export function EventResults({ plan, summary }: Props) {
+  const commit = useCommit();
+  const format = useFormat();
+  const [job, setJob] = useState<Job>('buy');
+  const [counting, setCounting] = useState<ShoppingItem>();
+  const { event, costing, shopping, preps } = plan;
+
+  const rowsFor: Record<Job, () => ReactElement[]> = {
+    buy: () =>
+      shopping.map((item, index) => (
+        <View
+          key={item.id}
+          className={`bg-card px-4 ${index === 0 ? 'rounded-t-card pt-1' : ''}`}
+        >
+          <BuyRow
+            item={item}
+            onCount={setCounting}
+            onTick={ticked =>
+              commit([tickItem(event, item.id, ticked, costing.library)])
+            }
+          />
+          <Hairline />
+        </View>
+      )),
+    prep: () =>
+      preps.map((need, index) => (
+        <PrepCard key={need.prep.id} need={need} step={index + 1} />
+      )),
+    batch: () =>
+      eventBatches(plan).map(drink => (
+        <BatchCard key={drink.recipe.id} {...drink} />
+      )),
+  };
+
+  return (
+    <>
+      <FlashList
+        data={rowsFor[job]()}
+        renderItem={({ item }) => <View className="px-4">{item}</View>}
+        keyExtractor={row => `${job} ${row.key}`}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View className="gap-3 px-4 pb-2">
+            {summary}
+            <Segments
+              label="What to do"
+              options={JOBS}
+              value={job}
+              onChange={setJob}
+            />
+            <Text variant="caption">{guidance(job, plan)}</Text>
+          </View>
+        }
+        ListFooterComponent={
+          <View className="gap-3 px-4 pb-4">
+            {job === 'buy' && shopping.length > 0 && <BuyTotal plan={plan} />}
+            <Text variant="caption">{spareNote(plan, format)}</Text>
+          </View>
+        }
+      />
+      {counting && (
+        <HaveSheet
+          event={event}
+          item={counting}
+          onDone={() => setCounting(undefined)}
+        />
+      )}
+    </>
+  );
+}
