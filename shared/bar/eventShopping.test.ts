@@ -1,7 +1,7 @@
 import { line, prep, product, recipe } from '../../test/support/barRecords';
 import { planOf } from '../../test/support/eventRecords';
 import { amountToBuy, caseNote, profitFigure } from '../documents/eventWording';
-import { planEvent } from './events';
+import { planEvent, stockAfterReplan } from './events';
 import { setAlreadyHave, tickItem } from './eventStock';
 import { createFormat } from './format';
 
@@ -93,11 +93,12 @@ test('free text is summed by name, and can be ticked', () => {
   ]);
   const { library } = plan.costing;
   expect(listOf(plan).map(([amount]) => amount)).toEqual(['150 ml', '20 ml']);
-  const { after } = tickItem(plan.event, plan.shopping[1].id, true, library);
-  expect(planEvent(after, library).shopping.map(item => item.ticked)).toEqual([
-    false,
-    true,
-  ]);
+  const stock = tickItem(plan.event, plan.shopping[1].id, true, library);
+  expect(
+    planEvent({ ...plan.event, stock }, library).shopping.map(
+      item => item.ticked,
+    ),
+  ).toEqual([false, true]);
 });
 
 test('a prep that loops, is empty or is weighed stays on the list, flagged', () => {
@@ -131,8 +132,26 @@ test('a count follows a merge in the kept size, until it is replaced', () => {
     },
   );
   const { library } = plan.costing;
-  const toBuy = ({ after }) => planEvent(after, library).shopping[0].toBuy;
+  const toBuy = stock =>
+    planEvent({ ...plan.event, stock }, library).shopping[0].toBuy;
   expect(plan.shopping).toMatchObject([{ bottles: 10, toBuy: 6 }]);
   expect(toBuy(tickItem(plan.event, kept.id, true, library))).toBe(6);
   expect(toBuy(setAlreadyHave(plan.event, kept.id, '1', library))).toBe(9);
 });
+
+test.each([
+  [20, true],
+  [42, true],
+  [43, false],
+])(
+  'after buying for 30, a plan for %i leaves the tick %s',
+  (guests, ticked) => {
+    const gin = product('Gin');
+    const { event, costing } = planOf(30, [gin, recipe([line(50, gin)])], {
+      stock: [{ id: gin.id, order: 0, ticked: true }],
+    });
+    expect(
+      stockAfterReplan(event, { ...event, guests }, costing.library),
+    ).toMatchObject([{ ticked }]);
+  },
+);

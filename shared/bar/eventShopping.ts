@@ -2,7 +2,7 @@ import { CATEGORIES, SIZE_UNITS } from '../records/enums';
 import { fold } from '../records/names';
 import type { Product } from '../records/types';
 import { countBottles } from './bottles';
-import { ZERO, ceiling, decimal, sum } from './decimal';
+import { ZERO, ceiling, decimal, settle, sum } from './decimal';
 import type { Need } from './eventNeeds';
 import { NO_STOCK, type Stock, textItemId } from './eventStock';
 import { type Flag, distinctFlags, flagOn } from './flags';
@@ -130,3 +130,17 @@ export const shoppingItems = (
   pileUp(needs)
     .sort(byAisle)
     .map(pile => itemFor(pile, stock.get(pile.id) ?? NO_STOCK, currency));
+
+/** Whether buying `earlier` would leave the event short of `item`. */
+export const takesMore = (
+  item: ShoppingItem,
+  earlier: ShoppingItem | undefined,
+) =>
+  (item.toBuy ?? 0) > (earlier?.toBuy ?? 0) ||
+  item.uncounted.some(({ amount, unit }) =>
+    settle(amount).gt(
+      settle(
+        earlier?.uncounted.find(total => total.unit === unit)?.amount ?? 0,
+      ),
+    ),
+  );

@@ -1,10 +1,10 @@
-import { type Edit, change } from '../records/edits';
 import { fold } from '../records/names';
 import type { BarEvent, Library } from '../records/types';
 import { type Decimal, ZERO } from './decimal';
 import { survivorOf } from './ingredients';
 import { recount } from './recount';
 
+type Stocked = Pick<BarEvent, 'stock'>;
 type StockRow = BarEvent['stock'][number];
 
 export interface Stock {
@@ -32,7 +32,7 @@ const itemIdOf = (row: StockRow, library: Library) =>
   survivorOf(row.id, library)?.id ?? row.id;
 
 /** What the user has said of each shopping item, by its id, following merges. */
-export function stockByItem(event: BarEvent, library: Library) {
+export function stockByItem(event: Stocked, library: Library) {
   const stock = new Map<string, Stock>();
   for (const row of event.stock) {
     const id = itemIdOf(row, library);
@@ -51,24 +51,22 @@ export function stockByItem(event: BarEvent, library: Library) {
 }
 
 function restock(
-  event: BarEvent,
+  event: Stocked,
   itemId: string,
   library: Library,
   update: (row: StockRow) => Partial<StockRow>,
-): Edit {
+): StockRow[] {
   const ticked = stockByItem(event, library).get(itemId)?.ticked;
   const rows = event.stock.some(row => row.id === itemId)
     ? event.stock
     : [...event.stock, { id: itemId, order: 0, ticked }];
-  return change(event, {
-    stock: rows.map(row =>
-      itemIdOf(row, library) === itemId ? { ...row, ...update(row) } : row,
-    ),
-  });
+  return rows.map(row =>
+    itemIdOf(row, library) === itemId ? { ...row, ...update(row) } : row,
+  );
 }
 
 export const tickItem = (
-  event: BarEvent,
+  event: Stocked,
   itemId: string,
   ticked: boolean,
   library: Library,
@@ -76,7 +74,7 @@ export const tickItem = (
 
 /** The count also replaces those of any products that were merged into this one. */
 export const setAlreadyHave = (
-  event: BarEvent,
+  event: Stocked,
   itemId: string,
   have: string,
   library: Library,

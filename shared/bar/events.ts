@@ -11,8 +11,8 @@ import {
 } from './decimal';
 import { shareGap } from './eventMix';
 import { type PrepNeed, expandOrders } from './eventNeeds';
-import { type ShoppingItem, shoppingItems } from './eventShopping';
-import { stockByItem } from './eventStock';
+import { type ShoppingItem, shoppingItems, takesMore } from './eventShopping';
+import { stockByItem, tickItem } from './eventStock';
 import { type Costing, recipeFigures } from './figures';
 import { type Cost, shareOfCost, totalCost } from './money';
 import { type PrepBatch, scalePrep, scaleRecipe } from './scaling';
@@ -149,6 +149,25 @@ export const eventBatches = ({ drinks, costing }: EventPlan) =>
     );
     return batch ? [{ recipe, batch }] : [];
   });
+
+/** The stock to save with a changed plan: a tick goes where there is now more to buy. */
+export function stockAfterReplan(
+  before: BarEvent,
+  after: BarEvent,
+  library: Library,
+) {
+  const bought = new Map(
+    planEvent(before, library).shopping.map(item => [item.id, item]),
+  );
+  return planEvent(after, library)
+    .shopping.filter(
+      item => item.ticked && takesMore(item, bought.get(item.id)),
+    )
+    .reduce(
+      (stock, item) => tickItem({ stock }, item.id, false, library),
+      after.stock,
+    );
+}
 
 /** A private copy with nothing bought yet, ready for `add`. */
 export function duplicateEvent(event: BarEvent, library: Library): BarEvent {

@@ -9,10 +9,11 @@ import { useCommit } from '../../../hooks/useCommit';
 import { useCosting } from '../../../hooks/useCosting';
 import { useFormat } from '../../../hooks/useFormat';
 import { useFormFields } from '../../../hooks/useFormFields';
-import { useRecord } from '../../../hooks/useLibrary';
+import { useLibrary, useRecord } from '../../../hooks/useLibrary';
 import type { RouteProps } from '../../../navigation/types';
 import { dayOf } from '../../../shared/bar/calendar';
 import { mixFromList } from '../../../shared/bar/eventMix';
+import { stockAfterReplan } from '../../../shared/bar/events';
 import type { Costing } from '../../../shared/bar/figures';
 import { draftEvent } from '../../../shared/records/drafts';
 import { addOrChange, isDraft } from '../../../shared/records/saving';
@@ -65,14 +66,16 @@ export function EventEditorScreen({
 
 function Planner({ event, refusal, onSaved }: Opening & { onSaved(): void }) {
   const commit = useCommit();
+  const library = useLibrary();
   const form = useForm({
     resolver: zodResolver(eventFormSchema(useFormFields())),
     defaultValues: eventValues(event, useFormat()),
   });
   const save = (whenSaved: () => void) =>
-    form.handleSubmit(
-      fields => commit([addOrChange(event, fields)]) && whenSaved(),
-    )();
+    form.handleSubmit(fields => {
+      const stock = stockAfterReplan(event, { ...event, ...fields }, library);
+      return commit([addOrChange(event, { ...fields, stock })]) && whenSaved();
+    })();
 
   return (
     <FormProvider {...form}>

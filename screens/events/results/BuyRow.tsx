@@ -10,7 +10,7 @@ import {
   haveNote,
   neededAmount,
 } from '../../../shared/documents/eventWording';
-import { dotted, lineCost } from '../../../shared/documents/wording';
+import { lineCost } from '../../../shared/documents/wording';
 
 interface Props {
   item: ShoppingItem;
@@ -37,11 +37,13 @@ export function BuyRow({
         <View className="flex-1">
           <CheckRow
             title={item.name}
-            detail={dotted(
+            detail={[
               `${neededAmount(item, format)} ${purpose}`,
               haveNote(item, format),
               caseNote(item, format),
-            )}
+            ]
+              .filter(Boolean)
+              .join('\n')}
             checked={item.ticked}
             onChange={onTick}
           />

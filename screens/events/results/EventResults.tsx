@@ -11,6 +11,7 @@ import { type EventPlan, eventBatches } from '../../../shared/bar/events';
 import type { ShoppingItem } from '../../../shared/bar/eventShopping';
 import { tickItem } from '../../../shared/bar/eventStock';
 import { spareNote } from '../../../shared/documents/eventWording';
+import { change } from '../../../shared/records/edits';
 import { BuyRow } from './BuyRow';
 import { HaveSheet } from './HaveSheet';
 import { BatchCard, PrepCard } from './MakeCards';
@@ -73,7 +74,11 @@ export function EventResults({ plan, summary }: Props) {
             item={item}
             onCount={setCounting}
             onTick={ticked =>
-              commit([tickItem(event, item.id, ticked, costing.library)])
+              commit([
+                change(event, {
+                  stock: tickItem(event, item.id, ticked, costing.library),
+                }),
+              ])
             }
           />
           <Hairline />
@@ -100,7 +105,7 @@ export function EventResults({ plan, summary }: Props) {
         ListHeaderComponent={
           <View className="gap-3 px-4 pb-2">
             {summary}
-            <Segments
+            <Segments<Job>
               label="What to do"
               options={JOBS}
               value={job}

@@ -13,6 +13,7 @@ import { useSheetResult } from '../../../hooks/useSheetResult';
 import type { ShoppingItem } from '../../../shared/bar/eventShopping';
 import { setAlreadyHave } from '../../../shared/bar/eventStock';
 import { optional } from '../../../shared/parsing/formFields';
+import { change } from '../../../shared/records/edits';
 import type { BarEvent } from '../../../shared/records/types';
 
 interface Props {
@@ -32,11 +33,10 @@ export function HaveSheet({ event, item, onDone }: Props) {
     defaultValues: { have: item.have.isZero() ? '' : format.field(item.have) },
   });
   const { sheet, finish } = useSheetResult(onDone, formState.isDirty);
-  const save = handleSubmit(
-    ({ have }) =>
-      commit([setAlreadyHave(event, item.id, have ?? '0', library)]) &&
-      finish(),
-  );
+  const save = handleSubmit(({ have }) => {
+    const stock = setAlreadyHave(event, item.id, have ?? '0', library);
+    return commit([change(event, { stock })]) && finish();
+  });
   const { product, bottles } = item;
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { GlassTile } from '../../../components/GlassTile';
@@ -7,6 +6,7 @@ import { BatchRows } from '../../../components/spec/BatchRows';
 import { MeasureRow, ScaledRow } from '../../../components/spec/ScaledRow';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import type { EventPrep } from '../../../shared/bar/events';
 import type { Batch } from '../../../shared/bar/scaling';
 import {
@@ -18,7 +18,7 @@ import { dotted } from '../../../shared/documents/wording';
 import type { Recipe } from '../../../shared/records/types';
 
 export function PrepCard({ need, step }: { need: EventPrep; step: number }) {
-  const { navigate } = useNavigation();
+  const open = useOpenRecord();
   const format = useFormat();
   const { prep, ml, batch } = need;
   return (
@@ -31,7 +31,7 @@ export function PrepCard({ need, step }: { need: EventPrep; step: number }) {
             <Text variant="heading">{format.number(step)}</Text>
           </View>
         }
-        onPress={() => navigate('Prep', { prepId: prep.id })}
+        onPress={() => open(prep)}
       />
       <RowCard>
         <MeasureRow
@@ -49,7 +49,7 @@ export function PrepCard({ need, step }: { need: EventPrep; step: number }) {
 }
 
 export function BatchCard({ recipe, batch }: { recipe: Recipe; batch: Batch }) {
-  const { navigate } = useNavigation();
+  const open = useOpenRecord();
   const format = useFormat();
   return (
     <View className="pb-4">
@@ -60,7 +60,7 @@ export function BatchCard({ recipe, batch }: { recipe: Recipe; batch: Batch }) {
           `${format.volume(batch.pourMl)} each pour`,
         )}
         leading={<GlassTile recipe={recipe} size={40} />}
-        onPress={() => navigate('Recipe', { recipeId: recipe.id })}
+        onPress={() => open(recipe)}
       />
       <View className="gap-3">
         <BatchRows batch={batch} />
