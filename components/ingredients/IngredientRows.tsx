@@ -29,11 +29,13 @@ export function IngredientRows({ prepId }: Props) {
   const library = useLibrary();
   const { setFocus } = useFormContext<HasLineValues>();
   const { rows, put, toggleAtService, move, remove } = useLineRows();
-  const [task, setTask] = useState<LineTask & { index?: number }>();
+  const [task, setTask] = useState<
+    LineTask & { current?: LineValues['line'] }
+  >();
   const full = rows.length >= LIMITS.lines;
   const nameOf = ({ line }: LineValues) => lineName(line, library);
   const start = (kind: LineTask['kind'], index: number) =>
-    setTask({ kind, index, current: rows[index]?.line });
+    setTask({ kind, current: rows[index]?.line });
 
   const actionsFor = (
     { line }: LineValues,
@@ -111,7 +113,11 @@ export function IngredientRows({ prepId }: Props) {
           onDone={(source, soldBy) => {
             setTask(undefined);
             if (source) {
-              put(task.index, source, soldBy);
+              // An Undo can move the rows while the sheet is open.
+              const index =
+                task.current &&
+                rows.findIndex(row => row.line.id === task.current?.id);
+              put(index, source, soldBy);
             }
           }}
         />

@@ -125,6 +125,26 @@ test('the editor offers no loop, and undoes a removed row', async ({
   await expect(rowOf(page, 'House cordial')).toBeDisabled();
 });
 
+test('an undo while a row is being replaced still replaces that row', async ({
+  page,
+}) => {
+  await openApp(page, { records });
+  await openPrep(page, 'House cordial');
+  await button(page, 'Edit').click();
+  await rowOf(page, 'Base syrup').click();
+  await button(page, 'Remove').click();
+  await expect(textbox(page, 'Amount of Base syrup')).toBeHidden();
+  await rowOf(page, 'Water').click();
+  await button(page, 'Replace').click();
+  const picker = page.getByRole('dialog', { name: 'Replace ingredient' });
+  await picker.getByRole('button', { name: 'Undo' }).click();
+  await picker.getByText('Honey', { exact: true }).click();
+  await expect(rowOf(page, '(Base syrup|Honey|Water)')).toHaveText([
+    /^Base syrup/,
+    /^Honey/,
+  ]);
+});
+
 test('a loop that arrived by sync is flagged and can’t be saved', async ({
   page,
 }) => {

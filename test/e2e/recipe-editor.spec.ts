@@ -172,7 +172,10 @@ test('lines are dragged, moved, replaced, held for service and removed', async (
   await choose('Gin', /^Add at service/);
   await choose('Red bitter', 'Remove');
   await choose('Vermouth', 'Replace');
-  await page.getByRole('dialog').getByText('Red bitter').click();
+  await page
+    .getByRole('dialog')
+    .getByText('Red bitter', { exact: true })
+    .click();
   await expect(rows).toHaveText([/^Gin/, /^Red bitter/]);
   await saveAndReopen(page);
   await expect(rows).toHaveText([/^Gin.*At service/, /^Red bitter.*£0\.75/]);
