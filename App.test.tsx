@@ -19,6 +19,12 @@ const VISITS = [
   ['ProductEditor', { productId: 'sample-gin' }, 'Edit product'],
   ['List', { listId: 'sample-menu' }, /VAT, labour and overheads/],
   ['ArrangeList', { listId: 'sample-menu' }, 'Negroni'],
+  ['Duplicates', undefined, 'Duplicates'],
+  ['Prep', { prepId: 'sample-sugarSyrup' }, /^Scale/],
+  ['PrepEditor', undefined, 'New prep'],
+  ['Events', undefined, 'Upcoming'],
+  ['Event', { eventId: 'sample-event' }, 'Export event pack'],
+  ['EventEditor', { eventId: 'sample-event' }, 'Edit event'],
   ['Settings', undefined, 'Currency'],
 ];
 
