@@ -1,0 +1,54 @@
+import type { Profile } from '../api/account';
+import type { BarRecord } from '../records/types';
+
+export const SYNC_LIMITS = {
+  /** Records in one push, and in one page of a pull. */
+  batch: 1_000,
+  bodyBytes: 16 * 1024 * 1024,
+  cursorLength: 8_000,
+} as const;
+
+/** The status that tells a phone its cursor is from before the database was restored. */
+export const CURSOR_GONE = 410;
+
+/** Each edited path with the number that its device gave the change. "*" stands for all the others. */
+export type ChangedPaths = Record<string, number>;
+
+export interface Change {
+  record: BarRecord;
+  paths: ChangedPaths;
+}
+
+export interface PushRequest {
+  device: string;
+  since?: string;
+  changes: Change[];
+}
+
+export type Placement = Pick<BarRecord, 'ownerId' | 'teamId' | 'version'>;
+
+export type ChangeResult =
+  /** Saved exactly as it was sent. */
+  | ({ status: 201 } & Placement)
+  /** Saved, and this is how the record now stands. */
+  | { status: 200; record: BarRecord }
+  | { status: 400; message: string }
+  | { status: 403 };
+
+interface SyncReply {
+  /** The server's clock, in milliseconds. */
+  time: number;
+  cursor: string;
+}
+
+export interface PushReply extends SyncReply {
+  /** One for each change, in the same order. */
+  results: ChangeResult[];
+}
+
+export interface PullReply extends SyncReply {
+  profile: Profile;
+  records: BarRecord[];
+  /** At most this many records are still to come. 0 ends the pull. */
+  remaining: number;
+}
