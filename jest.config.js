@@ -11,6 +11,17 @@ const untranspiled = [
   'nativewind',
 ];
 
+/** Nest and TypeORM read types from decorators' metadata. */
+const withDecorators = {
+  target: 'es2022',
+  parser: { syntax: 'typescript', decorators: true },
+  transform: {
+    legacyDecorator: true,
+    decoratorMetadata: true,
+    useDefineForClassFields: false,
+  },
+};
+
 const common = {
   testPathIgnorePatterns: ignored,
   modulePathIgnorePatterns: ['<rootDir>/(android|ios|build)/'],
@@ -25,6 +36,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: {
+        '/server/.+\\.ts$': ['@swc/jest', { jsc: withDecorators }],
         '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }],
       },
       transformIgnorePatterns: ['/node_modules/(?!nanoid/)'],
