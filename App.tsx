@@ -6,12 +6,19 @@ import {
 } from 'react-native-safe-area-context';
 import { CrashGuard } from './components/CrashGuard';
 import { Overlays } from './components/overlays/Overlays';
+import { AccountProvider } from './contexts/AccountProvider';
+import { AccountScope } from './contexts/AccountScope';
 import { DeviceContext } from './contexts/DeviceContext';
-import { LibraryProvider } from './contexts/LibraryProvider';
 import { RootStack } from './navigation/RootStack';
 import type { DeviceServices } from './services/device/types';
 
-export default function App({ services }: { services: DeviceServices }) {
+interface Props {
+  services: DeviceServices;
+  /** The server that Sign-in offers. Without one, it asks. */
+  serverUrl?: string;
+}
+
+export default function App({ services, serverUrl = '' }: Props) {
   const dark = useColorScheme() === 'dark';
   return (
     <DeviceContext value={services}>
@@ -19,10 +26,12 @@ export default function App({ services }: { services: DeviceServices }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
           <CrashGuard onCrash={() => services.splash.hide()}>
-            <LibraryProvider>
-              <RootStack />
+            <AccountProvider serverUrl={serverUrl}>
+              <AccountScope>
+                <RootStack />
+              </AccountScope>
               <Overlays host={null} />
-            </LibraryProvider>
+            </AccountProvider>
           </CrashGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -2,13 +2,14 @@ import 'react-native-get-random-values';
 import './global.css';
 import { AppRegistry } from 'react-native';
 import App from './App';
-import { name } from './app.json';
+import { name, serverUrl } from './app.json';
 import { browser } from './services/device/browser';
 import { DatePicker } from './services/device/DatePicker';
 import { files } from './services/device/files';
 import { readLocale } from './services/device/locale';
 import { network } from './services/device/network';
 import { pdf } from './services/device/pdf';
+import { secrets } from './services/device/secrets';
 import { shareSheet } from './services/device/shareSheet';
 import { splash } from './services/device/splash';
 import { storage } from './services/device/storage';
@@ -16,6 +17,7 @@ import { storage } from './services/device/storage';
 /** @type {import('./services/device/types').DeviceServices} */
 const services = {
   storage,
+  secrets,
   locale: readLocale(),
   network,
   pdf,
@@ -27,7 +29,7 @@ const services = {
 };
 
 function Pourbook() {
-  return <App services={services} />;
+  return <App services={services} serverUrl={serverUrl} />;
 }
 
 AppRegistry.registerComponent(name, () => Pourbook);

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -15,6 +20,7 @@ interface Props {
   /** False for content that scrolls by itself, such as a long list. It then sets its own margins. */
   scrolls?: boolean;
   scrollRef?: Ref<ScrollView>;
+  refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 }
 
@@ -25,6 +31,7 @@ export function Screen({
   footer,
   scrolls = true,
   scrollRef,
+  refreshControl,
   children,
 }: Props) {
   const navigation = useNavigation();
@@ -64,6 +71,7 @@ export function Screen({
         {scrolls ? (
           <ScrollView
             ref={scrollRef}
+            refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             className="flex-1"
             contentContainerClassName="gap-4 px-4 pb-6 pt-1"

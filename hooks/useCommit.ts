@@ -9,7 +9,8 @@ interface Options extends Extras {
   undoable?: string;
 }
 
-function attempt(work: () => void): boolean {
+/** On failure it tells the user why and gives false. */
+export function attempt(work: () => void): boolean {
   try {
     work();
     return true;

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { DeviceContext } from '../contexts/DeviceContext';
-import { LibraryProvider } from '../contexts/LibraryProvider';
+import { AccountProvider } from '../contexts/AccountProvider';
 import type { DeviceServices } from '../services/device/types';
 import { showToast, useOverlays } from '../stores/overlayStore';
 import { testDevice } from '../test/support/testDevice';
@@ -13,7 +13,7 @@ async function startExport(services: Partial<DeviceServices>) {
   const device = testDevice(services);
   const wrapper = ({ children }: { children: ReactNode }) => (
     <DeviceContext value={device}>
-      <LibraryProvider>{children}</LibraryProvider>
+      <AccountProvider serverUrl="">{children}</AccountProvider>
     </DeviceContext>
   );
   const { result } = renderHook(useExport, { wrapper });

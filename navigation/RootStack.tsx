@@ -7,12 +7,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentProps, type ComponentType, useMemo } from 'react';
 import { CrashGuard } from '../components/CrashGuard';
 import { useDevice } from '../contexts/DeviceContext';
+import { useAccountState } from '../hooks/useAccount';
 import { usePalette } from '../theme/usePalette';
 import { rootNavigation } from './rootNavigation';
 import { SCREENS } from './screens';
 import type { RootRoutes } from './types';
+import { useSignInOnExpiry } from './useSignInOnExpiry';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+
+const AFTER_REGISTERING = {
+  routes: [{ name: 'Library' }, { name: 'ConfirmEmail' }],
+};
 
 const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
   children,
@@ -26,6 +32,8 @@ const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
 
 export function RootStack() {
   const { splash } = useDevice();
+  const justRegistered = useAccountState(state => state.justRegistered);
+  useSignInOnExpiry();
   const { paper } = usePalette();
   const theme = useMemo<Theme>(
     () => ({
@@ -39,6 +47,7 @@ export function RootStack() {
     <NavigationContainer
       ref={rootNavigation}
       theme={theme}
+      initialState={justRegistered ? AFTER_REGISTERING : undefined}
       documentTitle={{ enabled: false }}
       onReady={() => splash.hide()}
     >

@@ -1,3 +1,4 @@
+import { accountRoutes } from '../screens/account/routes';
 import { duplicateRoutes } from '../screens/duplicates/routes';
 import { eventRoutes } from '../screens/events/routes';
 import { listRoutes } from '../screens/lists/routes';
@@ -18,4 +19,5 @@ export const SCREENS = {
   ...prepRoutes,
   ...eventRoutes,
   ...settingsRoutes,
+  ...accountRoutes,
 };

@@ -7,6 +7,8 @@ export type LibraryTabs = {
   Preps: undefined;
 };
 
+type TypedAtSignIn = { email: string; server: string };
+
 export type RootRoutes = {
   Library: NavigatorScreenParams<LibraryTabs> | undefined;
   Recipe: { recipeId: string };
@@ -25,6 +27,13 @@ export type RootRoutes = {
   /** `listId` starts a new event from that menu. */
   EventEditor: { eventId?: string; listId?: string } | undefined;
   Settings: undefined;
+  SignIn: undefined;
+  Register: TypedAtSignIn;
+  ResetPassword: TypedAtSignIn;
+  ConfirmEmail: undefined;
+  Profile: undefined;
+  DeleteAccount: undefined;
+  Attention: undefined;
 };
 
 export type RouteProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

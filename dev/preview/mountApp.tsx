@@ -7,6 +7,7 @@ import { files } from './device/files';
 import { locale } from './device/locale';
 import { network } from './device/network';
 import { pdf } from './device/pdf';
+import { secretsIn } from './device/secrets';
 import { shareSheet } from './device/shareSheet';
 import { splash } from './device/splash';
 import { find } from './dom';
@@ -14,6 +15,7 @@ import { find } from './dom';
 export function mountApp(storage: DeviceStorage) {
   const services = {
     storage,
+    secrets: secretsIn(storage.open('secrets')),
     locale,
     network,
     pdf,
@@ -23,5 +25,7 @@ export function mountApp(storage: DeviceStorage) {
     browser,
     splash,
   };
-  createRoot(find('#root')).render(<App services={services} />);
+  createRoot(find('#root')).render(
+    <App services={services} serverUrl={import.meta.env.VITE_API_URL} />,
+  );
 }

@@ -9,7 +9,9 @@ import { Button } from '../../components/Button';
 import { Hairline } from '../../components/Card';
 import { SearchField } from '../../components/SearchField';
 import { SetAsideNotice } from '../../components/SetAsideNotice';
+import { SyncNotices } from '../../components/sync/SyncNotices';
 import { useResultList } from '../../hooks/useResultList';
+import { usePullToSync } from '../../hooks/useSync';
 import type { RecipeFilter } from '../../shared/bar/search';
 import { LibraryHeader } from './LibraryHeader';
 import { Shortcuts } from './Shortcuts';
@@ -46,6 +48,7 @@ export function LibraryPage<Item extends { id: string }>({
 }: Props<Item>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const list = useResultList<Item>(filter);
+  const pullToSync = usePullToSync();
   useScrollToTop(list.ref);
 
   return (
@@ -57,6 +60,7 @@ export function LibraryPage<Item extends { id: string }>({
         <LibraryHeader title={title} />
         <FlashList
           {...list}
+          refreshControl={pullToSync}
           data={results}
           renderItem={renderItem}
           keyExtractor={idOf}
@@ -68,6 +72,7 @@ export function LibraryPage<Item extends { id: string }>({
           ListHeaderComponent={
             <View className="gap-2.5 py-1">
               <Shortcuts />
+              <SyncNotices />
               <SetAsideNotice dismissible />
               {!welcome && (
                 <>

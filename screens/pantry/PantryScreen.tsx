@@ -10,6 +10,7 @@ import { labelOf } from '../../components/products/labels';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useRecords } from '../../hooks/useLibrary';
+import { usePullToSync } from '../../hooks/useSync';
 import type { RouteProps } from '../../navigation/types';
 import { CATEGORIES, type Category } from '../../shared/records/enums';
 import type { Product } from '../../shared/records/types';
@@ -23,6 +24,7 @@ export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
     <Screen
       title="Pantry"
       scrolls={!stocked}
+      refreshControl={usePullToSync()}
       actions={
         <>
           {products.length > 1 && (

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Hairline } from '../../components/Card';
 import { useRecords } from '../../hooks/useLibrary';
 import { useResultList } from '../../hooks/useResultList';
+import { usePullToSync } from '../../hooks/useSync';
 import { searchByName } from '../../shared/bar/search';
 import type { Category } from '../../shared/records/enums';
 import type { Product } from '../../shared/records/types';
@@ -37,6 +38,7 @@ export const ProductList = memo(function MatchingProducts({
   return (
     <FlashList
       {...useResultList<Product>(`${category} ${query}`)}
+      refreshControl={usePullToSync()}
       data={matches}
       renderItem={renderProduct}
       keyExtractor={item => item.id}

@@ -1,18 +1,16 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Martini from 'lucide-react-native/icons/martini';
 import { useMemo, useRef } from 'react';
 import { Pressable, type ScrollView, View } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { GoneScreen } from '../../components/GoneScreen';
 import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useLibrary, useRecord } from '../../hooks/useLibrary';
-import { useOnline } from '../../hooks/useOnline';
 import type { RouteProps } from '../../navigation/types';
 import { listedDrinks } from '../../shared/bar/menus';
 import type { Recipe } from '../../shared/records/types';
@@ -49,7 +47,6 @@ export function ServiceScreen({ route, navigation }: RouteProps<'Service'>) {
   const list = useRecord('list', listId);
   const lone = useRecord('recipe', recipeId);
   const format = useFormat();
-  const online = useOnline();
   const scroller = useRef<ScrollView>(null);
   const listed = useMemo(
     () => (list ? listedDrinks(list, library).map(drink => drink.recipe) : []),
@@ -94,12 +91,7 @@ export function ServiceScreen({ route, navigation }: RouteProps<'Service'>) {
         )
       }
     >
-      {!online && (
-        <Notice
-          icon={CloudOff}
-          message="Offline. Showing the specs saved on this phone."
-        />
-      )}
+      <OfflineBanner message="Offline. Showing the specs saved on this phone." />
       {recipe ? (
         <ServiceSpec recipe={recipe} />
       ) : (

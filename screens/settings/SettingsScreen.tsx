@@ -7,6 +7,8 @@ import { SetAsideNotice } from '../../components/SetAsideNotice';
 import { Text } from '../../components/Text';
 import { useCommit } from '../../hooks/useCommit';
 import { useSettings } from '../../hooks/useLibrary';
+import { AccountSection } from './AccountSection';
+import { LeaveAccount } from './LeaveAccount';
 import { LibraryBook } from './LibraryBook';
 import { useChangeCurrency } from './useChangeCurrency';
 
@@ -19,6 +21,7 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings">
       <SetAsideNotice />
+      <AccountSection />
       <Section title="Measures">
         <Card>
           <Segments
@@ -47,6 +50,7 @@ export function SettingsScreen() {
         </Card>
       </Section>
       <LibraryBook />
+      <LeaveAccount />
     </Screen>
   );
 }

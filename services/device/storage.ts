@@ -1,10 +1,13 @@
 import { createMMKV } from 'react-native-mmkv';
 import type { DeviceStorage } from './types';
 
+// By default MMKV empties the whole store when one checksum is wrong.
+const openFile = (id: string) =>
+  createMMKV({ id, recoveryStrategy: 'recover-on-error' });
+
 export const storage: DeviceStorage = {
   open(name) {
-    // By default MMKV empties the whole store when one checksum is wrong.
-    const file = createMMKV({ id: name, recoveryStrategy: 'recover-on-error' });
+    const file = openFile(name);
     return {
       get: key => file.getString(key),
       set: (key, value) => file.set(key, value),
@@ -17,4 +20,5 @@ export const storage: DeviceStorage = {
       keys: () => file.getAllKeys(),
     };
   },
+  erase: name => openFile(name).clearAll(),
 };

@@ -11,6 +11,14 @@ export interface KeyValueStore {
 export interface DeviceStorage {
   /** Each name is a store of its own. */
   open(name: string): KeyValueStore;
+  erase(name: string): void;
+}
+
+/** The keychain. On iOS it outlives the app's other data. */
+export interface Secrets {
+  get(name: string): Promise<string | undefined>;
+  set(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
 }
 
 export interface DeviceLocale {
@@ -74,6 +82,7 @@ export interface Splash {
 /** Everything that the app asks of the phone. The entry point hands these to `App`. */
 export interface DeviceServices {
   storage: DeviceStorage;
+  secrets: Secrets;
   locale: DeviceLocale;
   network: NetworkState;
   pdf: PdfMaker;

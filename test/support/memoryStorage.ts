@@ -9,6 +9,10 @@ export function memoryStorage(): DeviceStorage {
       stores.set(name, store);
       return store;
     },
+    erase(name) {
+      const store = stores.get(name);
+      store?.keys().forEach(key => store.remove(key));
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+import { secretsIn } from '../../dev/preview/device/secrets';
 import { safeFileName } from '../../services/device/fileName';
 import type { DeviceServices } from '../../services/device/types';
 import { memoryStorage } from './memoryStorage';
@@ -7,6 +8,7 @@ export const testDevice = (
   overrides: Partial<DeviceServices> = {},
 ): DeviceServices => ({
   storage: memoryStorage(),
+  secrets: secretsIn(memoryStorage().open('keychain')),
   locale: {
     tag: 'en-GB',
     region: 'GB',

@@ -86,6 +86,10 @@ export async function loadStorage(): Promise<DeviceStorage> {
         keys: () => [...values.keys()],
       };
     },
+    erase: name =>
+      [...valuesOf(stores, name).keys()].forEach(key =>
+        record([name, key, null]),
+      ),
   };
 }
 

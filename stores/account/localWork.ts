@@ -1,0 +1,38 @@
+import { nanoid } from 'nanoid';
+import type { DeviceStorage } from '../../services/device/types';
+import { add } from '../../shared/records/edits';
+import { recordsIn } from '../../shared/records/library';
+import { latestStamp } from '../../shared/sync/cells';
+import { PREFIXES } from '../disk/keys';
+import { type LibraryStore, openLibraryStore } from '../libraryStore';
+import { LOCAL_STORE } from './savedAccount';
+
+/** What was made on this phone without an account, deleted records included. */
+export function readLocalWork(storage: DeviceStorage, beside: LibraryStore) {
+  const { library, setAside } = openLibraryStore(
+    storage.open(LOCAL_STORE),
+    beside.getState().settings,
+  ).getState();
+  return { records: recordsIn(library), setAside };
+}
+
+/** Copies and then erases. Running it again after a crash doubles and overwrites nothing. */
+export function moveLocalRecords(
+  storage: DeviceStorage,
+  storeName: string,
+  into: LibraryStore,
+) {
+  const local = readLocalWork(storage, into);
+  const { library, setAside, commit } = into.getState();
+  const arriving = local.records.filter(record => {
+    const copy = library[record.entity].get(record.id);
+    return !copy || latestStamp(copy) < latestStamp(record);
+  });
+  commit(arriving.map(add));
+  local.setAside
+    .filter(text => !setAside.includes(text))
+    .forEach(text =>
+      storage.open(storeName).set(PREFIXES.setAside + nanoid(), text),
+    );
+  storage.erase(LOCAL_STORE);
+}
