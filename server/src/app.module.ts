@@ -1,0 +1,41 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { LoggerModule } from 'nestjs-pino';
+import { AccountModule } from './account/account.module';
+import { AuthModule } from './auth/auth.module';
+import { FailureFilter } from './common/filters/failure.filter';
+import { JsonBodyInterceptor } from './common/interceptors/json-body.interceptor';
+import { loggingOptions } from './common/logging';
+import { validationPipe } from './common/validation';
+import { DatabaseModule } from './database/database.module';
+import { HealthModule } from './health/health.module';
+import { MAILER, type Mailer } from './mail/mailer';
+import { type ServerSettings, SETTINGS } from './settings';
+
+export interface AppParts {
+  settings: ServerSettings;
+  mailer: Mailer;
+}
+
+@Module({
+  imports: [DatabaseModule, AuthModule, AccountModule, HealthModule],
+  providers: [
+    { provide: APP_FILTER, useClass: FailureFilter },
+    { provide: APP_INTERCEPTOR, useClass: JsonBodyInterceptor },
+    { provide: APP_PIPE, useValue: validationPipe },
+  ],
+})
+export class AppModule {
+  static forRoot({ settings, mailer }: AppParts): DynamicModule {
+    return {
+      module: AppModule,
+      global: true,
+      imports: [LoggerModule.forRoot(loggingOptions(settings))],
+      providers: [
+        { provide: SETTINGS, useValue: settings },
+        { provide: MAILER, useValue: mailer },
+      ],
+      exports: [SETTINGS, MAILER],
+    };
+  }
+}

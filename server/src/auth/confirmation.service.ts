@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import { ALLOWANCES } from '../limits/allowances';
+import { AttemptsService } from '../limits/attempts.service';
+import { User } from '../users/entities/user.entity';
+import { profileOf } from '../users/profile';
+import { CodesService } from './codes.service';
+
+@Injectable()
+export class ConfirmationService {
+  constructor(
+    private readonly attempts: AttemptsService,
+    private readonly codes: CodesService,
+  ) {}
+
+  confirm(caller: User, code: string) {
+    return this.codes.redeem(
+      { user: caller, purpose: 'confirm', code },
+      async (manager, user) => {
+        const change = { emailConfirmed: true };
+        await manager.update(User, user.id, change);
+        return profileOf({ ...user, ...change });
+      },
+    );
+  }
+
+  async resend(user: User) {
+    if (!user.emailConfirmed) {
+      await this.attempts.spendOn(
+        ALLOWANCES.confirmationMails,
+        [user.email],
+        () => this.codes.send(user, 'confirm'),
+      );
+    }
+  }
+}

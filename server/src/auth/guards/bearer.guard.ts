@@ -1,0 +1,41 @@
+import {
+  type CanActivate,
+  type ExecutionContext,
+  Injectable,
+} from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import type { Request, Response } from 'express';
+import passport from 'passport';
+import { OPEN_TO_ALL } from '../decorators/public.decorator';
+import { SignedOutException } from '../signed-out.exception';
+import { type Bearer, BearerStrategy } from '../strategies/bearer.strategy';
+
+@Injectable()
+export class BearerGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly strategy: BearerStrategy,
+  ) {}
+
+  async canActivate(context: ExecutionContext) {
+    const open = this.reflector.getAllAndOverride<boolean>(OPEN_TO_ALL, [
+      context.getHandler(),
+      context.getClass(),
+    ]);
+    if (!open) {
+      const http = context.switchToHttp();
+      const request = http.getRequest<Request>();
+      Object.assign(request, await this.identify(request, http.getResponse()));
+    }
+    return true;
+  }
+
+  /** A failure to look the token up must not read as a 401, which signs the phone out. */
+  private identify(request: Request, response: Response) {
+    return new Promise<Bearer>((resolve, reject) => {
+      const settle = (error: unknown, bearer?: Bearer | false) =>
+        bearer ? resolve(bearer) : reject(error ?? new SignedOutException());
+      passport.authenticate(this.strategy, settle)(request, response, reject);
+    });
+  }
+}
