@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ScrollView } from 'react-native';
-import { messageOf } from '../stores/overlayStore';
+import { messageOf } from '../shared/api/failure';
 import { BlankSlate } from './BlankSlate';
 import { Button } from './Button';
 import { Text } from './Text';

@@ -4,7 +4,8 @@ import type { LocalFile } from '../services/device/types';
 import type { Printable, PrintContext } from '../shared/documents/document';
 import { paperFor } from '../shared/documents/paper';
 import type { Spreadsheet } from '../shared/documents/spreadsheet';
-import { messageOf, showToast } from '../stores/overlayStore';
+import { messageOf } from '../shared/api/failure';
+import { showToast } from '../stores/overlayStore';
 import { useCosting } from './useCosting';
 import { useFormat } from './useFormat';
 

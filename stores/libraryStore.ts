@@ -13,6 +13,10 @@ export interface LibraryState extends Contents {
   /** Saves all of the edits or throws and saves none. Gives what `undo` takes. */
   commit(edits: readonly Edit[], extras?: Extras): Edit[];
   undo(saved: readonly Edit[]): void;
+  /** For sync: stores, whole or not at all, what `decide` makes of the contents as they are now. */
+  transact(decide: (contents: Contents, phoneTime: number) => Delta): void;
+  retryRefusals(): void;
+  clearKeptCopies(): void;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
@@ -27,18 +31,25 @@ export function openLibraryStore(
   return createStore<LibraryState>((set, get) => {
     // Memory changes only after storage has.
     const write = (delta: Delta) => {
-      disk.save(delta);
-      set(withDelta(get(), delta));
+      if (disk.save(delta)) {
+        set(withDelta(get(), delta));
+      }
     };
 
     return {
       ...disk.contents,
 
+      transact: decide => write(decide(get(), now())),
+      retryRefusals: () => write({ sync: { ...get().sync, refusals: {} } }),
+      clearKeptCopies: () => write({ sync: { ...get().sync, keptCopies: [] } }),
+
       commit(edits, extras) {
-        const { delta, saved } = stampEdits(get(), edits, now());
-        if (saved.length > 0 || extras?.settings || extras?.notes) {
-          write({ ...delta, ...extras });
-        }
+        const { delta, saved } = stampEdits(
+          get(),
+          edits,
+          now() + get().clock.offsetMs,
+        );
+        write({ ...delta, ...extras });
         return saved;
       },
 

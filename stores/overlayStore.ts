@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { create } from 'zustand';
+import { messageOf } from '../shared/api/failure';
 
 export interface MenuItem {
   label: string;
@@ -122,11 +123,6 @@ export function showToast(toast: Toast | null) {
     toastTimer = setTimeout(() => showToast(null), stays);
   }
 }
-
-export const messageOf = (error: unknown) =>
-  error instanceof Error && error.message
-    ? error.message
-    : 'Something went wrong. Try again.';
 
 export const showFailure = (error: unknown) =>
   showToast({ message: messageOf(error), failed: true });

@@ -3,7 +3,8 @@ import { checkRecord } from '../shared/records/validate';
 import { applyEdit } from '../shared/sync/applyEdit';
 import { latestStamp } from '../shared/sync/cells';
 import { stampAfter } from '../shared/sync/clock';
-import type { Contents, Delta, Unsent } from './disk/contents';
+import type { ChangedPaths } from '../shared/sync/wire';
+import type { Contents, Delta } from './disk/contents';
 
 /** Later than anything in the records being edited, so a phone with a slow clock can still edit. */
 function stampFor(
@@ -31,7 +32,7 @@ export function stampEdits(
   const stamp = stampFor(contents, edits, now);
   const changeNumber = contents.clock.changes + 1;
   const saved = new Map<string, Edit>();
-  const outbox = new Map<string, Unsent>();
+  const outbox = new Map<string, ChangedPaths>();
 
   for (const edit of edits) {
     const { entity, id, name } = edit.after;
@@ -51,6 +52,9 @@ export function stampEdits(
   }
 
   const changed = [...saved.values()];
+  if (changed.length === 0) {
+    return { saved: [], delta: {} };
+  }
   return {
     saved: changed,
     delta: {

@@ -11,6 +11,7 @@ import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { MAILER, type Mailer } from './mail/mailer';
 import { type ServerSettings, SETTINGS } from './settings';
+import { SyncModule } from './sync/sync.module';
 
 export interface AppParts {
   settings: ServerSettings;
@@ -18,7 +19,13 @@ export interface AppParts {
 }
 
 @Module({
-  imports: [DatabaseModule, AuthModule, AccountModule, HealthModule],
+  imports: [
+    DatabaseModule,
+    AuthModule,
+    AccountModule,
+    SyncModule,
+    HealthModule,
+  ],
   providers: [
     { provide: APP_FILTER, useClass: FailureFilter },
     { provide: APP_INTERCEPTOR, useClass: JsonBodyInterceptor },

@@ -6,3 +6,8 @@ export interface Failure {
   /** What is wrong with each field of the request. */
   fields?: Record<string, string>;
 }
+
+export const messageOf = (error: unknown) =>
+  error instanceof Error && error.message
+    ? error.message
+    : 'Something went wrong. Try again.';

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Profile } from '../api/account';
 import type { BarRecord } from '../records/types';
 
@@ -12,7 +13,10 @@ export const SYNC_LIMITS = {
 export const CURSOR_GONE = 410;
 
 /** Each edited path with the number that its device gave the change. "*" stands for all the others. */
-export type ChangedPaths = Record<string, number>;
+export const changedPathsSchema = z.compile(
+  z.record(z.string(), z.int().min(1)),
+);
+export type ChangedPaths = z.infer<typeof changedPathsSchema>;
 
 export interface Change {
   record: BarRecord;

@@ -1,28 +1,50 @@
 import { z } from 'zod';
+import { ENTITIES } from '../../shared/records/enums';
 import { id } from '../../shared/records/fields';
 import { withRecords } from '../../shared/records/library';
-import type { Settings } from '../../shared/records/settings';
+import { type Settings, settingsSchema } from '../../shared/records/settings';
 import type { BarRecord, Library } from '../../shared/records/types';
 import { STAMP } from '../../shared/sync/clock';
+import type { ChangedPaths } from '../../shared/sync/wire';
 
 export const clockSchema = z.object({
   device: id,
   /** How many commits this device has made. Each takes the next number. */
   changes: z.int().min(0),
+  /** How far the server's clock is ahead of this phone's. */
+  offsetMs: z.int(),
   lastStamp: z.string().regex(STAMP).or(z.literal('')),
 });
 
-/** A record's place in the offline queue: each unsent path with the number of its change. */
-export const unsentSchema = z.compile(z.record(z.string(), z.int()));
+export const syncStateSchema = z.object({
+  cursor: z.string().nullable().default(null),
+  /** The settings as the server last had them. */
+  settings: settingsSchema.nullable().default(null),
+  /** Edits that the server found invalid, by record. They stay queued. */
+  refusals: z
+    .record(
+      id,
+      z.object({
+        entity: z.enum(ENTITIES),
+        message: z.string(),
+        change: z.int(),
+      }),
+    )
+    .default({}),
+  /** The names of records that became private copies, until the user has been told. */
+  keptCopies: z.array(z.string()).default([]),
+});
 
 export type Clock = z.infer<typeof clockSchema>;
-export type Unsent = z.infer<typeof unsentSchema>;
+type SyncState = z.infer<typeof syncStateSchema>;
 
 /** Everything that one store keeps on the phone. */
 export interface Contents {
   library: Library;
-  outbox: ReadonlyMap<string, Unsent>;
+  /** The offline queue: what is unsent, by record. */
+  outbox: ReadonlyMap<string, ChangedPaths>;
   clock: Clock;
+  sync: SyncState;
   settings: Settings;
   /** Small things that features remember on this phone alone. */
   notes: Readonly<Record<string, unknown>>;
@@ -33,8 +55,11 @@ export interface Contents {
 /** What one transaction changes. Null takes a queue entry or a note away. */
 export interface Delta {
   records?: readonly BarRecord[];
-  outbox?: ReadonlyMap<string, Unsent | null>;
+  /** Taken off this phone before `records` go in. Unlike a deletion, this isn't synced. */
+  dropped?: readonly BarRecord[];
+  outbox?: ReadonlyMap<string, ChangedPaths | null>;
   clock?: Clock;
+  sync?: SyncState;
   settings?: Settings;
   notes?: Record<string, unknown>;
 }
@@ -57,13 +82,23 @@ function withEntries(
 export function withDelta(contents: Contents, delta: Delta): Contents {
   const { library, outbox, notes } = contents;
   return {
-    library: delta.records?.length
-      ? withRecords(library, delta.records)
-      : library,
+    library: withRecords(library, delta.records ?? [], delta.dropped),
     outbox: delta.outbox?.size ? withEntries(outbox, delta.outbox) : outbox,
     clock: delta.clock ?? contents.clock,
+    sync: delta.sync ?? contents.sync,
     settings: delta.settings ?? contents.settings,
     notes: delta.notes ? { ...notes, ...delta.notes } : notes,
     setAside: contents.setAside,
   };
 }
+
+/** One transaction that does what `first` and then `second` do. `second` drops nothing that `first` adds. */
+export const joinDeltas = (first: Delta, second: Delta): Delta => ({
+  records: [...(first.records ?? []), ...(second.records ?? [])],
+  dropped: [...(first.dropped ?? []), ...(second.dropped ?? [])],
+  outbox: new Map([...(first.outbox ?? []), ...(second.outbox ?? [])]),
+  clock: second.clock ?? first.clock,
+  sync: second.sync ?? first.sync,
+  settings: second.settings ?? first.settings,
+  notes: { ...first.notes, ...second.notes },
+});

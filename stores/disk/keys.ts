@@ -4,6 +4,7 @@ export const FORMAT_VERSION = 1;
 export const KEYS = {
   format: 'format',
   clock: 'clock',
+  sync: 'sync',
   settings: 'settings',
 } as const;
 

@@ -4,12 +4,8 @@ import { type Settings, settingsSchema } from '../../shared/records/settings';
 import type { BarRecord } from '../../shared/records/types';
 import { checkRecord } from '../../shared/records/validate';
 import { WHOLE_RECORD } from '../../shared/sync/applyEdit';
-import {
-  clockSchema,
-  type Contents,
-  type Unsent,
-  unsentSchema,
-} from './contents';
+import { type ChangedPaths, changedPathsSchema } from '../../shared/sync/wire';
+import { clockSchema, type Contents, syncStateSchema } from './contents';
 import type { Write } from './journal';
 import { FORMAT_VERSION, KEYS, PREFIXES, splitKey } from './keys';
 
@@ -55,15 +51,17 @@ function readQueue(entries: Entries, records: BarRecord[]) {
   const clock = clockSchema.safeParse(parse(entries.get(KEYS.clock))).data ?? {
     device: nanoid(10),
     changes: 0,
+    offsetMs: 0,
     lastStamp: '',
   };
   // A queue entry that can't be read no longer says what changed, so all of its record is sent.
   const everything = { [WHOLE_RECORD]: clock.changes + 1 };
-  const outbox = new Map<string, Unsent>();
+  const outbox = new Map<string, ChangedPaths>();
   for (const { id } of records) {
     const text = entries.get(PREFIXES.unsent + id);
     if (text !== undefined) {
-      const unsent = unsentSchema.safeParse(parse(text)).data ?? everything;
+      const unsent =
+        changedPathsSchema.safeParse(parse(text)).data ?? everything;
       outbox.set(id, unsent);
       clock.changes = Object.values(unsent).reduce(
         (a, b) => Math.max(a, b),
@@ -92,9 +90,17 @@ export function load(
   const settings =
     settingsSchema.safeParse(parse(entries.get(KEYS.settings))).data ??
     defaults;
+  const sync =
+    syncStateSchema.safeParse(parse(entries.get(KEYS.sync))).data ??
+    syncStateSchema.parse({});
+  if (moves.length > 0) {
+    // Pulling from the start brings back the server's copy of what was set aside.
+    sync.cursor = null;
+  }
   const basics: Write[] = [
     [KEYS.format, String(FORMAT_VERSION)],
     [KEYS.clock, JSON.stringify(clock)],
+    [KEYS.sync, JSON.stringify(sync)],
     [KEYS.settings, JSON.stringify(settings)],
   ];
   return {
@@ -102,6 +108,7 @@ export function load(
       library: libraryOf(records),
       outbox,
       clock,
+      sync,
       settings,
       notes,
       setAside,

@@ -1,7 +1,7 @@
 import { draftRecipe } from '../../shared/records/drafts';
 import { add, change } from '../../shared/records/edits';
 import { liveByName } from '../../shared/records/names';
-import { memoryStorage } from '../../test/support/memoryStorage';
+import { fragileStore } from '../../test/support/fragileStore';
 import { openLibraryStore } from '../libraryStore';
 
 const open = disk =>
@@ -9,23 +9,8 @@ const open = disk =>
 const recipesOf = state =>
   liveByName(state().library.recipe).map(recipe => recipe.name);
 
-/** A disk that holds a Daiquiri, and refuses every write once `budget.writes` runs out. */
 function fragileDisk() {
-  const store = memoryStorage().open('local');
-  const budget = { writes: Infinity };
-  const limited =
-    write =>
-    (...given) => {
-      if (budget.writes-- <= 0) {
-        throw new Error('No space left');
-      }
-      write(...given);
-    };
-  const disk = {
-    ...store,
-    set: limited(store.set),
-    remove: limited(store.remove),
-  };
+  const { disk, budget } = fragileStore();
   open(disk)().commit([add(draftRecipe({ id: 'daiquiri', name: 'Daiquiri' }))]);
   return { disk, budget };
 }

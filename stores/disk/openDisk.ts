@@ -12,12 +12,14 @@ function writesFor(delta: Delta): Write[] {
       writes.push([key, value === null ? null : JSON.stringify(value)]);
     }
   };
+  delta.dropped?.forEach(record => put(PREFIXES.record + record.id, null));
   delta.records?.forEach(record => put(PREFIXES.record + record.id, record));
   delta.outbox?.forEach((unsent, id) => put(PREFIXES.unsent + id, unsent));
   Object.entries(delta.notes ?? {}).forEach(([name, note]) =>
     put(PREFIXES.note + name, note),
   );
   put(KEYS.clock, delta.clock);
+  put(KEYS.sync, delta.sync);
   put(KEYS.settings, delta.settings);
   return writes;
 }
@@ -30,9 +32,14 @@ export function openDisk(store: KeyValueStore, defaults: Settings) {
 
   return {
     contents: loaded.contents,
+    /** False if there was nothing to write. */
     save(delta: Delta) {
+      const writes = writesFor(delta);
+      if (writes.length === 0) {
+        return false;
+      }
       try {
-        disk.write([...upkeep, ...writesFor(delta)]);
+        disk.write([...upkeep, ...writes]);
       } catch (cause) {
         throw new Error(
           'Couldn’t save. This phone may be out of storage: free some space and try again.',
@@ -40,6 +47,7 @@ export function openDisk(store: KeyValueStore, defaults: Settings) {
         );
       }
       upkeep = [];
+      return true;
     },
   };
 }

@@ -1,0 +1,49 @@
+import { Check, Column, Entity } from 'typeorm';
+import { CATEGORIES } from '../../../../shared/records/enums';
+import { DecimalColumn, oneOf } from './columns';
+import { RecordEntity } from './record.entity';
+
+@Entity('products')
+@Check(oneOf('category', CATEGORIES))
+@Check('abv BETWEEN 0 AND 100')
+@Check('size > 0 AND pack_count > 0 AND price >= 0')
+export class ProductEntity extends RecordEntity {
+  @Column('text')
+  category!: string;
+
+  @DecimalColumn('abv', { nullable: true })
+  abv!: string | null;
+
+  @DecimalColumn('size', { nullable: true })
+  size!: string | null;
+
+  @Column('text', { name: 'size_unit' })
+  sizeUnit!: string;
+
+  @Column('integer', { name: 'pack_count' })
+  packCount!: number;
+
+  @DecimalColumn('price', { nullable: true })
+  price!: string | null;
+
+  @Column('text')
+  currency!: string;
+
+  @Column('boolean', { name: 'price_is_estimate' })
+  priceIsEstimate!: boolean;
+
+  @Column('text', { nullable: true })
+  barcode!: string | null;
+
+  @Column('text', { array: true })
+  sources!: string[];
+
+  @Column('text', { array: true })
+  allergens!: string[];
+
+  @Column('text', { name: 'merged_into', nullable: true })
+  mergedInto!: string | null;
+
+  @Column('text', { name: 'distinct_from', array: true, nullable: true })
+  distinctFrom!: string[] | null;
+}

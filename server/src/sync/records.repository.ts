@@ -1,0 +1,108 @@
+import { ConflictException, Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { recordSchema } from '../../../shared/records/schemas';
+import type { Kept } from '../../../shared/sync/acceptChange';
+import { recordTables } from './recordTables';
+import type { SpaceAccess } from './spaces.service';
+
+export interface PlacedRecord extends Kept {
+  spaceId: string;
+}
+
+type StoredRecord = PlacedRecord & { seq: string };
+
+/** Fields that a record may leave out. Their columns hold NULL for that. */
+const OPTIONAL_FIELDS = new Set(
+  recordSchema.options
+    .flatMap(schema => Object.entries(schema.shape))
+    .filter(([, field]) => field.safeParse(undefined).success)
+    .map(([name]) => name),
+);
+
+@Injectable()
+export class RecordsRepository {
+  private readonly tables: ReturnType<typeof recordTables>;
+
+  constructor(dataSource: DataSource) {
+    this.tables = recordTables(dataSource);
+  }
+
+  /** From any space: the caller decides who may see them. */
+  withIds(db: EntityManager, ids: string[]) {
+    return this.read(db, this.fromEachTable('WHERE id = ANY($1)'), [ids]);
+  }
+
+  changedAfter(db: EntityManager, spaceId: string, seq: number, limit: number) {
+    const page = 'ORDER BY seq LIMIT $3';
+    const rows = this.fromEachTable(`WHERE space_id = $1 AND seq > $2 ${page}`);
+    return this.read(db, `${rows} ${page}`, [spaceId, seq, limit]);
+  }
+
+  /** Numbers each record from its space's counter, which it raises here and in `locked`. */
+  async save(
+    db: EntityManager,
+    locked: SpaceAccess[],
+    records: PlacedRecord[],
+  ) {
+    const lockedIds = locked.map(space => space.id);
+    const updatedAt = new Date().toISOString();
+    for (const space of locked) {
+      const rows = records
+        .filter(({ spaceId }) => spaceId === space.id)
+        .map(({ record, applied, spaceId }) => ({
+          spaceId,
+          applied,
+          updatedAt,
+          seq: ++space.counter,
+          ...record,
+        }));
+      if (rows.length > 0) {
+        await this.upsert(db, rows, lockedIds);
+        await db.query('UPDATE spaces SET counter = $2 WHERE id = $1', [
+          space.id,
+          space.counter,
+        ]);
+      }
+    }
+  }
+
+  private async upsert(
+    db: EntityManager,
+    rows: { entity: string }[],
+    lockedIds: string[],
+  ) {
+    for (const { entity, upsert } of this.tables) {
+      const batch = rows.filter(row => row.entity === entity);
+      if (batch.length > 0) {
+        const [{ count }] = await db.query<[{ count: number }]>(upsert, [
+          JSON.stringify(batch),
+          lockedIds,
+        ]);
+        if (count !== batch.length) {
+          throw new ConflictException(
+            'Someone else has just taken one of these ids. Try again.',
+          );
+        }
+      }
+    }
+  }
+
+  private fromEachTable(clauses: string) {
+    return this.tables
+      .map(({ select }) => `(${select} ${clauses})`)
+      .join(' UNION ALL ');
+  }
+
+  private async read(db: EntityManager, sql: string, values: unknown[]) {
+    const rows = await db.query<StoredRecord[]>(sql, values);
+    for (const row of rows) {
+      const fields: Record<string, unknown> = row.record;
+      for (const name of OPTIONAL_FIELDS) {
+        if (fields[name] === null) {
+          fields[name] = undefined;
+        }
+      }
+    }
+    return rows;
+  }
+}

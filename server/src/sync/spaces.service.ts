@@ -1,0 +1,59 @@
+import { GoneException, Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { SignedOutException } from '../auth/signed-out.exception';
+import { type Cursor, readCursor } from './cursor';
+
+/** A space as one user may use it. */
+export interface SpaceAccess {
+  id: string;
+  counter: number;
+}
+
+export interface Reach {
+  epoch: string;
+  spaces: SpaceAccess[];
+}
+
+@Injectable()
+export class SpacesService {
+  async reachOf(db: EntityManager, userId: string): Promise<Reach> {
+    const [{ epoch, counter }] = await db.query<
+      [{ epoch: string; counter: string | null }]
+    >(
+      'SELECT value AS epoch, (SELECT counter FROM spaces WHERE id = $1) FROM sync_epoch',
+      [userId],
+    );
+    return { epoch, spaces: [{ id: userId, counter: Number(counter) }] };
+  }
+
+  /** Holds the user's spaces until the transaction ends. Every write of records begins here. */
+  async lock(db: EntityManager, userId: string): Promise<Reach> {
+    const held = await db.query<unknown[]>(
+      `INSERT INTO spaces (id, user_id) SELECT id, id FROM users WHERE id = $1 FOR KEY SHARE
+       ON CONFLICT (id) DO UPDATE SET counter = spaces.counter RETURNING id`,
+      [userId],
+    );
+    if (held.length === 0) {
+      throw new SignedOutException();
+    }
+    return this.reachOf(db, userId);
+  }
+
+  /** Where `since` stands in each space. It tells nothing of, and gives nothing from, any other. */
+  resume({ epoch, spaces }: Reach, since = ''): Cursor {
+    const given = readCursor(since || epoch);
+    const readIn = (space: SpaceAccess) => given.read.get(space.id) ?? 0;
+    if (
+      given.epoch !== epoch ||
+      spaces.some(space => readIn(space) > space.counter)
+    ) {
+      throw new GoneException(
+        'The server was restored from a backup. Send everything again, with no cursor.',
+      );
+    }
+    return {
+      epoch,
+      read: new Map(spaces.map(space => [space.id, readIn(space)])),
+    };
+  }
+}
