@@ -28,6 +28,12 @@ export function useUnsent() {
   return count > 0 ? format.count(count, 'unsent change') : null;
 }
 
+/** Until an account's first sync, an empty library may only mean that it hasn't arrived. */
+export function useAwaitingLibrary() {
+  const hasAccount = useAccountState(state => state.account !== null);
+  return useStored(state => state.sync.cursor === null) && hasAccount;
+}
+
 export function useSyncNow() {
   const loop = useAccountState(state => state.loop);
   const [syncing, setSyncing] = useState(false);

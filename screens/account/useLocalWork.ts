@@ -1,38 +1,31 @@
-import { useCallback } from 'react';
 import { useAccountStore } from '../../contexts/AccountContext';
-import { useDevice } from '../../contexts/DeviceContext';
 import { attempt } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
 import { ENTITIES } from '../../shared/records/enums';
-import { readLocalWork } from '../../stores/account/localWork';
+import type { Account } from '../../stores/account/savedAccount';
 import { askToConfirm, showToast } from '../../stores/overlayStore';
 
 /** What was made on this phone without an account, and the offer to move it into the open one. */
 export function useLocalWork() {
   const store = useAccountStore();
-  const { storage } = useDevice();
   const format = useFormat();
 
   /** Such as "3 products, 1 recipe". Empty when there is nothing. */
-  const describe = useCallback(() => {
-    const { records } = readLocalWork(storage, store.getState().library);
-    return ENTITIES.flatMap(entity => {
-      const { length } = records.filter(
-        record => record.entity === entity && !record.deleted,
-      );
-      return length > 0 ? format.count(length, entity) : [];
+  const describe = (account: Account | null) =>
+    ENTITIES.flatMap(entity => {
+      const count = account?.localWork?.[entity];
+      return count ? format.count(count, entity) : [];
     }).join(', ');
-  }, [format, storage, store]);
 
   async function offerMove() {
     const { account, moveLocalWork } = store.getState();
-    const work = describe();
+    const work = describe(account);
     if (!account || !work) {
       return;
     }
     const agreed = await askToConfirm({
       title: 'Move this phone’s work into your account?',
-      message: `Made here without an account: ${work}. Once moved, it belongs to ${account.profile.email} and syncs. Otherwise it waits here for when you sign out, and you can still move it from Settings.`,
+      message: `Made here without an account: ${work}.\n\nOnce moved, it belongs to ${account.profile.email} and syncs. Otherwise it waits here for when you sign out, and you can still move it from Settings.`,
       confirmLabel: 'Move into my account',
       cancelLabel: 'Keep it separate',
     });

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Hairline } from '../../components/Card';
 import { SearchField } from '../../components/SearchField';
 import { SetAsideNotice } from '../../components/SetAsideNotice';
+import { OnceFetched } from '../../components/sync/OnceFetched';
 import { SyncNotices } from '../../components/sync/SyncNotices';
 import { useResultList } from '../../hooks/useResultList';
 import { usePullToSync } from '../../hooks/useSync';
@@ -88,7 +89,9 @@ export function LibraryPage<Item extends { id: string }>({
             </View>
           }
           ListEmptyComponent={
-            welcome || (
+            welcome ? (
+              <OnceFetched>{welcome}</OnceFetched>
+            ) : (
               <BlankSlate
                 icon={SearchX}
                 title={`No ${title.toLowerCase()} match`}

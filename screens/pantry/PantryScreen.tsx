@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { labelOf } from '../../components/products/labels';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { OnceFetched } from '../../components/sync/OnceFetched';
 import { useRecords } from '../../hooks/useLibrary';
 import { usePullToSync } from '../../hooks/useSync';
 import type { RouteProps } from '../../navigation/types';
@@ -47,17 +48,19 @@ export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
       {stocked ? (
         <Shelves products={products} />
       ) : (
-        <BlankSlate
-          icon={BottleWine}
-          title="Stock your Pantry"
-          message="Enter each bottle’s strength, size and price once, and every drink that uses it is costed."
-        >
-          <Button
-            label="Add your first product"
-            icon={Plus}
-            onPress={addProduct}
-          />
-        </BlankSlate>
+        <OnceFetched>
+          <BlankSlate
+            icon={BottleWine}
+            title="Stock your Pantry"
+            message="Enter each bottle’s strength, size and price once, and every drink that uses it is costed."
+          >
+            <Button
+              label="Add your first product"
+              icon={Plus}
+              onPress={addProduct}
+            />
+          </BlankSlate>
+        </OnceFetched>
       )}
     </Screen>
   );

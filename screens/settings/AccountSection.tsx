@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useMemo } from 'react';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
 import { Row } from '../../components/Row';
@@ -19,7 +18,7 @@ export function AccountSection() {
   const { signedIn } = useAccount();
   const account = useAccountState(state => state.account);
   const { describe, offerMove } = useLocalWork();
-  const localWork = useMemo(() => account && describe(), [account, describe]);
+  const localWork = describe(account);
 
   if (!account) {
     return (

@@ -7,7 +7,7 @@ import { PATHS } from '../../services/routes';
 import { createSyncLoop, type SyncLoop } from '../../services/sync/syncLoop';
 import type { Profile, SignedIn } from '../../shared/api/account';
 import { type LibraryStore, openLibraryStore } from '../libraryStore';
-import { moveLocalRecords } from './localWork';
+import { countLocalWork, moveLocalRecords } from './localWork';
 import { type Account, savedAccount, storeNameOf } from './savedAccount';
 
 export interface AccountState {
@@ -128,10 +128,11 @@ export function openAccountStore(
       },
 
       async signIn(server, { token, profile }, justRegistered = false) {
-        const account = { server, profile };
+        const account: Account = { server, profile };
         await saved.writeToken(account, token);
         const returning = storeNameOf(account) === storeNameOf(get().account);
         const library = returning ? get().library : libraryOf(account);
+        account.localWork = countLocalWork(storage, library);
         saved.write(account);
         disconnect({
           account,
@@ -179,7 +180,7 @@ export function openAccountStore(
       moveLocalWork() {
         const { account, library } = get();
         if (account) {
-          const moved = { ...account, moving: false };
+          const moved = { ...account, localWork: {}, moving: false };
           saved.write({ ...account, moving: true });
           moveLocalRecords(storage, storeNameOf(account), library);
           saved.write(moved);

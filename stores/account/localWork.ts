@@ -5,15 +5,25 @@ import { recordsIn } from '../../shared/records/library';
 import { latestStamp } from '../../shared/sync/cells';
 import { PREFIXES } from '../disk/keys';
 import { type LibraryStore, openLibraryStore } from '../libraryStore';
-import { LOCAL_STORE } from './savedAccount';
+import { type Account, LOCAL_STORE } from './savedAccount';
 
 /** What was made on this phone without an account, deleted records included. */
-export function readLocalWork(storage: DeviceStorage, beside: LibraryStore) {
+function readLocalWork(storage: DeviceStorage, beside: LibraryStore) {
   const { library, setAside } = openLibraryStore(
     storage.open(LOCAL_STORE),
     beside.getState().settings,
   ).getState();
   return { records: recordsIn(library), setAside };
+}
+
+export function countLocalWork(storage: DeviceStorage, beside: LibraryStore) {
+  const counts: Account['localWork'] = {};
+  for (const { entity, deleted } of readLocalWork(storage, beside).records) {
+    if (!deleted) {
+      counts[entity] = (counts[entity] ?? 0) + 1;
+    }
+  }
+  return counts;
 }
 
 /** Copies and then erases. Running it again after a crash doubles and overwrites nothing. */

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import type { DeviceServices } from '../../services/device/types';
 import type { Profile } from '../../shared/api/account';
+import { ENTITIES, type Entity } from '../../shared/records/enums';
 import { settingsSchema } from '../../shared/records/settings';
 
 export interface Account {
   /** The address of the server that holds it. */
   server: string;
   profile: Profile;
+  /** How much local-only work waits outside it. Counted at sign-in, since it can't change until sign-out. */
+  localWork?: Partial<Record<Entity, number>>;
   /** Set while local-only work is on its way in, so that a restart finishes the move. */
   moving?: boolean;
 }
@@ -19,6 +22,7 @@ const accountSchema: z.ZodType<Account> = z.object({
     emailConfirmed: z.boolean(),
     displayName: z.string(),
   }),
+  localWork: z.partialRecord(z.enum(ENTITIES), z.int()).optional(),
   moving: z.boolean().optional(),
 });
 
