@@ -53,7 +53,14 @@ module.exports = {
   root: true,
   extends: '@react-native',
   reportUnusedDisableDirectives: true,
-  ignorePatterns: ['/android', '/ios', '/build', '/coverage', '/vendor'],
+  ignorePatterns: [
+    '/android',
+    '/ios',
+    '/build',
+    '/coverage',
+    '/server/dist',
+    '/vendor',
+  ],
   rules: {
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },

@@ -1,18 +1,20 @@
-import { settingsFor } from '../../services/regionDefaults';
 import { add } from '../../shared/records/edits';
-import type { BarRecord } from '../../shared/records/types';
-import { openLibraryStore } from '../../stores/libraryStore';
+import type { BarRecord, Library } from '../../shared/records/types';
+import { openAccountStore } from '../../stores/account/accountStore';
 import { locale } from './device/locale';
+import { network } from './device/network';
+import { secretsIn } from './device/secrets';
 import { loadStorage, storageSettled } from './device/storage';
 
-export type RecordSource = (currency: string) => BarRecord[];
+type RecordSource = (currency: string, library: Library) => BarRecord[];
 
-/** Adds the records that the library has never held, and says how many that was. */
+/** Adds the records that the open library has never held, and says how many that was. */
 export async function addRecords(source: RecordSource): Promise<number> {
   const storage = await loadStorage();
-  const store = openLibraryStore(storage.open('local'), settingsFor(locale));
-  const { library, settings, commit } = store.getState();
-  const missing = source(settings.currency).filter(
+  const secrets = secretsIn(storage.open('secrets'));
+  const accounts = openAccountStore({ storage, secrets, network, locale }, '');
+  const { library, settings, commit } = accounts.getState().library.getState();
+  const missing = source(settings.currency, library).filter(
     ({ entity, id }) => !library[entity].has(id),
   );
   commit(missing.map(add));

@@ -13,7 +13,7 @@
       <h1>Pourbook</h1>
       <p>
         The phone app’s own screens, in your browser. What you enter stays in
-        this browser.
+        this browser until you sign in.
       </p>
 
       <h2 id="library-heading">Library</h2>
@@ -39,6 +39,12 @@
           <input id="deny-permissions" type="checkbox" role="switch" />
         </label>
       </fieldset>
+
+      <h2 id="mailbox-heading">Mailbox</h2>
+      <section id="mailbox" aria-labelledby="mailbox-heading">
+        <div id="messages" aria-live="polite"></div>
+        <p>Codes to confirm an address or reset a password arrive here.</p>
+      </section>
 
       <p>
         Light and dark follow your system.

@@ -40,6 +40,10 @@ aside {
   }
   aside {
     display: block;
+    max-height: 100vh;
+    padding-block: 16px;
+    overflow-y: auto;
+    scrollbar-width: thin;
   }
 }
 
@@ -62,7 +66,7 @@ p {
   margin: 0;
   color: var(--smoke);
 }
-fieldset + p {
+#mailbox + p {
   margin-top: 16px;
 }
 a {
@@ -71,7 +75,8 @@ a {
   color: var(--bitters);
 }
 
-fieldset {
+fieldset,
+#mailbox {
   display: grid;
   gap: 8px;
   margin: 0;
@@ -88,7 +93,36 @@ fieldset {
   text-align: center;
 }
 
-label {
+#mailbox {
+  display: block;
+  max-height: 168px;
+  padding-block: 10px;
+  overflow-y: auto;
+  overflow-wrap: anywhere;
+  font-size: 13px;
+}
+#messages:not(:empty) + p {
+  display: none;
+}
+details {
+  padding-block: 4px;
+}
+details + details {
+  border-top: 1px solid var(--rim);
+}
+details p {
+  white-space: pre-line;
+}
+summary code {
+  flex: none;
+  margin-left: 12px;
+  color: var(--bitters);
+  font-size: 16px;
+  user-select: all;
+}
+
+label,
+summary {
   display: flex;
   align-items: center;
   justify-content: space-between;

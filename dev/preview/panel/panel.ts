@@ -1,10 +1,13 @@
+import type { BarRecord } from '../../../shared/records/types';
 import { largeLibrary } from '../../samples/largeLibrary';
+import { markIn, withOwnIds } from '../../samples/ownIds';
 import { sampleBar } from '../../samples/sampleBar';
-import { addRecords, type RecordSource } from '../addRecords';
+import { addRecords } from '../addRecords';
 import { eraseStorage } from '../device/storage';
 import { find } from '../dom';
 import { loadFonts } from '../fonts';
 import { isOn, setSwitch, type Switch } from '../switches';
+import { showMailbox } from './mailbox';
 
 const frame = find('main');
 const phone = find('#phone');
@@ -21,9 +24,12 @@ async function withAppClosed(job: () => Promise<string>) {
   buttons.disabled = false;
 }
 
-const load = (source: RecordSource) =>
+const load = (samplesIn: (currency: string) => BarRecord[]) =>
   withAppClosed(async () => {
-    const added = await addRecords(source);
+    const added = await addRecords((currency, library) => {
+      const samples = samplesIn(currency);
+      return withOwnIds(samples, markIn(library, samples));
+    });
     return added === 0
       ? 'Already loaded.'
       : `Records added: ${added.toLocaleString('en-GB')}.`;
@@ -49,4 +55,5 @@ find('#large').onclick = () =>
 find('#erase').onclick = erase;
 connectSwitch('offline');
 connectSwitch('deny-permissions');
+showMailbox();
 await loadFonts();

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { withOwnIds } from '../../../dev/samples/ownIds';
 import { sampleBar } from '../../../dev/samples/sampleBar';
 import type { BarRecord } from '../../../shared/records/types';
 
@@ -6,6 +7,8 @@ interface Contents {
   records?: BarRecord[];
   /** Adds the sample bar, in pounds. */
   sample?: boolean;
+  /** Needed if the records will be synced, since only one account can hold an id. */
+  ownIds?: boolean;
 }
 
 const splashGone = (page: Page) =>
@@ -13,7 +16,7 @@ const splashGone = (page: Page) =>
 
 export async function openApp(
   page: Page,
-  { records = [], sample = false }: Contents = {},
+  { records = [], sample = false, ownIds = false }: Contents = {},
 ) {
   const seeded = sample ? [...sampleBar(), ...records] : records;
   if (seeded.length > 0) {
@@ -21,7 +24,7 @@ export async function openApp(
     // One string crosses into the page far faster than thousands of objects.
     await page.evaluate(
       json => window.seedLibrary(json),
-      JSON.stringify(seeded),
+      JSON.stringify(ownIds ? withOwnIds(seeded) : seeded),
     );
   }
   await page.goto('/app.html');

@@ -1,7 +1,10 @@
 import { test as base, expect } from '@playwright/test';
+import { newClientAddress } from '../../support/clientAddress';
 
 /** Playwright's `test`, which also fails if any page throws. */
 export const test = base.extend<{ pageErrors: Error[] }>({
+  extraHTTPHeaders: ({ extraHTTPHeaders }, run) =>
+    run({ ...extraHTTPHeaders, ...newClientAddress() }),
   pageErrors: [
     async ({ context }, run) => {
       const errors: Error[] = [];
