@@ -1,19 +1,19 @@
 import { firstPush } from '../../dev/samples/firstPush';
 import { draftRecipe } from '../../shared/records/drafts';
 import { change } from '../../shared/records/edits';
-import { syncingPhone } from '../../test/support/syncingPhone';
+import { loopingPhone } from '../../test/support/loopingPhone';
 import { until } from '../../test/support/until';
 
 let phone;
 let server;
 beforeEach(async () => {
-  phone = await syncingPhone();
+  phone = await loopingPhone();
   server = phone.server;
 });
 afterEach(() => phone.close());
 
 const drink = id => phone.state().library.recipe.get(id);
-const edit = (id, fields) => phone.state().commit([change(drink(id), fields)]);
+const edit = (id, fields) => phone.commit(change(drink(id), fields));
 
 /** Starts a sync, and stops it where the server has answered `route` but the phone hasn't heard. */
 async function stallAt(route) {

@@ -2,7 +2,7 @@ import { firstPush } from '../../dev/samples/firstPush';
 import { largeLibrary } from '../../dev/samples/largeLibrary';
 import { draftRecipe } from '../../shared/records/drafts';
 import { add } from '../../shared/records/edits';
-import { syncingPhone } from '../../test/support/syncingPhone';
+import { loopingPhone } from '../../test/support/loopingPhone';
 
 const PULL = ['GET /sync'];
 const PUSH_AND_PULL = ['POST /sync', 'GET /sync'];
@@ -10,7 +10,7 @@ const HOUR = 3_600_000;
 
 let phone;
 beforeEach(async () => {
-  phone = await syncingPhone();
+  phone = await loopingPhone();
 });
 afterEach(() => phone.close());
 

@@ -1,0 +1,68 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { listen, LOOPBACK } from '../../dev/server/listen';
+import type { ChangeResult } from '../../shared/sync/wire';
+import { memoryRecords } from './records';
+import { Refusal } from './refusal';
+import { memoryRoutes, type Reply, routeOf } from './routes';
+
+/** A status to answer with, or a connection that drops before or after the work is done. */
+type Fault = number | 'request lost' | 'reply lost';
+
+function asReply(error: unknown): Reply {
+  const { statusCode, message, fields } =
+    error instanceof Refusal ? error : new Refusal(500, String(error));
+  return [statusCode, { statusCode, message, fields }];
+}
+
+/**
+ * The account and sync routes, held in memory on a free loopback port. Routes
+ * are named like "POST /sync", and stay slow or faulty until `recover`.
+ */
+export async function startMemoryApi() {
+  const faults = new Map<string, Fault>();
+  const delays = new Map<string, number | Promise<unknown>>();
+  const verdicts = new Map<string, ChangeResult>();
+  const records = memoryRecords(verdicts);
+  const answer = memoryRoutes(records);
+  const handled: string[] = [];
+
+  const server = createServer(async (request, response) => {
+    const route = routeOf(request);
+    const fault = faults.get(route);
+    const delay = delays.get(route);
+    if (fault === 'request lost') {
+      return response.destroy();
+    }
+    const [status, body] =
+      typeof fault === 'number'
+        ? asReply(new Refusal(fault, 'The server was set to fail.'))
+        : await answer(request).catch(asReply);
+    const text = JSON.stringify(body);
+    handled.push(route);
+    await (typeof delay === 'number' ? sleep(delay) : delay);
+    return fault === 'reply lost'
+      ? response.destroy()
+      : response
+          .writeHead(status, { 'Content-Type': 'application/json' })
+          .end(text);
+  });
+
+  return {
+    url: `http://${LOOPBACK}:${await listen(server)}`,
+    /** Each request's route, from the moment that its reply is ready to send. */
+    handled,
+    /** Holds replies back for some milliseconds, or until a promise resolves. */
+    delay: delays.set.bind(delays),
+    fail: faults.set.bind(faults),
+    /** Answers every change to the record with this id so. */
+    refuse: verdicts.set.bind(verdicts),
+    recover: () => [faults, delays, verdicts].forEach(map => map.clear()),
+    restoreEmptyBackup: records.restoreEmptyBackup,
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
