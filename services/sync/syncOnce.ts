@@ -1,12 +1,13 @@
 import type { Profile } from '../../shared/api/account';
 import {
+  type Change,
   CURSOR_GONE,
   type PullReply,
   type PushReply,
   type PushRequest,
   SYNC_LIMITS,
 } from '../../shared/sync/wire';
-import type { LibraryStore } from '../../stores/libraryStore';
+import type { LibraryState, LibraryStore } from '../../stores/libraryStore';
 import { afterPull } from '../../stores/sync/afterPull';
 import { afterPush } from '../../stores/sync/afterPush';
 import {
@@ -16,6 +17,7 @@ import {
 } from '../../stores/sync/queue';
 import { type Api, failedWith } from '../api';
 import { PATHS } from '../routes';
+import { overlapped } from './overlapped';
 import type { SyncStatus } from './types';
 
 const TOO_LARGE = 413;
@@ -31,74 +33,98 @@ export interface SyncJob {
   onProgress?(progress: NonNullable<SyncStatus['progress']>): void;
 }
 
-async function pushSettings({ store, api, signal }: SyncJob) {
-  const body = unsentSettings(store.getState());
+function transact(
+  { store, signal }: SyncJob,
+  decide: Parameters<LibraryState['transact']>[0],
+) {
+  if (signal?.aborted) {
+    throw new Error('Sync was stopped.');
+  }
+  store.getState().transact(decide);
+}
+
+async function pushSettings(job: SyncJob) {
+  const body = unsentSettings(job.store.getState());
   if (Object.keys(body).length > 0) {
-    await api.patch(PATHS.account, { body, signal });
-    store
-      .getState()
-      .transact(({ sync, settings }) => ({
-        sync: {
-          ...sync,
-          settings: { ...(sync.settings ?? settings), ...body },
-        },
-      }));
+    await job.api.patch(PATHS.account, { body, signal: job.signal });
+    transact(job, ({ sync, settings }) => ({
+      sync: { ...sync, settings: { ...(sync.settings ?? settings), ...body } },
+    }));
   }
 }
 
-async function pushRecords({ store, api, signal, onProgress }: SyncJob) {
-  let batchSize: number = SYNC_LIMITS.batch;
-  let done = 0;
-  for (let queue; (queue = unsentChanges(store.getState())).length > 0;) {
-    if (done > 0 || queue.length > batchSize) {
-      onProgress?.({ direction: 'up', done, total: done + queue.length });
-    }
-    const { clock, sync, transact } = store.getState();
-    const changes = queue.slice(0, batchSize);
-    const body: PushRequest = {
-      device: clock.device,
-      since: sync.cursor ?? undefined,
-      changes,
-    };
+function pushAll(job: SyncJob, queue: Change[]) {
+  const { store, api, signal, onProgress } = job;
+  const { clock, sync } = store.getState();
+
+  async function send(
+    start: number,
+    since: string | undefined,
+    size: number = SYNC_LIMITS.batch,
+  ): Promise<{ changes: Change[]; reply: PushReply; done: number }> {
+    const changes = queue.slice(start, start + size);
+    const body: PushRequest = { device: clock.device, since, changes };
     try {
       const reply = await api.post<PushReply>(PATHS.sync, {
         body,
         signal,
         timeoutMs: patienceFor(changes.length),
       });
-      transact((contents, phoneTime) =>
+      return { changes, reply, done: start + changes.length };
+    } catch (error) {
+      if (failedWith(error, TOO_LARGE) && changes.length > 1) {
+        return send(start, since, Math.ceil(changes.length / 2));
+      }
+      throw error;
+    }
+  }
+
+  const report = (done: number) =>
+    queue.length > SYNC_LIMITS.batch &&
+    onProgress?.({ direction: 'up', done, total: queue.length });
+  report(0);
+  return overlapped(
+    send(0, sync.cursor ?? undefined),
+    ({ reply, done }) =>
+      done < queue.length ? send(done, reply.cursor) : undefined,
+    ({ changes, reply, done }) => {
+      transact(job, (contents, phoneTime) =>
         afterPush(contents, changes, reply, phoneTime),
       );
-      done += queue.length > batchSize ? batchSize : 0;
-    } catch (error) {
-      if (!failedWith(error, TOO_LARGE) || changes.length === 1) {
-        throw error;
-      }
-      batchSize = Math.ceil(changes.length / 2);
-    }
+      report(done);
+    },
+  );
+}
+
+async function pushRecords(job: SyncJob) {
+  for (let queue; (queue = unsentChanges(job.store.getState())).length > 0;) {
+    await pushAll(job, queue);
   }
 }
 
-async function pull({
-  store,
-  api,
-  signal,
-  onProgress,
-}: SyncJob): Promise<Profile> {
-  for (let done = 0; ;) {
-    const { sync, transact } = store.getState();
-    const since = encodeURIComponent(sync.cursor ?? '');
-    const reply = await api.get<PullReply>(`${PATHS.sync}?since=${since}`, {
+async function pull(job: SyncJob): Promise<Profile> {
+  const { store, api, signal, onProgress } = job;
+  const pageAfter = (cursor: string) =>
+    api.get<PullReply>(`${PATHS.sync}?since=${encodeURIComponent(cursor)}`, {
       signal,
       timeoutMs: patienceFor(SYNC_LIMITS.batch / 4),
     });
-    transact((contents, phoneTime) => afterPull(contents, reply, phoneTime));
-    if (!reply.remaining) {
-      return reply.profile;
-    }
-    done += reply.records.length;
-    onProgress?.({ direction: 'down', done, total: done + reply.remaining });
-  }
+  const first = pageAfter(store.getState().sync.cursor ?? '');
+  let done = 0;
+  await overlapped(
+    first,
+    page => (page.remaining ? pageAfter(page.cursor) : undefined),
+    page => {
+      transact(job, (contents, phoneTime) =>
+        afterPull(contents, page, phoneTime),
+      );
+      done += page.records.length;
+      if (page.remaining) {
+        onProgress?.({ direction: 'down', done, total: done + page.remaining });
+      }
+    },
+  );
+  return (await first).profile;
 }
 
 async function exchange(job: SyncJob) {

@@ -35,13 +35,14 @@ function statementsFor(entity: Entity, dataSource: DataSource) {
 
   return {
     entity,
-    select: `
+    /** `clauses` pick the rows first, so that only those are turned into JSON. */
+    select: (clauses: string) => `
       SELECT space_id AS "spaceId", seq, applied, (
         SELECT to_json(fields) FROM (
           SELECT '${entity}' AS entity, NULLIF(space_id, owner_id) AS "teamId", ${fields}
         ) fields
       ) AS record
-      FROM ${tableName}`,
+      FROM (SELECT * FROM ${tableName} ${clauses}) picked`,
     upsert: `
       WITH saved AS (
         INSERT INTO ${tableName} (${names})

@@ -89,7 +89,7 @@ export class RecordsRepository {
 
   private fromEachTable(clauses: string) {
     return this.tables
-      .map(({ select }) => `(${select} ${clauses})`)
+      .map(({ select }) => `(${select(clauses)})`)
       .join(' UNION ALL ');
   }
 

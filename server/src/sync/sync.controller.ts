@@ -1,5 +1,4 @@
 import {
-  Body,
   Controller,
   Get,
   HttpCode,
@@ -7,9 +6,10 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { ApiGoneResponse, ApiOkResponse } from '@nestjs/swagger';
+import { ApiBody, ApiGoneResponse, ApiOkResponse } from '@nestjs/swagger';
 import { Caller } from '../auth/decorators/caller.decorator';
 import { User } from '../users/entities/user.entity';
+import { PushBody } from './dto/push-body.decorator';
 import { PushDto } from './dto/push.dto';
 import { PullReplyDto, PushReplyDto } from './dto/replies.dto';
 import { SinceDto } from './dto/since.dto';
@@ -37,12 +37,13 @@ export class SyncController {
   }
 
   @Post()
+  @ApiBody({ type: PushDto })
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({
     type: PushReplyDto,
     description: 'Each change is accepted or refused alone.',
   })
-  push(@Caller() user: User, @Body() body: PushDto) {
+  push(@Caller() user: User, @PushBody() body: PushDto) {
     return this.pushes.push(user.id, body);
   }
 }

@@ -9,7 +9,7 @@ export class CreateRecords1767225700000 implements MigrationInterface {
         "counter" bigint NOT NULL DEFAULT '0',
         CONSTRAINT "PK_dbe542974aca57afcb60709d4c8" PRIMARY KEY ("id")
       );
-      CREATE INDEX "IDX_dbe96808b5ffeb281a56f4b2b4" ON "spaces"  ("user_id") ;
+      CREATE INDEX "IDX_dbe96808b5ffeb281a56f4b2b4" ON "spaces" ("user_id");
       CREATE TABLE "products" (
         "id" text COLLATE "C" NOT NULL,
         "space_id" text NOT NULL,
@@ -40,8 +40,7 @@ export class CreateRecords1767225700000 implements MigrationInterface {
         CONSTRAINT "CHK_10f140ea214e9c6cd9c42ec954" CHECK ("category" IN ('spirit', 'liqueur', 'wine', 'mixer', 'juice', 'syrup', 'other')),
         CONSTRAINT "PK_0806c755e0aca124e67c0cf6d7d" PRIMARY KEY ("id")
       );
-      CREATE INDEX "IDX_47f06db8065c55a363b6db3ae8" ON "products"  ("owner_id") ;
-      CREATE INDEX "IDX_db54b818b80d14950527c7d017" ON "products"  ("space_id", "seq") ;
+      CREATE INDEX "IDX_db54b818b80d14950527c7d017" ON "products" ("space_id", "seq");
       CREATE TABLE "recipes" (
         "id" text COLLATE "C" NOT NULL,
         "space_id" text NOT NULL,
@@ -70,8 +69,7 @@ export class CreateRecords1767225700000 implements MigrationInterface {
         CONSTRAINT "CHK_09bfb654ff463ed4b195d6d84d" CHECK ("origin" IN ('manual', 'scan', 'ai', 'variation', 'import')),
         CONSTRAINT "PK_8f09680a51bf3669c1598a21682" PRIMARY KEY ("id")
       );
-      CREATE INDEX "IDX_71bb8421d7219197f9e8150342" ON "recipes"  ("owner_id") ;
-      CREATE INDEX "IDX_622d7e999a5722f44807e9a695" ON "recipes"  ("space_id", "seq") ;
+      CREATE INDEX "IDX_622d7e999a5722f44807e9a695" ON "recipes" ("space_id", "seq");
       CREATE TABLE "sync_epoch" (
         "value" uuid NOT NULL,
         CONSTRAINT "PK_f0a761f9343afa95253085d0997" PRIMARY KEY ("value")
@@ -97,8 +95,7 @@ export class CreateRecords1767225700000 implements MigrationInterface {
         CONSTRAINT "CHK_5192c7e421c4f800e8faaba46a" CHECK ("kind" IN ('list', 'menu')),
         CONSTRAINT "PK_268b525e9a6dd04d0685cb2aaaa" PRIMARY KEY ("id")
       );
-      CREATE INDEX "IDX_eb962e2db9730b4e73dfb58086" ON "lists"  ("owner_id") ;
-      CREATE INDEX "IDX_3363954dddaebedaf6b5f13d8c" ON "lists"  ("space_id", "seq") ;
+      CREATE INDEX "IDX_3363954dddaebedaf6b5f13d8c" ON "lists" ("space_id", "seq");
       CREATE TABLE "events" (
         "id" text COLLATE "C" NOT NULL,
         "space_id" text NOT NULL,
@@ -125,8 +122,7 @@ export class CreateRecords1767225700000 implements MigrationInterface {
         CONSTRAINT "CHK_c20cfcbc8702f07768ad9f641f" CHECK (guests > 0 AND drinks_per_guest > 0),
         CONSTRAINT "PK_40731c7151fe4be3116e45ddf73" PRIMARY KEY ("id")
       );
-      CREATE INDEX "IDX_918130b4f882fda431503d6f4e" ON "events"  ("owner_id") ;
-      CREATE INDEX "IDX_c15faf02229c08f17ef3abd734" ON "events"  ("space_id", "seq") ;
+      CREATE INDEX "IDX_c15faf02229c08f17ef3abd734" ON "events" ("space_id", "seq");
       CREATE TABLE "preps" (
         "id" text COLLATE "C" NOT NULL,
         "space_id" text NOT NULL,
@@ -152,30 +148,19 @@ export class CreateRecords1767225700000 implements MigrationInterface {
         CONSTRAINT "CHK_d39086e8d057312b34c26312f6" CHECK ("type" IN ('syrup', 'cordial', 'infusion', 'other')),
         CONSTRAINT "PK_1a429bf1e6fecb54c102e00b049" PRIMARY KEY ("id")
       );
-      CREATE INDEX "IDX_3911ac3d08abd0376ad89cce97" ON "preps"  ("owner_id") ;
-      CREATE INDEX "IDX_c57b889a95e22a45177e951687" ON "preps"  ("space_id", "seq") ;
+      CREATE INDEX "IDX_c57b889a95e22a45177e951687" ON "preps" ("space_id", "seq");
       ALTER TABLE "spaces" ADD CONSTRAINT "FK_dbe96808b5ffeb281a56f4b2b42"
         FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE;
       ALTER TABLE "products" ADD CONSTRAINT "FK_f296fdf8e93e0ca800564d9ab65"
         FOREIGN KEY ("space_id") REFERENCES "spaces"("id") ON DELETE CASCADE;
-      ALTER TABLE "products" ADD CONSTRAINT "FK_47f06db8065c55a363b6db3ae82"
-        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE SET NULL;
       ALTER TABLE "recipes" ADD CONSTRAINT "FK_f4885303dce9acb518e5c5e4688"
         FOREIGN KEY ("space_id") REFERENCES "spaces"("id") ON DELETE CASCADE;
-      ALTER TABLE "recipes" ADD CONSTRAINT "FK_71bb8421d7219197f9e8150342d"
-        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE SET NULL;
       ALTER TABLE "lists" ADD CONSTRAINT "FK_6c89d3b5bb9e8c0c00c0bec57ee"
         FOREIGN KEY ("space_id") REFERENCES "spaces"("id") ON DELETE CASCADE;
-      ALTER TABLE "lists" ADD CONSTRAINT "FK_eb962e2db9730b4e73dfb580861"
-        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE SET NULL;
       ALTER TABLE "events" ADD CONSTRAINT "FK_6250c2b994c6e51ddf775838f8d"
         FOREIGN KEY ("space_id") REFERENCES "spaces"("id") ON DELETE CASCADE;
-      ALTER TABLE "events" ADD CONSTRAINT "FK_918130b4f882fda431503d6f4e0"
-        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE SET NULL;
       ALTER TABLE "preps" ADD CONSTRAINT "FK_73d3ac2c4f70ca5c9cbc145a01b"
         FOREIGN KEY ("space_id") REFERENCES "spaces"("id") ON DELETE CASCADE;
-      ALTER TABLE "preps" ADD CONSTRAINT "FK_3911ac3d08abd0376ad89cce97c"
-        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE SET NULL;
       INSERT INTO sync_epoch VALUES (gen_random_uuid());
     `);
   }

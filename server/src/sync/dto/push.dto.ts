@@ -1,5 +1,4 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { Transform, Type } from 'class-transformer';
 import { ArrayMaxSize } from 'class-validator';
 import { z } from 'zod';
 import { SYNC_LIMITS } from '../../../../shared/sync/wire';
@@ -15,9 +14,6 @@ export class PushDto extends SinceDto {
   )
   device!: string;
 
-  // Each change is checked alone, later. The two transforms stop the pipe from copying every record first.
-  @Type(() => Boolean)
-  @Transform(({ obj }) => obj.changes)
   @ArrayMaxSize(SYNC_LIMITS.batch, {
     message: `Send a list of at most ${SYNC_LIMITS.batch} changes`,
   })

@@ -1,5 +1,4 @@
 import { Column, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { User } from '../../users/entities/user.entity';
 import { Space } from './space.entity';
 
 /** The columns that every table of records has. Properties are named as on the wire. */
@@ -16,10 +15,8 @@ export abstract class RecordEntity {
   @Column('bigint')
   seq!: string;
 
-  /** Who brought it. A team's records outlive their author. */
-  @Index()
+  /** Who brought it. It is no foreign key, since a team's records outlive their author. */
   @Column('text', { name: 'owner_id', nullable: true })
-  @ForeignKey(() => User, { onDelete: 'SET NULL' })
   ownerId!: string | null;
 
   @Column('integer')
