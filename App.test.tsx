@@ -25,6 +25,13 @@ const VISITS = [
   ['Events', undefined, 'Upcoming'],
   ['Event', { eventId: 'sample-event' }, 'Export event pack'],
   ['EventEditor', { eventId: 'sample-event' }, 'Edit event'],
+  ['SignIn', undefined, 'Forgot your password?'],
+  ['Register', { email: '', server: '' }, 'Create account'],
+  ['ResetPassword', { email: '', server: '' }, 'Send code'],
+  ['ConfirmEmail', undefined, 'Send a new code'],
+  ['Profile', undefined, 'Your name'],
+  ['DeleteAccount', undefined, 'Delete for good'],
+  ['Attention', undefined, 'All clear'],
   ['Settings', undefined, 'Currency'],
 ];
 
