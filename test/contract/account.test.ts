@@ -78,6 +78,17 @@ describe.each(SERVERS)('accounts on %s', (_name, start) => {
     expect((await account(other)).status).toBe(200);
   });
 
+  it('tells callers apart when their requests overlap', async () => {
+    const users = await Promise.all(
+      Array.from({ length: 12 }, () => server.register()),
+    );
+    await Promise.all(
+      users.map(async user =>
+        expect((await account(user)).body).toEqual(user.profile),
+      ),
+    );
+  });
+
   it('changes only the parts of a profile that are sent', async () => {
     const { token, profile } = await server.register();
     const { body } = await server.request('PATCH', '/account', {
