@@ -14,7 +14,6 @@ import { PasswordResetService } from './password-reset.service';
 import { SecretsService } from './secrets.service';
 import { SessionsService } from './sessions.service';
 import { SignInService } from './sign-in.service';
-import { BearerStrategy } from './strategies/bearer.strategy';
 
 @Module({
   imports: [
@@ -24,7 +23,6 @@ import { BearerStrategy } from './strategies/bearer.strategy';
   ],
   controllers: [AuthController],
   providers: [
-    BearerStrategy,
     CodesService,
     ConfirmationService,
     PasswordResetService,

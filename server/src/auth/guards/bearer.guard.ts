@@ -7,14 +7,18 @@ import { Reflector } from '@nestjs/core';
 import type { Request, Response } from 'express';
 import passport from 'passport';
 import { OPEN_TO_ALL } from '../decorators/public.decorator';
+import { SessionsService } from '../sessions.service';
 import { SignedOutException } from '../signed-out.exception';
-import { type Bearer, BearerStrategy } from '../strategies/bearer.strategy';
+import {
+  type Bearer,
+  createBearerStrategy,
+} from '../strategies/bearer.strategy';
 
 @Injectable()
 export class BearerGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
-    private readonly strategy: BearerStrategy,
+    private readonly sessions: SessionsService,
   ) {}
 
   async canActivate(context: ExecutionContext) {
@@ -35,7 +39,8 @@ export class BearerGuard implements CanActivate {
     return new Promise<Bearer>((resolve, reject) => {
       const settle = (error: unknown, bearer?: Bearer | false) =>
         bearer ? resolve(bearer) : reject(error ?? new SignedOutException());
-      passport.authenticate(this.strategy, settle)(request, response, reject);
+      const strategy = createBearerStrategy(this.sessions);
+      passport.authenticate(strategy, settle)(request, response, reject);
     });
   }
 }
