@@ -3,6 +3,7 @@ import { largeLibrary } from '../../dev/samples/largeLibrary';
 import { draftRecipe } from '../../shared/records/drafts';
 import { add } from '../../shared/records/edits';
 import { loopingPhone } from '../../test/support/loopingPhone';
+import { until } from '../../test/support/until';
 
 const PULL = ['GET /sync'];
 const PUSH_AND_PULL = ['POST /sync', 'GET /sync'];
@@ -87,7 +88,12 @@ it.each([
   await prepare(records);
   const shown = [];
   phone.loop.status.subscribe(({ progress }) => shown.push(progress));
-  await phone.loop.syncNow();
+  const syncResult = phone.loop.syncNow();
+  await until(async () => {
+    await jest.advanceTimersByTimeAsync(1);
+    return shown.length > 0 && phone.status().phase === 'idle';
+  });
+  await syncResult;
   expect(shown).toContainEqual({
     direction,
     done: 1_000,

@@ -1,4 +1,9 @@
-import { applyDecorators, ValidationPipe } from '@nestjs/common';
+import {
+  applyDecorators,
+  type ArgumentMetadata,
+  BadRequestException,
+  ValidationPipe,
+} from '@nestjs/common';
 import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
 import { ValidateBy, type ValidationError } from 'class-validator';
@@ -10,7 +15,27 @@ const fieldProblem = ({ property, constraints = {} }: ValidationError) => [
   Object.values(constraints)[0] ?? `Check ${property}`,
 ];
 
-export const validationPipe = new ValidationPipe({
+const MAX_BODY_DEPTH = 16;
+
+const exceedsDepth = (value: unknown, maxDepth: number): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (maxDepth === 0 ||
+    Object.values(value).some(child => exceedsDepth(child, maxDepth - 1)));
+
+/** class-transformer recurses without a limit, so deep input would overflow the stack. */
+class DepthLimitedValidationPipe extends ValidationPipe {
+  async transform(value: unknown, metadata: ArgumentMetadata) {
+    if (metadata.type === 'body' && exceedsDepth(value, MAX_BODY_DEPTH)) {
+      throw new BadRequestException(
+        `The request body is nested more than ${MAX_BODY_DEPTH} levels deep.`,
+      );
+    }
+    return super.transform(value, metadata);
+  }
+}
+
+export const validationPipe = new DepthLimitedValidationPipe({
   whitelist: true,
   transform: true,
   exceptionFactory: errors =>
