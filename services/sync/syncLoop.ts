@@ -2,7 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import type { Profile } from '../../shared/api/account';
 import { messageOf } from '../../shared/api/failure';
 import type { NetworkState } from '../device/types';
-import { type SyncJob, syncOnce } from './syncOnce';
+import type { SyncJob } from './syncJob';
+import { syncOnce } from './syncOnce';
 import type { SyncStatus } from './types';
 
 export const POLL_MS = 15_000;

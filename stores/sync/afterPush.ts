@@ -1,6 +1,11 @@
 import type { BarRecord } from '../../shared/records/types';
+import { replaceCursor } from '../../shared/sync/cursor';
 import { lastChangeIn } from '../../shared/sync/merge';
-import type { Change, ChangedPaths, PushReply } from '../../shared/sync/wire';
+import type {
+  ChangedPaths,
+  PushReply,
+  PushRequest,
+} from '../../shared/sync/wire';
 import type { Contents, Delta } from '../disk/contents';
 import { withPrivateCopies } from './privateCopies';
 import { clockSetBy } from './serverTime';
@@ -16,7 +21,7 @@ function editedSince(sent: ChangedPaths, queued: ChangedPaths = {}) {
 /** What the server's answers to a push change on the phone. */
 export function afterPush(
   contents: Contents,
-  changes: Change[],
+  { changes, since }: PushRequest,
   reply: PushReply,
   phoneTime: number,
 ): Delta {
@@ -62,7 +67,11 @@ export function afterPush(
     records,
     outbox,
     clock: clockSetBy(reply.time, contents.clock, phoneTime),
-    sync: { ...contents.sync, cursor: reply.cursor, refusals },
+    sync: {
+      ...contents.sync,
+      cursor: replaceCursor(contents.sync.cursor, since, reply.cursor),
+      refusals,
+    },
   };
   return forbidden.length > 0
     ? withPrivateCopies(contents, delta, forbidden, reply.time)

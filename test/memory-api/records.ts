@@ -6,15 +6,22 @@ import {
   readChange,
 } from '../../shared/sync/acceptChange';
 import {
+  addRange,
+  cursorTextSchema,
+  getPosition,
+  parseCursor,
+  serializeCursor,
+} from '../../shared/sync/cursor';
+import {
   type ChangeResult,
   CURSOR_GONE,
   type PullReply,
   type PushReply,
   SYNC_LIMITS,
 } from '../../shared/sync/wire';
-import { fieldRefusal, read, Refusal } from './refusal';
+import { read, Refusal } from './refusal';
 
-const CURSOR = /^(\d+):([\w-]+):(\d+)$/;
+const pullQuery = z.object({ since: cursorTextSchema.optional() });
 
 const pushRequest = z.object({
   device: z.string().regex(/^[\w-]{1,32}$/),
@@ -28,19 +35,17 @@ export function memoryRecords(verdicts: ReadonlyMap<string, ChangeResult>) {
   let epoch = 1;
   let head = 0;
 
-  const cursorAt = (ownerId: string, position: number) =>
-    `${epoch}:${ownerId}:${position}`;
-
-  function positionOf(ownerId: string, since?: string | null) {
-    const [, itsEpoch, space, position] =
-      CURSOR.exec(since || cursorAt(ownerId, 0)) ?? [];
-    if (!position) {
-      throw fieldRefusal('since', 'Send a cursor that this server gave.');
-    }
-    if (Number(itsEpoch) !== epoch || Number(position) > head) {
+  function resolveCursor(ownerId: string, since?: string | null) {
+    const query = read(pullQuery, { since: since ?? undefined });
+    const cursor = parseCursor(
+      query.since,
+      String(epoch),
+      new Map([[ownerId, head]]),
+    );
+    if (!cursor) {
       throw new Refusal(CURSOR_GONE, 'The database was restored.');
     }
-    return space === ownerId ? Number(position) : 0;
+    return cursor;
   }
 
   const rowsAfter = (ownerId: string, from: number) =>
@@ -73,25 +78,34 @@ export function memoryRecords(verdicts: ReadonlyMap<string, ChangeResult>) {
   return {
     push({ id }: Profile, body: unknown): PushReply {
       const { device, since, changes } = read(pushRequest, body);
-      const from = positionOf(id, since);
-      const upToDate = rowsAfter(id, from).length === 0;
+      const cursor = resolveCursor(id, since);
+      const start = head;
       const results = changes.map(change => save(id, device, change));
       return {
         results,
         time: Date.now(),
-        cursor: cursorAt(id, upToDate ? head : from),
+        cursor: serializeCursor(
+          addRange(cursor, { spaceKey: id, start, end: head }),
+        ),
       };
     },
 
     pull(profile: Profile, since: string | null): PullReply {
-      const unseen = rowsAfter(profile.id, positionOf(profile.id, since));
+      const cursor = resolveCursor(profile.id, since);
+      const unseen = rowsAfter(profile.id, getPosition(cursor, profile.id));
       const page = unseen.slice(0, SYNC_LIMITS.batch);
       return {
         profile,
         records: page.map(row => row.record),
         remaining: unseen.length - page.length,
         time: Date.now(),
-        cursor: cursorAt(profile.id, page.at(-1)?.position ?? head),
+        cursor: serializeCursor(
+          addRange(cursor, {
+            spaceKey: profile.id,
+            start: 0,
+            end: page.at(-1)?.position ?? head,
+          }),
+        ),
       };
     },
 

@@ -1,16 +1,21 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { BarRecord } from '../../../shared/records/types';
+import {
+  addRange,
+  type Cursor,
+  getPosition,
+  serializeCursor,
+} from '../../../shared/sync/cursor';
 import { type PullReply, SYNC_LIMITS } from '../../../shared/sync/wire';
 import type { User } from '../users/entities/user.entity';
 import { profileOf } from '../users/profile';
-import { type Cursor, writeCursor } from './cursor';
 import { RecordsRepository } from './records.repository';
 import { type Reach, SpacesService } from './spaces.service';
 
-const unreadIn = ({ spaces }: Reach, { read }: Cursor) =>
+const unreadIn = ({ spaces }: Reach, cursor: Cursor) =>
   spaces.reduce(
-    (total, { id, counter }) => total + counter - (read.get(id) ?? 0),
+    (total, { id, counter }) => total + counter - getPosition(cursor, id),
     0,
   );
 
@@ -32,7 +37,7 @@ export class PullService {
     }
     return {
       time: Date.now(),
-      cursor: writeCursor(page.cursor),
+      cursor: serializeCursor(page.cursor),
       remaining: unreadIn(page.reach, page.cursor),
       profile: profileOf(user),
       records: page.records,
@@ -42,18 +47,19 @@ export class PullService {
   private async start(db: EntityManager, user: User, since?: string) {
     const reach = await this.spaces.reachOf(db, user.id);
     const records: BarRecord[] = [];
-    return { reach, cursor: this.spaces.resume(reach, since), records };
+    return { reach, cursor: this.spaces.resolveCursor(reach, since), records };
   }
 
   private async readPage(db: EntityManager, user: User, since?: string) {
     const page = await this.start(db, user, since);
     for (const { id, counter } of page.reach.spaces) {
-      const from = page.cursor.read.get(id) ?? 0;
+      const from = getPosition(page.cursor, id);
       const room = SYNC_LIMITS.batch - page.records.length;
       if (from < counter && room > 0) {
         const rows = await this.records.changedAfter(db, id, from, room);
         page.records.push(...rows.map(row => row.record));
-        page.cursor.read.set(id, Number(rows[room - 1]?.seq ?? counter));
+        const end = Number(rows[room - 1]?.seq ?? counter);
+        page.cursor = addRange(page.cursor, { spaceKey: id, start: 0, end });
       }
     }
     return page;

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { acceptChange, readChange } from '../../../shared/sync/acceptChange';
+import { addRange, serializeCursor } from '../../../shared/sync/cursor';
 import type {
   Change,
   ChangeResult,
   PushReply,
 } from '../../../shared/sync/wire';
-import { writeCursor } from './cursor';
 import type { PushDto } from './dto/push.dto';
 import { type PlacedRecord, RecordsRepository } from './records.repository';
 import { SpacesService } from './spaces.service';
@@ -30,10 +30,7 @@ export class PushService {
 
     const reply = await this.dataSource.transaction(async db => {
       const reach = await this.spaces.lock(db, userId);
-      const cursor = this.spaces.resume(reach, since);
-      const upToDate = reach.spaces.filter(
-        ({ id, counter }) => cursor.read.get(id) === counter,
-      );
+      const cursor = this.spaces.resolveCursor(reach, since);
       const found = new Map(
         (await this.records.withIds(db, ids)).map(row => [row.record.id, row]),
       );
@@ -64,10 +61,14 @@ export class PushService {
       const results = changes.map(change =>
         'record' in change ? decide(change) : change,
       );
-      await this.records.save(db, reach.spaces, [...accepted.values()]);
-      // A phone that had read everything need not fetch its own changes back.
-      upToDate.forEach(({ id, counter }) => cursor.read.set(id, counter));
-      return { results, cursor: writeCursor(cursor) };
+      const writtenRanges = await this.records.save(db, reach.spaces, [
+        ...accepted.values(),
+      ]);
+      // The results carry these records, so the next pull can skip them.
+      return {
+        results,
+        cursor: serializeCursor(writtenRanges.reduce(addRange, cursor)),
+      };
     });
     return { ...reply, time: Date.now() };
   }

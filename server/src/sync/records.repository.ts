@@ -2,7 +2,7 @@ import { ConflictException, Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { recordSchema } from '../../../shared/records/schemas';
 import type { Kept } from '../../../shared/sync/acceptChange';
-import { recordTables } from './recordTables';
+import { buildRecordStatements } from './recordTables';
 import type { SpaceAccess } from './spaces.service';
 
 export interface PlacedRecord extends Kept {
@@ -21,15 +21,20 @@ const OPTIONAL_FIELDS = new Set(
 
 @Injectable()
 export class RecordsRepository {
-  private readonly tables: ReturnType<typeof recordTables>;
+  private readonly tables: ReturnType<typeof buildRecordStatements>;
 
   constructor(dataSource: DataSource) {
-    this.tables = recordTables(dataSource);
+    this.tables = buildRecordStatements(dataSource);
   }
 
   /** From any space: the caller decides who may see them. */
   withIds(db: EntityManager, ids: string[]) {
-    return this.read(db, this.fromEachTable('WHERE id = ANY($1)'), [ids]);
+    // The subquery hides the id count from the planner, which would scan whole tables for 1,000 ids.
+    return this.read(
+      db,
+      this.fromEachTable('WHERE id = ANY(ARRAY(SELECT unnest($1::text[])))'),
+      [ids],
+    );
   }
 
   changedAfter(db: EntityManager, spaceId: string, seq: number, limit: number) {
@@ -38,44 +43,39 @@ export class RecordsRepository {
     return this.read(db, `${rows} ${page}`, [spaceId, seq, limit]);
   }
 
-  /** Numbers each record from its space's counter, which it raises here and in `locked`. */
+  /** Numbers each record from its space's counter, which it raises here and in `locked`. Returns the ranges written. */
   async save(
     db: EntityManager,
     locked: SpaceAccess[],
     records: PlacedRecord[],
   ) {
     const lockedIds = locked.map(space => space.id);
-    const updatedAt = new Date().toISOString();
+    const writtenRanges = [];
     for (const space of locked) {
-      const rows = records
-        .filter(({ spaceId }) => spaceId === space.id)
-        .map(({ record, applied, spaceId }) => ({
-          spaceId,
-          applied,
-          updatedAt,
-          seq: ++space.counter,
-          ...record,
-        }));
+      const start = space.counter;
+      const rows = records.filter(({ spaceId }) => spaceId === space.id);
       if (rows.length > 0) {
-        await this.upsert(db, rows, lockedIds);
-        await db.query('UPDATE spaces SET counter = $2 WHERE id = $1', [
-          space.id,
-          space.counter,
-        ]);
+        await this.upsertRows(db, space, rows, lockedIds);
+        writtenRanges.push({ spaceKey: space.id, start, end: space.counter });
       }
     }
+    return writtenRanges;
   }
 
-  private async upsert(
+  private async upsertRows(
     db: EntityManager,
-    rows: { entity: string }[],
+    space: SpaceAccess,
+    rows: PlacedRecord[],
     lockedIds: string[],
   ) {
     for (const { entity, upsert } of this.tables) {
-      const batch = rows.filter(row => row.entity === entity);
+      const batch = rows.filter(row => row.record.entity === entity);
       if (batch.length > 0) {
         const [{ count }] = await db.query<[{ count: number }]>(upsert, [
-          JSON.stringify(batch),
+          JSON.stringify(batch.map(row => row.record)),
+          JSON.stringify(batch.map(row => row.applied)),
+          space.id,
+          space.counter,
           lockedIds,
         ]);
         if (count !== batch.length) {
@@ -83,8 +83,13 @@ export class RecordsRepository {
             'Someone else has just taken one of these ids. Try again.',
           );
         }
+        space.counter += count;
       }
     }
+    await db.query('UPDATE spaces SET counter = $2 WHERE id = $1', [
+      space.id,
+      space.counter,
+    ]);
   }
 
   private fromEachTable(clauses: string) {

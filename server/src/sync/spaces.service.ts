@@ -1,7 +1,7 @@
 import { GoneException, Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { type Cursor, parseCursor } from '../../../shared/sync/cursor';
 import { SignedOutException } from '../auth/signed-out.exception';
-import { type Cursor, readCursor } from './cursor';
 
 /** A space as one user may use it. */
 export interface SpaceAccess {
@@ -39,21 +39,15 @@ export class SpacesService {
     return this.reachOf(db, userId);
   }
 
-  /** Where `since` stands in each space. It tells nothing of, and gives nothing from, any other. */
-  resume({ epoch, spaces }: Reach, since = ''): Cursor {
-    const given = readCursor(since || epoch);
-    const readIn = (space: SpaceAccess) => given.read.get(space.id) ?? 0;
-    if (
-      given.epoch !== epoch ||
-      spaces.some(space => readIn(space) > space.counter)
-    ) {
+  /** Parses `since`, ignoring spaces outside `reach`. Throws a 410 after a database restore. */
+  resolveCursor({ epoch, spaces }: Reach, since?: string): Cursor {
+    const counters = new Map(spaces.map(space => [space.id, space.counter]));
+    const cursor = parseCursor(since, epoch, counters);
+    if (!cursor) {
       throw new GoneException(
         'The server was restored from a backup. Send everything again, with no cursor.',
       );
     }
-    return {
-      epoch,
-      read: new Map(spaces.map(space => [space.id, readIn(space)])),
-    };
+    return cursor;
   }
 }

@@ -1,12 +1,12 @@
+import { cursorTextSchema } from '../../../../shared/sync/cursor';
 import { Follows } from '../../common/validation';
-import { cursorText } from '../cursor';
 
 export class SinceDto {
   @Follows(
-    cursorText
+    cursorTextSchema
       .optional()
       .describe(
-        'The cursor from the last reply. Leave it out to start from nothing.',
+        'The cursor from the last reply, or those of concurrent pushes joined by commas. Leave it out to start from nothing.',
       ),
   )
   since?: string;

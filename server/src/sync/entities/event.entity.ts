@@ -24,15 +24,15 @@ export class EventEntity extends RecordEntity {
   @Column('boolean', { name: 'expenses_include_ingredients' })
   expensesIncludeIngredients!: boolean;
 
-  @Column('jsonb')
+  @Column('json')
   mix!: object;
 
-  @Column('jsonb')
+  @Column('json')
   expenses!: object;
 
-  @Column('jsonb')
+  @Column('json')
   stock!: object;
 
-  @Column('jsonb', { nullable: true })
+  @Column('json', { nullable: true })
   removed!: object | null;
 }

@@ -16,9 +16,9 @@ export class ListEntity extends RecordEntity {
   @DecimalColumn('target_pour_cost_pct', { nullable: true })
   targetPourCostPct!: string | null;
 
-  @Column('jsonb')
+  @Column('json')
   entries!: object;
 
-  @Column('jsonb', { nullable: true })
+  @Column('json', { nullable: true })
   removed!: object | null;
 }

@@ -26,9 +26,9 @@ export class PrepEntity extends RecordEntity {
   @DecimalColumn('abv', { nullable: true })
   abv!: string | null;
 
-  @Column('jsonb')
+  @Column('json')
   lines!: object;
 
-  @Column('jsonb', { nullable: true })
+  @Column('json', { nullable: true })
   removed!: object | null;
 }

@@ -35,9 +35,9 @@ export class RecipeEntity extends RecordEntity {
   @Column('text', { name: 'parent_id', nullable: true })
   parentId!: string | null;
 
-  @Column('jsonb')
+  @Column('json')
   lines!: object;
 
-  @Column('jsonb', { nullable: true })
+  @Column('json', { nullable: true })
   removed!: object | null;
 }

@@ -25,10 +25,10 @@ export abstract class RecordEntity {
   @Column('text')
   stamp!: string;
 
-  @Column('jsonb')
+  @Column('json')
   stamps!: Record<string, string>;
 
-  @Column('jsonb')
+  @Column('json')
   applied!: Record<string, number>;
 
   @Column('timestamptz', { name: 'updated_at' })
