@@ -9,6 +9,9 @@ export type LibraryTabs = {
 
 type TypedAtSignIn = { email: string; server: string };
 
+/** `server` is the base URL of the API that issued `token`. */
+type LinkParams = { token: string; server: string };
+
 export type RootRoutes = {
   Library: NavigatorScreenParams<LibraryTabs> | undefined;
   Recipe: { recipeId: string };
@@ -34,6 +37,14 @@ export type RootRoutes = {
   Profile: undefined;
   DeleteAccount: undefined;
   Attention: undefined;
+  Teams: undefined;
+  Team: { teamId: string };
+  JoinTeam: LinkParams;
+  SharedLink: LinkParams;
+  MyLinks: undefined;
+  ScanCode: undefined;
+  /** Without `recipeId`, searches the published specs. */
+  Variations: { recipeId?: string } | undefined;
 };
 
 export type RouteProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

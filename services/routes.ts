@@ -9,4 +9,15 @@ export const PATHS = {
   reset: '/auth/reset',
   account: '/account',
   sync: '/sync',
+  teams: '/teams',
+  team: (teamId: string) => `/teams/${teamId}`,
+  teamInvites: (teamId: string) => `/teams/${teamId}/invites`,
+  teamRecords: (teamId: string) => `/teams/${teamId}/records`,
+  membership: (membershipId: string) => `/memberships/${membershipId}`,
+  invite: (token: string) => `/invites/${encodeURIComponent(token)}`,
+  acceptInvite: (token: string) =>
+    `/invites/${encodeURIComponent(token)}/accept`,
+  shares: '/shares',
+  share: (token: string) => `/shares/${encodeURIComponent(token)}`,
+  variations: '/variations',
 } as const;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { teamSchema } from '../../shared/api/teams';
 import { ENTITIES } from '../../shared/records/enums';
 import { id } from '../../shared/records/fields';
 import { withRecords } from '../../shared/records/library';
@@ -18,6 +19,9 @@ export const clockSchema = z.object({
 
 export const syncStateSchema = z.object({
   cursor: z.string().nullable().default(null),
+  /** The account's id and teams, as of the last pull. */
+  userId: id.nullable().default(null),
+  teams: z.array(teamSchema).default([]),
   /** The settings as the server last had them. */
   settings: settingsSchema.nullable().default(null),
   /** Edits that the server found invalid, by record. They stay queued. */
