@@ -1,0 +1,66 @@
+import { useFormat } from '../../hooks/useFormat';
+import { getPlanRecords } from '../../hooks/useShareWithTeam';
+import type { Team } from '../../shared/api/teams';
+import type { BarRecord } from '../../shared/records/types';
+import type { SharePlan } from '../../shared/teams/sharePlan';
+import { RowCard } from '../Card';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+const DISPLAY_ORDER = ['list', 'recipe', 'prep', 'product'] as const;
+const MAX_NAME_COUNT = 40;
+
+function joinNames(records: BarRecord[]) {
+  const names = records.slice(0, MAX_NAME_COUNT).map(({ name }) => name);
+  const omittedCount = records.length - names.length;
+  return names.join(', ') + (omittedCount ? ` and ${omittedCount} more` : '');
+}
+
+export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
+  const format = useFormat();
+  const records = getPlanRecords(plan).filter(record => !record.deleted);
+  const priceCurrencies = records.flatMap(record =>
+    record.entity === 'product' && record.price !== null ? record.currency : [],
+  );
+  const otherCurrencies = [...new Set(priceCurrencies)].filter(
+    currency => currency !== team.currency,
+  );
+
+  return (
+    <>
+      <Text>
+        Everyone in the team can read what you share, and editors can change it.
+      </Text>
+      {priceCurrencies.length > 0 && (
+        <Notice message="Editors will see your purchase prices. Viewers won’t." />
+      )}
+      {otherCurrencies.length > 0 && (
+        <Notice
+          accent="amber"
+          message={`The team costs its drinks in ${team.currency}. Prices in ${otherCurrencies.join(', ')} aren’t converted, and won’t count until you change them.`}
+        />
+      )}
+      <RowCard>
+        {DISPLAY_ORDER.map(entity => {
+          const group = records.filter(record => record.entity === entity);
+          return (
+            group.length > 0 && (
+              <Row
+                key={entity}
+                title={format.count(group.length, entity)}
+                detail={joinNames(group)}
+              />
+            )
+          );
+        })}
+      </RowCard>
+      {plan.copied.length > 0 && (
+        <Text variant="caption">
+          Copied from another team, which keeps its own:{' '}
+          {joinNames(plan.copied)}.
+        </Text>
+      )}
+    </>
+  );
+}
