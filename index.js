@@ -4,14 +4,18 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import { name, serverUrl } from './app.json';
 import { browser } from './services/device/browser';
+import { clipboard } from './services/device/clipboard';
 import { DatePicker } from './services/device/DatePicker';
 import { files } from './services/device/files';
+import { incomingLinks } from './services/device/incomingLinks';
 import { readLocale } from './services/device/locale';
 import { network } from './services/device/network';
 import { pdf } from './services/device/pdf';
+import { QrScanner } from './services/device/QrScanner';
 import { secrets } from './services/device/secrets';
 import { shareSheet } from './services/device/shareSheet';
 import { splash } from './services/device/splash';
+import { systemSettings } from './services/device/systemSettings';
 import { storage } from './services/device/storage';
 
 /** @type {import('./services/device/types').DeviceServices} */
@@ -24,6 +28,10 @@ const services = {
   files,
   DatePicker,
   shareSheet,
+  clipboard,
+  QrScanner,
+  systemSettings,
+  incomingLinks,
   browser,
   splash,
 };

@@ -111,3 +111,23 @@ input[type='date'] {
     16px PlusJakartaSans-Regular,
     sans-serif;
 }
+
+.scanner {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  padding: 0 25%;
+  background: #1e1613;
+  color: #f7f0e7;
+  font: 14px/20px system-ui;
+  text-align: center;
+}
+
+.scanner input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}

@@ -2,14 +2,18 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import type { DeviceStorage } from '../../services/device/types';
 import { browser } from './device/browser';
+import { clipboard } from './device/clipboard';
 import { DatePicker } from './device/DatePicker';
 import { files } from './device/files';
+import { incomingLinks } from './device/incomingLinks';
 import { locale } from './device/locale';
 import { network } from './device/network';
 import { pdf } from './device/pdf';
+import { QrScanner } from './device/QrScanner';
 import { secretsIn } from './device/secrets';
 import { shareSheet } from './device/shareSheet';
 import { splash } from './device/splash';
+import { systemSettings } from './device/systemSettings';
 import { find } from './dom';
 
 export function mountApp(storage: DeviceStorage) {
@@ -22,6 +26,10 @@ export function mountApp(storage: DeviceStorage) {
     files,
     DatePicker,
     shareSheet,
+    clipboard,
+    QrScanner,
+    systemSettings,
+    incomingLinks,
     browser,
     splash,
   };

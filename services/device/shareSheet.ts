@@ -10,4 +10,7 @@ export const shareSheet: ShareSheet = {
       failOnCancel: false,
     });
   },
+  async shareLink({ url, title }) {
+    await Share.open({ url, subject: title, failOnCancel: false });
+  },
 };

@@ -64,6 +64,35 @@ export interface DatePickerProps {
 export interface ShareSheet {
   /** Resolves when the sheet closes, also if the user cancelled. */
   shareFile(file: LocalFile): Promise<void>;
+  shareLink(link: { url: string; title: string }): Promise<void>;
+}
+
+export interface DeviceClipboard {
+  writeText(text: string): Promise<void>;
+}
+
+export type ScannerFailure = 'permission-denied' | 'no-camera' | 'camera-error';
+
+/** The scanner fills its parent, and requests camera permission on mount. */
+export interface QrScannerProps {
+  /** False stops the camera. */
+  active: boolean;
+  /** Called for every frame that contains a QR code. */
+  onScan(text: string): void;
+  /** Rendered in place of the camera preview. */
+  renderFailure(failure: ScannerFailure): ReactNode;
+}
+
+export interface SystemSettings {
+  /** Opens the app's page in the system settings. */
+  open(): Promise<void>;
+}
+
+export interface IncomingLinks {
+  /** The URL that launched the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  /** Reports URLs opened while the app runs. Returns the unsubscribe function. */
+  subscribe(listener: (url: string) => void): () => void;
 }
 
 export interface InAppBrowser {
@@ -89,6 +118,10 @@ export interface DeviceServices {
   files: FileWriter;
   DatePicker: ComponentType<DatePickerProps>;
   shareSheet: ShareSheet;
+  clipboard: DeviceClipboard;
+  QrScanner: ComponentType<QrScannerProps>;
+  systemSettings: SystemSettings;
+  incomingLinks: IncomingLinks;
   browser: InAppBrowser;
   splash: Splash;
 }

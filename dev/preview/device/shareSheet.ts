@@ -1,5 +1,6 @@
 import type { LocalFile, ShareSheet } from '../../../services/device/types';
 import { element } from '../dom';
+import { showSystemDialog } from './systemDialog';
 
 const PAPER_WIDTH = 794;
 
@@ -56,4 +57,5 @@ export const shareSheet: ShareSheet = {
       element('a', { href: file.uri, download: file.name }).click();
     }
   },
+  shareLink: ({ url, title }) => showSystemDialog(title, url),
 };

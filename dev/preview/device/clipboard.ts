@@ -1,0 +1,5 @@
+import type { DeviceClipboard } from '../../../services/device/types';
+
+export const clipboard: DeviceClipboard = {
+  writeText: text => navigator.clipboard.writeText(text),
+};

@@ -1,0 +1,8 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+import type { DeviceClipboard } from './types';
+
+export const clipboard: DeviceClipboard = {
+  async writeText(text) {
+    NativeClipboard.setString(text);
+  },
+};
