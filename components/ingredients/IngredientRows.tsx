@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Replace from 'lucide-react-native/icons/replace';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { useLibrary } from '../../hooks/useLibrary';
@@ -16,16 +16,23 @@ import { ReorderList } from '../ReorderList';
 import { Row } from '../Row';
 import { IngredientRow } from './IngredientRow';
 import { LineSheets, type LineTask } from './LineSheets';
-import type { HasLineValues, LineValues } from './lineValues';
+import type { HasLineValues, LineValues, Source } from './lineValues';
 import { useLineRows } from './useLineRows';
+
+export interface RowFooterProps {
+  index: number;
+  line: LineValues['line'];
+  setSource(source: Source): void;
+}
 
 interface Props {
   /** Given for a prep's lines, which can't lead back to it or be added at service. */
   prepId?: string;
+  renderRowFooter?(props: RowFooterProps): ReactNode;
 }
 
 /** Edits the `lines` of the form around it: see `linesSchema` and `lineValues`. */
-export function IngredientRows({ prepId }: Props) {
+export function IngredientRows({ prepId, renderRowFooter }: Props) {
   const library = useLibrary();
   const { setFocus } = useFormContext<HasLineValues>();
   const { rows, put, toggleAtService, move, remove } = useLineRows();
@@ -84,13 +91,20 @@ export function IngredientRows({ prepId }: Props) {
         onMove={move}
         actionsFor={actionsFor}
         renderItem={(row, index) => (
-          <IngredientRow
-            index={index}
-            line={row.line}
-            onPressName={() => showMenu(nameOf(row), actionsFor(row, index))}
-            onFlag={flag => fix(flag, index)}
-            onNoAlcohol={() => put(index, { ...row.line, abv: '0' })}
-          />
+          <>
+            <IngredientRow
+              index={index}
+              line={row.line}
+              onPressName={() => showMenu(nameOf(row), actionsFor(row, index))}
+              onFlag={flag => fix(flag, index)}
+              onNoAlcohol={() => put(index, { ...row.line, abv: '0' })}
+            />
+            {renderRowFooter?.({
+              index,
+              line: row.line,
+              setSource: source => put(index, source),
+            })}
+          </>
         )}
       />
       <View className="px-4">

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import type { Format } from '../../shared/bar/format';
-import type { FormFields } from '../../shared/parsing/formFields';
+import type {
+  FormFields,
+  QuantityInput,
+} from '../../shared/parsing/formFields';
 import type { Line } from '../../shared/records/types';
 import { amountText } from '../amountText';
-import type { TypedQuantity } from '../QuantityField';
 
 /** What a line pours: a product, a prep, or free text with its own strength and allergens. */
 export type Source = Pick<
@@ -14,7 +16,7 @@ export type Source = Pick<
 /** A line in a form, where its amount is still text. */
 export interface LineValues {
   line: Omit<Line, 'amount' | 'unit'>;
-  quantity: TypedQuantity;
+  quantity: QuantityInput;
 }
 
 export interface HasLineValues {

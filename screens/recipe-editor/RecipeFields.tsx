@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip, ChipStrip } from '../../components/Chip';
@@ -21,8 +22,10 @@ const COMMON_GLASSES = [
   'Shot',
 ];
 
+type Props = Pick<ComponentProps<typeof IngredientRows>, 'renderRowFooter'>;
+
 /** Goes inside a FormProvider that holds the form from `useRecipeForm`. */
-export function RecipeFields() {
+export function RecipeFields({ renderRowFooter }: Props) {
   const { control, getValues } = useFormContext<RecipeValues>();
   return (
     <>
@@ -35,7 +38,7 @@ export function RecipeFields() {
         autoFocus={!getValues('name')}
       />
       <Section title="Ingredients">
-        <IngredientRows />
+        <IngredientRows renderRowFooter={renderRowFooter} />
       </Section>
       <View className="gap-1.5">
         <View className="flex-row gap-3">

@@ -26,6 +26,22 @@ const amountAndUnit = z.object({
   unit: z.enum(ENTRY_UNITS),
 });
 
+const quantityInput = amountAndUnit.extend({
+  /** Set when the field opens on `displayed`, a rounded conversion of `original`. */
+  conversion: z
+    .object({ displayed: amountAndUnit, original: amountAndUnit })
+    .optional(),
+});
+
+export type QuantityInput = z.infer<typeof quantityInput>;
+
+function restoreOriginalIfUnedited({ conversion, ...typed }: QuantityInput) {
+  const isUnedited =
+    conversion?.displayed.amount === typed.amount &&
+    conversion.displayed.unit === typed.unit;
+  return isUnedited ? conversion.original : typed;
+}
+
 function valueOrIssue<Value>(
   parsed: Parsed<Value>,
   context: z.RefinementCtx,
@@ -102,9 +118,12 @@ export function createFormFields(decimalSeparator: string) {
       .transform(Number)
       .pipe(field.count),
     /** An amount field and its unit picker. A typed unit ("3 cl") wins; errors land on `amount`. */
-    quantity: typedWithUnit(parseQuantity, 'Enter an amount').pipe(
-      z.object({ amount: field.positiveDecimal, unit: z.enum(LINE_UNITS) }),
-    ),
+    quantity: quantityInput
+      .transform(restoreOriginalIfUnedited)
+      .pipe(typedWithUnit(parseQuantity, 'Enter an amount'))
+      .pipe(
+        z.object({ amount: field.positiveDecimal, unit: z.enum(LINE_UNITS) }),
+      ),
     /** As `quantity`, in ml, grams or pieces. A blank amount gives null. */
     optionalSize: amountAndUnit
       .transform(given => (isBlank(given.amount) ? null : given))
