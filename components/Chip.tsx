@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useIsReadOnly } from '../contexts/ReadOnlyContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -22,15 +23,16 @@ export function Chip({
   disabled,
   spokenLabel,
 }: Props) {
+  const isDisabled = useIsReadOnly() || disabled;
   const tone = selected ? 'paper' : 'oak';
   return (
     <Pressable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={spokenLabel ?? label}
-      disabled={disabled}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      className={`max-w-full py-1 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+      className={`max-w-full py-1 active:opacity-60 ${isDisabled ? 'opacity-40' : ''}`}
     >
       <View
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${selected ? 'border-stout bg-stout' : 'border-rim bg-card'}`}

@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { useIsReadOnly } from '../contexts/ReadOnlyContext';
 import { usePalette } from '../theme/usePalette';
 import { Text } from './Text';
 
@@ -50,13 +51,14 @@ export function Field({
   ...input
 }: FieldProps) {
   const palette = usePalette();
+  const editable = !useIsReadOnly() && input.editable !== false;
   const [focused, setFocused] = useState(false);
   const restingBorder = focused ? 'border-stout' : 'border-rim';
   return (
     <View className={`gap-1 ${className}`}>
       {!hideLabel && <Text variant="caption">{label}</Text>}
       <View
-        className={`flex-row items-center gap-1.5 rounded-field border px-3 ${input.editable === false ? 'bg-well' : 'bg-card'} ${error ? 'border-cherry' : restingBorder}`}
+        className={`flex-row items-center gap-1.5 rounded-field border px-3 ${editable ? 'bg-card' : 'bg-well'} ${error ? 'border-cherry' : restingBorder}`}
       >
         {affix(leading)}
         <TextInput
@@ -65,6 +67,7 @@ export function Field({
           cursorColor={palette.bitters}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           {...input}
+          editable={editable}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

@@ -1,9 +1,16 @@
 import { useMemo } from 'react';
-import { useLibrary, useSettings } from './useLibrary';
+import { useAccess } from './useAccess';
+import { useLibrary, useStored } from './useLibrary';
+
+/** The team's currency, or the Settings currency without a `teamId`. */
+export function useCostingCurrency(teamId?: string | null) {
+  const { team } = useAccess(teamId);
+  return useStored(state => team?.currency ?? state.settings.currency);
+}
 
 /** What figures are worked out from: the library, and the currency to cost in. */
-export function useCosting() {
+export function useCosting(teamId?: string | null) {
   const library = useLibrary();
-  const { currency } = useSettings();
+  const currency = useCostingCurrency(teamId);
   return useMemo(() => ({ library, currency }), [library, currency]);
 }

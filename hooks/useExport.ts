@@ -17,10 +17,10 @@ const afterNextFrame = () =>
     requestAnimationFrame(() => setTimeout(resolve, 0)),
   );
 
-/** Builds a document, makes a PDF or a spreadsheet of it and hands that to the share sheet. */
-export function useExport() {
+/** Builds a document, makes a PDF or a spreadsheet of it and hands that to the share sheet. `teamId` selects the currency. */
+export function useExport(teamId?: string | null) {
   const { pdf, files, shareSheet, locale } = useDevice();
-  const costing = useCosting();
+  const costing = useCosting(teamId);
   const format = useFormat();
   const [exporting, setExporting] = useState(false);
 

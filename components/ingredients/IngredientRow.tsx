@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
+import { useEditedTeamId } from '../../contexts/EditedTeamContext';
+import { useAccess } from '../../hooks/useAccess';
 import { useCosting } from '../../hooks/useCosting';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormFields } from '../../hooks/useFormFields';
@@ -76,7 +78,7 @@ function useLineFigures({ index, line }: Place) {
   ];
   const [figures] = recipeFigures(
     { lines, dilutionPct: '0', serves: 1 },
-    useCosting(),
+    useCosting(useEditedTeamId()),
   ).lines;
   return { figures, measured: !!read };
 }
@@ -84,6 +86,7 @@ function useLineFigures({ index, line }: Place) {
 function LineFacts(place: Place) {
   const format = useFormat();
   const { figures, measured } = useLineFigures(place);
+  const { canSeeCosts } = useAccess(useEditedTeamId());
   if (!figures) {
     return null;
   }
@@ -92,7 +95,7 @@ function LineFacts(place: Place) {
   const costed = measured && !(cost.incomplete && cost.amount.isZero());
   const facts = dotted(
     strength.abv && (soft ? 'No alcohol' : format.abv(strength)),
-    costed && format.cost(cost),
+    canSeeCosts && costed && format.cost(cost),
     !!place.line.atService && 'At service',
   );
   return facts ? <Text variant="caption">{facts}</Text> : null;
@@ -104,7 +107,8 @@ function LineProblems({ onFlag, onNoAlcohol, ...place }: Place & FlagActions) {
     name: `lines.${index}.quantity.amount`,
   });
   const { figures } = useLineFigures(place);
-  const flags = figures?.flags ?? [];
+  const { canEdit } = useAccess(useEditedTeamId());
+  const flags = canEdit && figures ? figures.flags : [];
   return (
     <>
       <FieldError message={errors.lines?.[index]?.quantity?.amount?.message} />

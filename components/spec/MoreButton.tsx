@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
+import { useAccess } from '../../hooks/useAccess';
 import { useCommit } from '../../hooks/useCommit';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -19,6 +20,7 @@ export function MoreButton({ spec, onDelete }: Props) {
   const library = useLibrary();
   const commit = useCommit();
   const open = useOpenRecord();
+  const { team, canEdit } = useAccess(spec.teamId);
 
   function duplicate() {
     const copy = duplicateSpec(spec, library);
@@ -29,8 +31,18 @@ export function MoreButton({ spec, onDelete }: Props) {
 
   const choose = () =>
     showMenu(spec.name, [
-      { label: 'Duplicate', icon: Copy, onPress: duplicate },
-      { label: 'Delete', icon: Trash, danger: true, onPress: onDelete },
+      {
+        label: 'Duplicate',
+        detail: team ? 'Makes a private copy in your own library' : undefined,
+        icon: Copy,
+        onPress: duplicate,
+      },
+      canEdit && {
+        label: 'Delete',
+        icon: Trash,
+        danger: true,
+        onPress: onDelete,
+      },
     ]);
   return <IconButton icon={Ellipsis} label="More" onPress={choose} />;
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAccess } from '../../hooks/useAccess';
 import type { Cost } from '../../shared/bar/money';
 import type { Strength } from '../../shared/bar/strength';
 import { Badge } from '../Badge';
+import { TeamBadge } from '../TeamBadge';
 import { Text } from '../Text';
 
 const LONG_NAME = 28;
@@ -10,6 +12,7 @@ const LONG_NAME = 28;
 interface Props {
   picture: ReactNode;
   name: string;
+  teamId: string | null;
   subtitle: string;
   strength: Strength;
   cost: Cost;
@@ -19,10 +22,12 @@ interface Props {
 export function SpecHeading({
   picture,
   name,
+  teamId,
   subtitle,
   strength,
   cost,
 }: Props) {
+  const { canSeeCosts } = useAccess(teamId);
   return (
     <View className="flex-row items-center gap-4">
       {picture}
@@ -34,13 +39,16 @@ export function SpecHeading({
           {name}
         </Text>
         {!!subtitle && <Text tone="smoke">{subtitle}</Text>}
+        <TeamBadge teamId={teamId} />
         <View className="flex-row flex-wrap gap-1.5">
           {strength.alcoholFree && <Badge label="Alcohol-free" accent="mint" />}
           {strength.trace && (
             <Badge label="Holds a trace of alcohol" accent="amber" />
           )}
-          {cost.incomplete && <Badge label="Cost incomplete" accent="amber" />}
-          {cost.estimate && (
+          {canSeeCosts && cost.incomplete && (
+            <Badge label="Cost incomplete" accent="amber" />
+          )}
+          {canSeeCosts && cost.estimate && (
             <Badge label="Cost is an estimate" accent="amber" />
           )}
         </View>

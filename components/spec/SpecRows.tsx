@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
+import { useAccess } from '../../hooks/useAccess';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import type { LineFigures } from '../../shared/bar/figures';
@@ -49,12 +50,15 @@ function LineName({ row }: { row: LineFigures }) {
 
 interface Props {
   lines: readonly LineFigures[];
+  /** Of the recipe or prep that has `lines`. */
+  teamId: string | null;
   /** Opens the editor, for a flag that only a change to the line can fix. */
   onEdit?(): void;
 }
 
 /** A recipe's or prep's lines to read: amount, ingredient, cost and whatever is missing. */
-export function SpecRows({ lines, onEdit }: Props) {
+export function SpecRows({ lines, teamId, onEdit }: Props) {
+  const { canEdit, canSeeCosts } = useAccess(teamId);
   const format = useFormat();
   return (
     <RowCard>
@@ -73,11 +77,15 @@ export function SpecRows({ lines, onEdit }: Props) {
                 Add at service
               </Text>
             )}
-            <FlagBadges flags={row.flags} prep={row.prep} onEdit={onEdit} />
+            {canEdit && (
+              <FlagBadges flags={row.flags} prep={row.prep} onEdit={onEdit} />
+            )}
           </View>
-          <Text variant="strong" tabular className="max-w-[30%] text-right">
-            {lineCost(row.cost, format)}
-          </Text>
+          {canSeeCosts && (
+            <Text variant="strong" tabular className="max-w-[30%] text-right">
+              {lineCost(row.cost, format)}
+            </Text>
+          )}
         </View>
       ))}
     </RowCard>

@@ -36,6 +36,21 @@ export function RecipeBookButton({ list, drinks }: BookProps) {
   );
 }
 
+/** The only menu export without costs, and so the only one that viewers get. */
+export function GuestMenuButton({ menu }: { menu: DrinkList }) {
+  const { exportPdf, exporting } = useExport();
+  return (
+    <Button
+      compact
+      label="Guest menu"
+      icon={FileDown}
+      look="secondary"
+      busy={exporting}
+      onPress={() => exportPdf(context => guestMenu(menu, context))}
+    />
+  );
+}
+
 export function ExportMenuButton({ menu }: { menu: DrinkList }) {
   const store = useLibraryStore();
   const { exportPdf, exportSheet, exporting } = useExport();

@@ -14,6 +14,7 @@ import { GoneScreen } from '../../components/GoneScreen';
 import { IconButton } from '../../components/IconButton';
 import { ListFormSheet } from '../../components/ListFormSheet';
 import { Screen } from '../../components/Screen';
+import { useAccess } from '../../hooks/useAccess';
 import { useCommit } from '../../hooks/useCommit';
 import { useDelete } from '../../hooks/useDelete';
 import { useLibrary, useRecord } from '../../hooks/useLibrary';
@@ -22,7 +23,11 @@ import { addDrinks, switchKind } from '../../shared/bar/listEdits';
 import { listedDrinks } from '../../shared/bar/menus';
 import type { DrinkList } from '../../shared/records/types';
 import { showMenu } from '../../stores/overlayStore';
-import { ExportMenuButton, RecipeBookButton } from './ExportButtons';
+import {
+  ExportMenuButton,
+  GuestMenuButton,
+  RecipeBookButton,
+} from './ExportButtons';
 import { KIND_ICONS } from './kindIcons';
 import { ListContents } from './ListContents';
 
@@ -30,17 +35,18 @@ function MoreActions({ list, onAdd }: { list: DrinkList; onAdd(): void }) {
   const { goBack, navigate } = useNavigation();
   const commit = useCommit();
   const deleteRecord = useDelete();
+  const { canEdit } = useAccess(list.teamId);
   const otherKind = list.kind === 'menu' ? 'list' : 'menu';
   const offer = () =>
     showMenu(list.name, [
-      { label: 'Add drinks', icon: Plus, onPress: onAdd },
+      canEdit && { label: 'Add drinks', icon: Plus, onPress: onAdd },
       list.kind === 'menu' && {
         label: 'Plan an event',
         detail: 'Work out what to buy, prep and batch',
         icon: CalendarPlus,
         onPress: () => navigate('EventEditor', { listId: list.id }),
       },
-      {
+      canEdit && {
         label: `Turn into a ${otherKind}`,
         detail:
           otherKind === 'menu'
@@ -49,11 +55,11 @@ function MoreActions({ list, onAdd }: { list: DrinkList; onAdd(): void }) {
         icon: KIND_ICONS[otherKind],
         onPress: () => commit([switchKind(list, otherKind)]),
       },
-      {
+      canEdit && {
         label: `Delete ${list.kind}`,
         icon: Trash,
         danger: true,
-        onPress: () => deleteRecord(list) && goBack(),
+        onPress: () => deleteRecord(list, goBack),
       },
     ]);
   return <IconButton icon={Ellipsis} label="More" onPress={offer} />;
@@ -63,6 +69,8 @@ function OpenList({ list }: { list: DrinkList }) {
   const { navigate } = useNavigation();
   const commit = useCommit();
   const library = useLibrary();
+  const { canEdit } = useAccess(list.teamId);
+  const isMenu = list.kind === 'menu';
   const drinks = useMemo(() => listedDrinks(list, library), [list, library]);
   const [sheet, setSheet] = useState<'name' | 'target' | 'drinks'>();
   const editTarget = useCallback(() => setSheet('target'), []);
@@ -76,35 +84,45 @@ function OpenList({ list }: { list: DrinkList }) {
       scrolls={false}
       actions={
         <>
-          {list.kind === 'menu' && drinks.length > 0 && (
-            <IconButton
-              icon={Maximize}
-              label="Service view"
-              onPress={openService}
-            />
-          )}
-          {drinks.length > 0 && (
+          {isMenu &&
+            drinks.length > 0 &&
+            (canEdit ? (
+              <IconButton
+                icon={Maximize}
+                label="Service view"
+                onPress={openService}
+              />
+            ) : (
+              <GuestMenuButton menu={list} />
+            ))}
+          {canEdit && drinks.length > 0 && (
             <IconButton
               icon={ArrowUpDown}
               label="Reorder or remove drinks"
               onPress={() => navigate('ArrangeList', { listId })}
             />
           )}
-          <IconButton
-            icon={Pencil}
-            label={`Edit ${list.kind}`}
-            onPress={() => setSheet('name')}
-          />
-          <MoreActions list={list} onAdd={pickDrinks} />
+          {canEdit && (
+            <IconButton
+              icon={Pencil}
+              label={`Edit ${list.kind}`}
+              onPress={() => setSheet('name')}
+            />
+          )}
+          {(canEdit || isMenu) && (
+            <MoreActions list={list} onAdd={pickDrinks} />
+          )}
         </>
       }
       footer={
         drinks.length === 0 ? (
-          <Button label="Add drinks" icon={Plus} onPress={pickDrinks} />
+          canEdit && (
+            <Button label="Add drinks" icon={Plus} onPress={pickDrinks} />
+          )
         ) : (
           <View className="flex-row gap-2.5">
             <RecipeBookButton list={list} drinks={drinks} />
-            {list.kind === 'menu' ? (
+            {isMenu && canEdit ? (
               <ExportMenuButton menu={list} />
             ) : (
               <Button
@@ -125,13 +143,13 @@ function OpenList({ list }: { list: DrinkList }) {
         onEditTarget={editTarget}
       />
       <DrinkPicker
-        visible={sheet === 'drinks'}
+        visible={canEdit && sheet === 'drinks'}
         takenIds={list.entries.map(entry => entry.id)}
         onAdd={recipeIds => commit([addDrinks(list, recipeIds)])}
         onClose={close}
       />
       <ListFormSheet
-        visible={sheet === 'name' || sheet === 'target'}
+        visible={canEdit && (sheet === 'name' || sheet === 'target')}
         kind={list.kind}
         list={list}
         focus={sheet === 'target' ? 'target' : 'name'}

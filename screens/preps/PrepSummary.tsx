@@ -6,6 +6,7 @@ import { Allergens } from '../../components/spec/Allergens';
 import { SpecHeading } from '../../components/spec/SpecHeading';
 import { SpecRows } from '../../components/spec/SpecRows';
 import { Text } from '../../components/Text';
+import { useAccess } from '../../hooks/useAccess';
 import { useCosting } from '../../hooks/useCosting';
 import { useFormat } from '../../hooks/useFormat';
 import { prepFigures } from '../../shared/bar/figures';
@@ -22,9 +23,10 @@ import { TYPE_ICONS } from './typeIcons';
 /** Everything above the list of where the prep is used. */
 export function PrepSummary({ prep, onEdit }: { prep: Prep; onEdit(): void }) {
   const format = useFormat();
+  const { canEdit, canSeeCosts } = useAccess(prep.teamId);
   const { lines, strength, cost, costPerLitre, allergens } = prepFigures(
     prep,
-    useCosting(),
+    useCosting(prep.teamId),
   );
   const method = prep.method.trim();
   return (
@@ -32,6 +34,7 @@ export function PrepSummary({ prep, onEdit }: { prep: Prep; onEdit(): void }) {
       <SpecHeading
         picture={<IconTile icon={TYPE_ICONS[prep.type]} />}
         name={prep.name}
+        teamId={prep.teamId}
         subtitle={prepSubtitle(prep, format)}
         strength={strength}
         cost={cost}
@@ -44,22 +47,24 @@ export function PrepSummary({ prep, onEdit }: { prep: Prep; onEdit(): void }) {
             prep.abv === null ? 'ABV' : 'ABV, measured',
           ),
           { value: format.volume(prep.yieldMl), label: 'yield' },
-          costHeadline(costPerLitre, format, 'per litre'),
+          canSeeCosts && costHeadline(costPerLitre, format, 'per litre'),
         ]}
       />
       <Section
         title="Ingredients"
         note={dotted(
-          lines.length > 0 && `${format.cost(cost)} a batch`,
+          canSeeCosts && lines.length > 0 && `${format.cost(cost)} a batch`,
           `Kept in ${format.size(prep.containerMl, 'ml')} containers`,
         )}
       >
         {lines.length > 0 ? (
-          <SpecRows lines={lines} onEdit={onEdit} />
+          <SpecRows lines={lines} teamId={prep.teamId} onEdit={onEdit} />
         ) : (
           <Notice
             message="This prep has no ingredients yet."
-            action={{ label: 'Add them', onPress: onEdit }}
+            action={
+              canEdit ? { label: 'Add them', onPress: onEdit } : undefined
+            }
           />
         )}
       </Section>

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { GoneScreen } from '../../components/GoneScreen';
-import { SaveButton } from '../../components/SaveButton';
-import { Screen } from '../../components/Screen';
+import { RecordEditorScreen } from '../../components/RecordEditorScreen';
 import { useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { draftRecipe } from '../../shared/records/drafts';
@@ -24,13 +23,11 @@ export function RecipeEditorScreen({
   if (!recipe) {
     return <GoneScreen what="recipe" />;
   }
-  const showNew = () => navigation.replace('Recipe', { recipeId: recipe.id });
-  return (
-    <RecipeEditor
-      recipe={recipe}
-      onSaved={recipeId ? navigation.goBack : showNew}
-    />
-  );
+  const showRecipe = ({ id }: Recipe) =>
+    id === recipeId
+      ? navigation.goBack()
+      : navigation.replace('Recipe', { recipeId: id });
+  return <RecipeEditor recipe={recipe} onSaved={showRecipe} />;
 }
 
 function RecipeEditor({
@@ -38,18 +35,20 @@ function RecipeEditor({
   onSaved,
 }: {
   recipe: Recipe;
-  onSaved(): void;
+  onSaved(saved: Recipe): void;
 }) {
   const { form, save } = useRecipeForm(recipe);
   return (
     <FormProvider {...form}>
-      <Screen
+      <RecordEditorScreen
+        record={recipe}
         title={isDraft(recipe) ? 'New recipe' : 'Edit recipe'}
-        actions={<SaveButton save={save} onSaved={onSaved} />}
+        save={save}
+        onSaved={onSaved}
         footer={<LiveFigures />}
       >
         <RecipeFields />
-      </Screen>
+      </RecordEditorScreen>
     </FormProvider>
   );
 }

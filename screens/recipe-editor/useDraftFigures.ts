@@ -1,5 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { readableLines } from '../../components/ingredients/lineValues';
+import { useEditedTeamId } from '../../contexts/EditedTeamContext';
 import { useCosting } from '../../hooks/useCosting';
 import { useFormFields } from '../../hooks/useFormFields';
 import { recipeFigures } from '../../shared/bar/figures';
@@ -19,7 +20,7 @@ export function useDraftFigures() {
   return {
     figures: recipeFigures(
       { lines, dilutionPct: dilutionPct ?? '0', serves: serves ?? 1 },
-      useCosting(),
+      useCosting(useEditedTeamId()),
     ),
     unread: {
       amounts: lines.length < rows.length,

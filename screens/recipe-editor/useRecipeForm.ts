@@ -1,26 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useCommit } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormFields } from '../../hooks/useFormFields';
-import { addOrChange } from '../../shared/records/saving';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import type { Recipe } from '../../shared/records/types';
 import { recipeFormSchema, recipeValues } from './recipeValues';
 
 /** The form behind `RecipeFields` and `LiveFigures`, for any draft or a saved recipe. */
 export function useRecipeForm(recipe: Recipe) {
   const [opened] = useState(recipe);
-  const commit = useCommit();
+  const saveRecord = useSaveRecord(opened);
   const form = useForm({
     resolver: zodResolver(recipeFormSchema(useFormFields())),
     defaultValues: recipeValues(opened, useFormat()),
   });
 
-  const save = (onSaved: () => void) =>
+  const save = (onSaved: (saved: Recipe) => void) =>
     form.handleSubmit(fields => {
-      if (commit([addOrChange(opened, fields)])) {
-        onSaved();
+      const saved = saveRecord(fields);
+      if (saved) {
+        onSaved(saved);
       }
     })();
 

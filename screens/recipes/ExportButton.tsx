@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { ActivityIndicator } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { useAccess } from '../../hooks/useAccess';
 import { useExport } from '../../hooks/useExport';
 import { specSheet } from '../../shared/documents/specSheet';
 import type { Recipe } from '../../shared/records/types';
@@ -10,7 +11,8 @@ import { showMenu } from '../../stores/overlayStore';
 import { usePalette } from '../../theme/usePalette';
 
 export function ExportButton({ recipe }: { recipe: Recipe }) {
-  const { exportPdf, exporting } = useExport();
+  const { exportPdf, exporting } = useExport(recipe.teamId);
+  const { canSeeCosts } = useAccess(recipe.teamId);
   const palette = usePalette();
   const exportSpec = (withCosts: boolean) =>
     exportPdf(context => specSheet(recipe, { ...context, withCosts }));
@@ -22,7 +24,7 @@ export function ExportButton({ recipe }: { recipe: Recipe }) {
         icon: FileText,
         onPress: () => exportSpec(false),
       },
-      {
+      canSeeCosts && {
         label: 'Export with costs',
         detail: 'Adds each line’s cost and the cost per serve',
         icon: Coins,

@@ -15,6 +15,7 @@ import { Allergens } from '../../components/spec/Allergens';
 import { MoreButton } from '../../components/spec/MoreButton';
 import { SpecRows } from '../../components/spec/SpecRows';
 import { Text } from '../../components/Text';
+import { useAccess } from '../../hooks/useAccess';
 import { useCosting } from '../../hooks/useCosting';
 import { useDelete } from '../../hooks/useDelete';
 import { useFormat } from '../../hooks/useFormat';
@@ -32,7 +33,8 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const navigation = useNavigation();
   const deleteRecord = useDelete();
   const format = useFormat();
-  const figures = recipeFigures(recipe, useCosting());
+  const { canEdit } = useAccess(recipe.teamId);
+  const figures = recipeFigures(recipe, useCosting(recipe.teamId));
   const [scaling, setScaling] = useState(false);
   const [firstLine, ...otherLines] = figures.lines;
   const method = recipe.method.trim();
@@ -44,10 +46,10 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
       actions={
         <>
           <ExportButton recipe={recipe} />
-          <IconButton icon={Pencil} label="Edit" onPress={edit} />
+          {canEdit && <IconButton icon={Pencil} label="Edit" onPress={edit} />}
           <MoreButton
             spec={recipe}
-            onDelete={() => deleteRecord(recipe) && navigation.goBack()}
+            onDelete={() => deleteRecord(recipe, navigation.goBack)}
           />
         </>
       }
@@ -56,7 +58,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
           <Button
             label="Service view"
             icon={Maximize}
-            look="secondary"
+            look={canEdit ? 'secondary' : 'primary'}
             className="flex-1"
             onPress={() =>
               navigation.navigate('Service', { recipeId: recipe.id })
@@ -65,6 +67,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
           <Button
             label="Scale"
             icon={Scaling}
+            look={canEdit ? 'primary' : 'secondary'}
             className="flex-1"
             disabled={!firstLine}
             onPress={() => setScaling(true)}
@@ -83,11 +86,15 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
       <RecipeSummary recipe={recipe} figures={figures} />
       <Section title="Spec" note={yieldNote(recipe, figures, format)}>
         {firstLine ? (
-          <SpecRows lines={figures.lines} onEdit={edit} />
+          <SpecRows
+            lines={figures.lines}
+            teamId={recipe.teamId}
+            onEdit={edit}
+          />
         ) : (
           <Notice
             message="This recipe has no ingredients yet."
-            action={{ label: 'Add them', onPress: edit }}
+            action={canEdit ? { label: 'Add them', onPress: edit } : undefined}
           />
         )}
       </Section>

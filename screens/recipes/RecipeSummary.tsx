@@ -1,6 +1,7 @@
 import { FigureStrip } from '../../components/FigureStrip';
 import { GlassTile } from '../../components/GlassTile';
 import { SpecHeading } from '../../components/spec/SpecHeading';
+import { useAccess } from '../../hooks/useAccess';
 import { useFormat } from '../../hooks/useFormat';
 import type { RecipeFigures } from '../../shared/bar/figures';
 import {
@@ -19,12 +20,14 @@ interface Props {
 /** The drink's picture, name, marks and headline figures. */
 export function RecipeSummary({ recipe, figures }: Props) {
   const format = useFormat();
+  const { canSeeCosts } = useAccess(recipe.teamId);
   const { strength, costPerServe } = figures;
   return (
     <>
       <SpecHeading
         picture={<GlassTile recipe={recipe} size={88} />}
         name={recipe.name}
+        teamId={recipe.teamId}
         subtitle={dotted(recipe.glass, recipe.garnish)}
         strength={strength}
         cost={costPerServe}
@@ -33,7 +36,7 @@ export function RecipeSummary({ recipe, figures }: Props) {
         figures={[
           strengthHeadline(strength, format),
           volumeHeadline(recipe, figures, format),
-          costHeadline(costPerServe, format, 'per serve'),
+          canSeeCosts && costHeadline(costPerServe, format, 'per serve'),
         ]}
       />
     </>

@@ -10,6 +10,7 @@ import type {
   Product,
   Recipe,
 } from '../records/types';
+import { canCascade } from '../teams/access';
 import { type Part, blendOf } from './blend';
 import { decimal, toStored } from './decimal';
 import { type Ingredient, allergensIn, nameOf } from './ingredients';
@@ -17,7 +18,7 @@ import { ingredientStrength, strengthFlagsOn } from './strength';
 import { isVolume } from './units';
 import { namesIngredient, usedIn } from './usage';
 
-function asFreeText(part: Part, library: Library): Line {
+export function convertToFreeText(part: Part, library: Library): Line {
   const { abv, incomplete } = ingredientStrength(part);
   const knownAbv = incomplete ? null : abv;
   // Free text in grams or pieces can't say "alcoholic, strength unknown", and the drink would
@@ -53,12 +54,12 @@ export function deleteIngredient(
     change(holder, {
       lines: blendOf(holder, library).map(part =>
         namesIngredient(part.line, ingredient, library)
-          ? asFreeText(part, library)
+          ? convertToFreeText(part, library)
           : part.line,
       ),
     });
   const holders = [...recipes, ...preps].filter(
-    holder => holder.id !== ingredient.id,
+    holder => holder.id !== ingredient.id && canCascade(ingredient, holder),
   );
   return [...holders.map(convert), remove(ingredient)];
 }

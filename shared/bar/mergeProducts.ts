@@ -8,6 +8,7 @@ import type {
   Product,
   Recipe,
 } from '../records/types';
+import { canCascade } from '../teams/access';
 import { sum, toStored } from './decimal';
 import { survivorOf } from './ingredients';
 import { type Picks, mergedProduct } from './mergeChoices';
@@ -107,7 +108,9 @@ export function mergeProducts(
           : { deleted: true, mergedInto: merged.id },
       ),
     ),
-    ...usersOf(products, library).flatMap(user => repointLines(user, merge)),
+    ...usersOf(products, library)
+      .filter(user => canCascade(merged, user))
+      .flatMap(user => repointLines(user, merge)),
     ...repointStock(merge),
   ];
 }

@@ -1,4 +1,5 @@
 import type { Team } from '../api/teams';
+import type { BarRecord } from '../records/types';
 
 /** What the current user may do with the records of one space. */
 export interface Access {
@@ -17,3 +18,9 @@ export function getAccess(
   const canEdit = !teamId || (team !== null && team.role !== 'viewer');
   return { team, canEdit, canSeeCosts: canEdit };
 }
+
+/** Whether deleting or merging `source` may also rewrite `dependent`. Another team's records are never rewritten. */
+export const canCascade = (
+  source: Pick<BarRecord, 'teamId'>,
+  dependent: Pick<BarRecord, 'teamId'>,
+) => dependent.teamId === null || dependent.teamId === source.teamId;

@@ -44,7 +44,7 @@ function MoreButton({ event }: { event: BarEvent }) {
         label: 'Delete',
         icon: Trash,
         danger: true,
-        onPress: () => deleteRecord(event) && goBack(),
+        onPress: () => deleteRecord(event, goBack),
       },
     ]);
   return <IconButton icon={Ellipsis} label="More" onPress={offer} />;
