@@ -32,6 +32,7 @@ const VISITS = [
   ['Profile', undefined, 'Your name'],
   ['DeleteAccount', undefined, 'Delete for good'],
   ['Attention', undefined, 'All clear'],
+  ['ScanCode', undefined, 'Or paste a link'],
   ['Settings', undefined, 'Currency'],
 ];
 

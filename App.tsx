@@ -10,6 +10,7 @@ import { AccountProvider } from './contexts/AccountProvider';
 import { AccountScope } from './contexts/AccountScope';
 import { DeviceContext } from './contexts/DeviceContext';
 import { RootStack } from './navigation/RootStack';
+import { useIncomingLinks } from './navigation/useIncomingLinks';
 import type { DeviceServices } from './services/device/types';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 
 export default function App({ services, serverUrl = '' }: Props) {
   const dark = useColorScheme() === 'dark';
+  useIncomingLinks(services.incomingLinks);
   return (
     <DeviceContext value={services}>
       <GestureHandlerRootView>

@@ -4,21 +4,35 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentProps, type ComponentType, useMemo } from 'react';
+import {
+  type ComponentProps,
+  type ComponentType,
+  useMemo,
+  useState,
+} from 'react';
 import { CrashGuard } from '../components/CrashGuard';
 import { useDevice } from '../contexts/DeviceContext';
 import { useAccountState } from '../hooks/useAccount';
+import { useLinkStore } from '../stores/linkStore';
 import { usePalette } from '../theme/usePalette';
 import { rootNavigation } from './rootNavigation';
 import { SCREENS } from './screens';
 import type { RootRoutes } from './types';
+import { useLinkNavigation } from './useLinkNavigation';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-const AFTER_REGISTERING = {
-  routes: [{ name: 'Library' }, { name: 'ConfirmEmail' }],
-};
+function createInitialState(justRegistered: boolean) {
+  const { interruptedRoute } = useLinkStore.getState();
+  return {
+    routes: [
+      { name: 'Library' },
+      ...(interruptedRoute ? [interruptedRoute] : []),
+      ...(justRegistered ? [{ name: 'ConfirmEmail' }] : []),
+    ],
+  };
+}
 
 const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
   children,
@@ -33,6 +47,9 @@ const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
 export function RootStack() {
   const { splash } = useDevice();
   const justRegistered = useAccountState(state => state.justRegistered);
+  const [initialState] = useState(() => createInitialState(justRegistered));
+  const [ready, setReady] = useState(false);
+  useLinkNavigation(ready);
   useSignInOnExpiry();
   const { paper } = usePalette();
   const theme = useMemo<Theme>(
@@ -47,9 +64,12 @@ export function RootStack() {
     <NavigationContainer
       ref={rootNavigation}
       theme={theme}
-      initialState={justRegistered ? AFTER_REGISTERING : undefined}
+      initialState={initialState}
       documentTitle={{ enabled: false }}
-      onReady={() => splash.hide()}
+      onReady={() => {
+        setReady(true);
+        splash.hide();
+      }}
     >
       <Stack.Navigator
         initialRouteName="Library"

@@ -1,6 +1,7 @@
 import { accountRoutes } from '../screens/account/routes';
 import { duplicateRoutes } from '../screens/duplicates/routes';
 import { eventRoutes } from '../screens/events/routes';
+import { linkRoutes } from '../screens/links/routes';
 import { listRoutes } from '../screens/lists/routes';
 import { pantryRoutes } from '../screens/pantry/routes';
 import { prepRoutes } from '../screens/preps/routes';
@@ -20,4 +21,5 @@ export const SCREENS = {
   ...eventRoutes,
   ...settingsRoutes,
   ...accountRoutes,
+  ...linkRoutes,
 };

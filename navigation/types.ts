@@ -30,7 +30,8 @@ export type RootRoutes = {
   /** `listId` starts a new event from that menu. */
   EventEditor: { eventId?: string; listId?: string } | undefined;
   Settings: undefined;
-  SignIn: undefined;
+  /** `server` is offered in place of the app's own. */
+  SignIn: { server: string } | undefined;
   Register: TypedAtSignIn;
   ResetPassword: TypedAtSignIn;
   ConfirmEmail: undefined;

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { useAccount } from '../../hooks/useAccount';
 import type { RouteProps } from '../../navigation/types';
 import { accountFields } from '../../shared/parsing/accountFields';
+import { getServerHost } from '../../shared/parsing/links';
 import { EmailField, PasswordField, ServerField } from './fields';
 import { FormScreen } from './FormScreen';
 import { useEnter } from './useEnter';
@@ -15,15 +17,16 @@ const schema = z.object({
   server: accountFields.server,
 });
 
-export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
+export function SignInScreen({ navigation, route }: RouteProps<'SignIn'>) {
   const account = useAccount();
+  const initialServer = route.params?.server ?? account.server;
   const enter = useEnter();
   const { form, control, ...request } = useRequestForm(
     schema,
     {
       email: account.profile?.email ?? '',
       password: '',
-      server: account.server,
+      server: initialServer,
     },
     ({ server, ...credentials }) => enter('login', server, credentials),
   );
@@ -43,6 +46,12 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
       action="Sign in"
       request={request}
     >
+      {initialServer !== account.server && (
+        <Notice
+          accent="amber"
+          message={`Your link is from ${getServerHost(initialServer)}. Only enter the password of an account on that server, or create one.`}
+        />
+      )}
       <EmailField
         control={control}
         name="email"

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Martini from 'lucide-react-native/icons/martini';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -42,6 +43,11 @@ export const LibraryHeader = memo(({ title }: { title: string }) => {
         label: 'New event',
         icon: CalendarDays,
         onPress: () => navigate('EventEditor'),
+      },
+      {
+        label: 'Scan a QR code',
+        icon: ScanQrCode,
+        onPress: () => navigate('ScanCode'),
       },
     ]);
 

@@ -1,0 +1,3 @@
+import { ScanCodeScreen } from './ScanCodeScreen';
+
+export const linkRoutes = { ScanCode: ScanCodeScreen };

@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+export const useIsForeground = () =>
+  useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState === 'active',
+  );
