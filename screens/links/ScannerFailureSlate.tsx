@@ -3,6 +3,7 @@ import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { ScannerFailure } from '../../services/device/types';
+import { showFailure } from '../../stores/overlayStore';
 
 const MESSAGES: Record<ScannerFailure, { title: string; message: string }> = {
   'permission-denied': {
