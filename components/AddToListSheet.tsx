@@ -1,17 +1,23 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { View } from 'react-native';
+import { useAccess, useTeams } from '../hooks/useAccess';
 import { useCommit } from '../hooks/useCommit';
 import { useRecords } from '../hooks/useLibrary';
 import { useListSummary } from '../hooks/useListSummary';
 import { useNewList } from '../hooks/useNewList';
 import { addDrinks, removeDrink } from '../shared/bar/listEdits';
+import { dotted } from '../shared/documents/wording';
 import { LIST_KINDS } from '../shared/records/enums';
 import type { DrinkList, Recipe } from '../shared/records/types';
+import { getAccess } from '../shared/teams/access';
+import { showToast } from '../stores/overlayStore';
 import { Button } from './Button';
 import { RowCard } from './Card';
 import { CheckRow } from './CheckRow';
 import { ListFormSheet } from './ListFormSheet';
 import { Sheet } from './Sheet';
+import { TeamShareSheet } from './teams/TeamShareSheet';
 import { Text } from './Text';
 
 interface Props {
@@ -20,24 +26,55 @@ interface Props {
   onClose(): void;
 }
 
-function ListChoice({ list, recipeId }: { list: DrinkList; recipeId: string }) {
+function ListChoice({ list, recipe }: { list: DrinkList; recipe: Recipe }) {
   const commit = useCommit();
+  const summary = useListSummary(list);
+  const { team } = useAccess(list.teamId);
+  const [isSharing, setIsSharing] = useState(false);
+
+  function toggleRecipe(checked: boolean) {
+    if (!checked) {
+      commit([removeDrink(list, recipe.id)]);
+    } else if (team && recipe.teamId !== team.id) {
+      setIsSharing(true);
+    } else {
+      commit([addDrinks(list, [recipe.id])]);
+    }
+  }
+
+  function addSharedRecipe(sharedIds?: string[]) {
+    setIsSharing(false);
+    const isAdded = sharedIds && commit([addDrinks(list, sharedIds)]);
+    if (isAdded && !sharedIds.includes(recipe.id)) {
+      showToast({ message: `Added a copy to ${list.name}` });
+    }
+  }
+
   return (
-    <CheckRow
-      title={list.name}
-      detail={useListSummary(list)}
-      checked={list.entries.some(entry => entry.id === recipeId)}
-      onChange={checked =>
-        commit([
-          checked ? addDrinks(list, [recipeId]) : removeDrink(list, recipeId),
-        ])
-      }
-    />
+    <>
+      <CheckRow
+        title={list.name}
+        detail={dotted(summary, team?.name)}
+        checked={list.entries.some(entry => entry.id === recipe.id)}
+        onChange={toggleRecipe}
+      />
+      {team && isSharing && (
+        <TeamShareSheet
+          team={team}
+          recordIds={[recipe.id]}
+          reason={`To add ${recipe.name} to ${list.name}, share it too.`}
+          onDone={addSharedRecipe}
+        />
+      )}
+    </>
   );
 }
 
 export function AddToListSheet({ recipe, visible, onClose }: Props) {
-  const lists = useRecords('list');
+  const teams = useTeams();
+  const lists = useRecords('list').filter(
+    list => getAccess(list.teamId, teams).canEdit,
+  );
   const [form, startList] = useNewList();
   return (
     <Sheet
@@ -49,7 +86,7 @@ export function AddToListSheet({ recipe, visible, onClose }: Props) {
       {lists.length > 0 ? (
         <RowCard>
           {lists.map(list => (
-            <ListChoice key={list.id} list={list} recipeId={recipe.id} />
+            <ListChoice key={list.id} list={list} recipe={recipe} />
           ))}
         </RowCard>
       ) : (

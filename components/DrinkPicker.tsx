@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import Martini from 'lucide-react-native/icons/martini';
 import { useMemo, useState } from 'react';
+import { useAccess } from '../hooks/useAccess';
 import { useFormat } from '../hooks/useFormat';
-import { useLibrary, useRecords } from '../hooks/useLibrary';
+import { useLibrary, useRecords, useStored } from '../hooks/useLibrary';
 import { useResultList } from '../hooks/useResultList';
 import { searchRecipes } from '../shared/bar/search';
 import type { Recipe } from '../shared/records/types';
@@ -14,11 +15,15 @@ import { GlassTile } from './GlassTile';
 import { Row } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { TeamBadge } from './TeamBadge';
+import { TeamShareSheet } from './teams/TeamShareSheet';
 
 interface Props {
   visible: boolean;
   /** Recipes that are already in, and so aren't offered. */
   takenIds: readonly string[];
+  /** The target list's team. Recipes from outside it are shared before `onAdd` runs. */
+  teamId?: string | null;
   /** Gets the ids in the order that they were ticked. False keeps the sheet open. */
   onAdd(recipeIds: string[]): boolean;
   onClose(): void;
@@ -68,6 +73,7 @@ function Choices({ takenIds, picked, onChange }: ChoicesProps) {
               role="checkbox"
               aria-checked={checked}
               title={item.name}
+              detail={<TeamBadge teamId={item.teamId} />}
               leading={<GlassTile recipe={item} size={40} />}
               trailing={<Tick checked={checked} />}
               onPress={() =>
@@ -85,9 +91,24 @@ function Choices({ takenIds, picked, onChange }: ChoicesProps) {
   );
 }
 
-export function DrinkPicker({ visible, takenIds, onAdd, onClose }: Props) {
+export function DrinkPicker({
+  visible,
+  takenIds,
+  teamId,
+  onAdd,
+  onClose,
+}: Props) {
   const format = useFormat();
   const [picked, setPicked] = useState<string[]>([]);
+  const [isSharing, setIsSharing] = useState(false);
+  const { team } = useAccess(teamId);
+  const needsSharing = useStored(
+    ({ library }) =>
+      !!team && picked.some(id => library.recipe.get(id)?.teamId !== team.id),
+  );
+  const addRecipes = (recipeIds: string[]) =>
+    visible && onAdd(recipeIds) && onClose();
+
   return (
     <Sheet
       visible={visible}
@@ -103,11 +124,26 @@ export function DrinkPicker({ visible, takenIds, onAdd, onClose }: Props) {
               : 'Tick the drinks to add'
           }
           disabled={picked.length === 0}
-          onPress={() => visible && onAdd(picked) && onClose()}
+          onPress={() =>
+            needsSharing ? setIsSharing(true) : addRecipes(picked)
+          }
         />
       }
     >
       <Choices takenIds={takenIds} picked={picked} onChange={setPicked} />
+      {team && isSharing && (
+        <TeamShareSheet
+          team={team}
+          recordIds={picked}
+          reason="Drinks on a team’s list are shared with the team."
+          onDone={sharedIds => {
+            setIsSharing(false);
+            if (sharedIds) {
+              addRecipes([...new Set(sharedIds)]);
+            }
+          }}
+        />
+      )}
     </Sheet>
   );
 }

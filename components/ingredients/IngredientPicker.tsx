@@ -1,22 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
+import { useEditedTeamId } from '../../contexts/EditedTeamContext';
 import { useLibrary, useRecords } from '../../hooks/useLibrary';
 import { useResultList } from '../../hooks/useResultList';
 import { useSheetResult } from '../../hooks/useSheetResult';
 import type { Ingredient } from '../../shared/bar/ingredients';
 import { wouldContainItself } from '../../shared/bar/nesting';
 import { searchByName } from '../../shared/bar/search';
-import { dotted } from '../../shared/documents/wording';
-import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Hairline } from '../Card';
-import { productStrength } from '../products/labels';
-import { Row } from '../Row';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { IngredientOption } from './IngredientOption';
 
 export type Choice =
   | { kind: 'saved'; ingredient: Ingredient }
@@ -37,16 +34,24 @@ export function IngredientPicker({
   prepId,
   onDone,
 }: Props) {
-  const format = useFormat();
+  const teamId = useEditedTeamId();
   const library = useLibrary();
   const products = useRecords('product');
   const preps = useRecords('prep');
   const { sheet, finish } = useSheetResult(onDone);
   const [query, setQuery] = useState(initialQuery);
   const name = query.trim();
+  // Among equal matches, those in the edited record's own space come first.
+  const candidates = useMemo(() => {
+    const ingredients = [...products, ...preps];
+    return [
+      ...ingredients.filter(ingredient => ingredient.teamId === teamId),
+      ...ingredients.filter(ingredient => ingredient.teamId !== teamId),
+    ];
+  }, [products, preps, teamId]);
   const matches = useMemo(
-    () => searchByName<Ingredient>([...products, ...preps], query),
-    [products, preps, query],
+    () => searchByName<Ingredient>(candidates, query),
+    [candidates, query],
   );
   const pick = (ingredient: Ingredient) =>
     finish({ kind: 'saved', ingredient });
@@ -100,20 +105,9 @@ export function IngredientPicker({
         keyExtractor={item => item.id}
         ItemSeparatorComponent={Hairline}
         renderItem={({ item }) => (
-          <Row
-            title={item.name}
-            detail={
-              item.entity === 'product'
-                ? dotted(
-                    productStrength(item, format),
-                    format.productPrice(item) ?? 'No price',
-                  )
-                : loops(item) && 'A prep can’t contain itself'
-            }
-            trailing={
-              item.entity === 'prep' && <Badge label="Prep" accent="tonic" />
-            }
-            disabled={loops(item)}
+          <IngredientOption
+            ingredient={item}
+            createsCycle={loops(item)}
             onPress={() => pick(item)}
           />
         )}

@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { useSettings } from '../../hooks/useLibrary';
+import { useEditedTeamId } from '../../contexts/EditedTeamContext';
+import { useAccess } from '../../hooks/useAccess';
+import { useCostingCurrency } from '../../hooks/useCosting';
 import type { Ingredient } from '../../shared/bar/ingredients';
 import { draftProduct } from '../../shared/records/drafts';
 import type { SizeUnit } from '../../shared/records/enums';
@@ -7,7 +9,9 @@ import type { Product } from '../../shared/records/types';
 import { ProductSheet } from '../products/ProductSheet';
 import { FreeTextSheet } from './FreeTextSheet';
 import { type Choice, IngredientPicker } from './IngredientPicker';
+import { getSizeUnit, toReferenceSource } from './ingredientSources';
 import type { Source } from './lineValues';
+import { ShareIngredientSheet } from './ShareIngredientSheet';
 
 export interface LineTask {
   kind: 'pick' | 'describe';
@@ -22,20 +26,25 @@ interface Props extends LineTask {
 
 /** The sheets that settle what one line pours, one after another. */
 export function LineSheets({ kind, current, prepId, onDone }: Props) {
-  const { currency } = useSettings();
+  const teamId = useEditedTeamId();
+  const { team } = useAccess(teamId);
+  const currency = useCostingCurrency(teamId);
   const [newProduct, setNewProduct] = useState<Product>();
+  const [ingredientToShare, setIngredientToShare] = useState<Ingredient>();
 
-  function pour(ingredient?: Ingredient) {
-    if (ingredient?.entity === 'product') {
-      onDone({ pantryItemId: ingredient.id }, ingredient.sizeUnit);
+  function selectIngredient(ingredient?: Ingredient) {
+    if (!ingredient) {
+      onDone();
+    } else if (team && ingredient.teamId !== team.id) {
+      setIngredientToShare(ingredient);
     } else {
-      onDone(ingredient && { prepId: ingredient.id }, 'ml');
+      onDone(toReferenceSource(ingredient), getSizeUnit(ingredient));
     }
   }
 
-  function follow(choice?: Choice) {
+  function applyChoice(choice?: Choice) {
     if (!choice || choice.kind === 'saved') {
-      return pour(choice?.ingredient);
+      return selectIngredient(choice?.ingredient);
     }
     const { name } = choice;
     const known = current?.freeText === name ? current : undefined;
@@ -45,6 +54,7 @@ export function LineSheets({ kind, current, prepId, onDone }: Props) {
     setNewProduct(
       draftProduct({
         name,
+        teamId,
         currency,
         abv: known?.abv ?? null,
         allergens: known?.allergens ?? [],
@@ -52,12 +62,21 @@ export function LineSheets({ kind, current, prepId, onDone }: Props) {
     );
   }
 
+  if (team && ingredientToShare) {
+    return (
+      <ShareIngredientSheet
+        team={team}
+        ingredient={ingredientToShare}
+        onDone={source => onDone(source, getSizeUnit(ingredientToShare))}
+      />
+    );
+  }
   if (newProduct) {
     return (
       <ProductSheet
         product={newProduct}
         focus={newProduct.name ? undefined : 'name'}
-        onDone={pour}
+        onDone={selectIngredient}
       />
     );
   }
@@ -69,7 +88,7 @@ export function LineSheets({ kind, current, prepId, onDone }: Props) {
       title={current ? 'Replace ingredient' : 'Add ingredient'}
       initialQuery={current?.freeText}
       prepId={prepId}
-      onDone={follow}
+      onDone={applyChoice}
     />
   );
 }

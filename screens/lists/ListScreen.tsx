@@ -144,6 +144,7 @@ function OpenList({ list }: { list: DrinkList }) {
       />
       <DrinkPicker
         visible={canEdit && sheet === 'drinks'}
+        teamId={list.teamId}
         takenIds={list.entries.map(entry => entry.id)}
         onAdd={recipeIds => commit([addDrinks(list, recipeIds)])}
         onClose={close}
