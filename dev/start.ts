@@ -15,8 +15,8 @@ const port = Number(PORT ?? 3001);
 
 function printLogins() {
   console.log(`\n  Test logins, with the password ${TEST_PASSWORD}`);
-  for (const { email, stocked } of TEST_LOGINS) {
-    console.log(`    ${email.padEnd(26)}${stocked ? 'a sample bar' : 'empty'}`);
+  for (const { email, description } of Object.values(TEST_LOGINS)) {
+    console.log(`    ${email.padEnd(26)}${description}`);
   }
 }
 
