@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode, useLayoutEffect } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -19,6 +19,8 @@ interface Props {
   onPress(): void;
   onDelete(): void;
   deleteLabel?: string;
+  /** Turns off every way to delete. The row still opens. */
+  readOnly?: boolean;
   /** Content with no press of its own. */
   children: ReactNode;
   /** Controls that slide with the row but take their own touches. */
@@ -50,6 +52,7 @@ export function SwipeRow({
   onPress,
   onDelete,
   deleteLabel = 'Delete',
+  readOnly = false,
   children,
   beside,
   below,
@@ -71,6 +74,7 @@ export function SwipeRow({
   };
 
   const swipe = Gesture.Pan()
+    .enabled(!readOnly)
     .activeOffsetX(-SLOP)
     .failOffsetY([-SLOP, SLOP])
     .onUpdate(({ translationX }) => {
@@ -82,6 +86,16 @@ export function SwipeRow({
       scheduleOnRN(release, completed && translationX < -DELETE_AT);
     });
 
+  const deleteProps: PressableProps = {
+    accessibilityActions: [{ name: 'delete', label: deleteLabel }],
+    onAccessibilityAction: () => onDelete(),
+    onLongPress: () =>
+      swiping.get() ||
+      showMenu(name, [
+        { label: deleteLabel, icon: Trash, danger: true, onPress: onDelete },
+      ]),
+  };
+
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} className="overflow-hidden">
@@ -90,20 +104,8 @@ export function SwipeRow({
             <View className="flex-row items-center gap-3">
               <Pressable
                 role="button"
-                accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
-                onAccessibilityAction={() => onDelete()}
+                {...(!readOnly && deleteProps)}
                 onPress={() => swiping.get() || onPress()}
-                onLongPress={() =>
-                  swiping.get() ||
-                  showMenu(name, [
-                    {
-                      label: deleteLabel,
-                      icon: Trash,
-                      danger: true,
-                      onPress: onDelete,
-                    },
-                  ])
-                }
                 className="flex-1 active:opacity-60"
               >
                 {children}
@@ -112,7 +114,7 @@ export function SwipeRow({
             </View>
             {below}
           </View>
-          <Backdrop label={deleteLabel} />
+          {!readOnly && <Backdrop label={deleteLabel} />}
         </Animated.View>
       </View>
     </GestureDetector>

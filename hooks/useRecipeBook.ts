@@ -1,21 +1,23 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Coins from 'lucide-react-native/icons/coins';
 import { type Book, recipeBook } from '../shared/documents/recipeBook';
+import { getAccess } from '../shared/teams/access';
 import { showMenu } from '../stores/overlayStore';
+import { useTeams } from './useAccess';
 import { useExport } from './useExport';
 
 export function useRecipeBook() {
   const { exportPdf, exporting } = useExport();
+  const teams = useTeams();
 
-  /** Costs are in the user's own currency, unless one is given. */
+  /** Each spec is costed in its team's or the user's currency, unless `currency` is given. */
   function offerBook(book: Book, currency?: string) {
+    const canSeeCosts = book.recipes.some(
+      recipe => getAccess(recipe.teamId, teams).canSeeCosts,
+    );
     const print = (withCosts: boolean) =>
-      exportPdf(({ costing, ...context }) =>
-        recipeBook(book, {
-          ...context,
-          costing: { ...costing, currency: currency ?? costing.currency },
-          withCosts,
-        }),
+      exportPdf(context =>
+        recipeBook(book, { ...context, withCosts }, { teams, currency }),
       );
     showMenu('Recipe book', [
       {
@@ -24,7 +26,7 @@ export function useRecipeBook() {
         icon: BookOpen,
         onPress: () => print(false),
       },
-      {
+      canSeeCosts && {
         label: 'Export with costs',
         detail: 'Adds what each drink and prep costs to make',
         icon: Coins,

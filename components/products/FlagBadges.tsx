@@ -1,8 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useTeams } from '../../hooks/useAccess';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { FLAG_LABELS, type Flag, type FlagKind } from '../../shared/bar/flags';
 import type { Prep } from '../../shared/records/types';
+import { getAccess } from '../../shared/teams/access';
+import { READ_ONLY_FLAG_LABELS } from '../../shared/teams/flagLabels';
 import { Badge } from '../Badge';
 import type { ProductOpening } from './ProductFields';
 import { ProductSheet } from './ProductSheet';
@@ -28,7 +31,13 @@ interface Props {
 /** What a line lacks, as buttons that fix it. It holds a sheet, so keep it out of a Pressable. */
 export function FlagBadges({ flags, prep, onEdit, children }: Props) {
   const open = useOpenRecord();
+  const teams = useTeams();
   const [fixing, setFixing] = useState<ProductOpening>();
+
+  function canFixFlag({ product, inPrep, kind }: Flag) {
+    const source = product ?? inPrep ?? (kind === 'emptyPrep' ? prep : null);
+    return getAccess(source?.teamId, teams).canEdit;
+  }
 
   function fixFor(flag: Flag) {
     const { product } = flag;
@@ -48,7 +57,10 @@ export function FlagBadges({ flags, prep, onEdit, children }: Props) {
       {flags.length > 0 && (
         <View className="flex-row flex-wrap gap-x-1.5 gap-y-3 pt-1">
           {flags.map((flag, index) => {
-            const label = FLAG_LABELS[flag.kind];
+            const canFix = canFixFlag(flag);
+            const label = (canFix ? FLAG_LABELS : READ_ONLY_FLAG_LABELS)[
+              flag.kind
+            ];
             const named = `${label}: ${flag.name}`;
             return (
               <Badge
@@ -56,7 +68,7 @@ export function FlagBadges({ flags, prep, onEdit, children }: Props) {
                 accent="amber"
                 label={flag.inPrep ? named : label}
                 spokenLabel={named}
-                onPress={fixFor(flag)}
+                onPress={canFix ? fixFor(flag) : undefined}
               />
             );
           })}

@@ -1,4 +1,5 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
+import { useIsReadOnly } from '../../contexts/ReadOnlyContext';
 import { defaultAbv } from '../../shared/bar/strength';
 import { CATEGORIES, type Category } from '../../shared/records/enums';
 import type { Product } from '../../shared/records/types';
@@ -20,6 +21,10 @@ export interface ProductOpening {
 /** Goes inside a FormProvider that holds the form from `useProductForm`. */
 export function ProductFields({ focus }: Pick<ProductOpening, 'focus'>) {
   const { control } = useFormContext<ProductValues>();
+  const isReadOnly = useIsReadOnly();
+  const { dirtyFields } = useFormState({ control, name: 'price' });
+  // A user who has become a viewer sees only a price that they typed.
+  const showsPrice = !isReadOnly || !!dirtyFields.price;
   const parts = [
     <FormField
       key="name"
@@ -33,7 +38,7 @@ export function ProductFields({ focus }: Pick<ProductOpening, 'focus'>) {
     <AbvField key="abv" autoFocus={focus === 'abv'} />,
     <SizeField key="size" autoFocus={focus === 'size'} />,
     <PriceFields key="price" autoFocus={focus === 'price'} />,
-  ];
+  ].filter(part => showsPrice || part.key !== 'price');
   return (
     <>
       {parts.filter(part => part.key === focus)}

@@ -1,9 +1,14 @@
 import { FormProvider } from 'react-hook-form';
+import { useAccess } from '../../hooks/useAccess';
+import { useCurrentTeamId } from '../../hooks/useSaveRecord';
 import { useSheetResult } from '../../hooks/useSheetResult';
 import { isDraft } from '../../shared/records/saving';
 import type { Product } from '../../shared/records/types';
 import { Button } from '../Button';
+import { Fieldset } from '../Fieldset';
+import { SaveCopyPrompt } from '../SaveCopyPrompt';
 import { Sheet } from '../Sheet';
+import { TeamBadge } from '../TeamBadge';
 import { ProductFields, type ProductOpening } from './ProductFields';
 import { useProductForm } from './useProductForm';
 
@@ -15,14 +20,25 @@ interface Props extends ProductOpening {
 export function ProductSheet({ product, focus, onDone }: Props) {
   const { form, save } = useProductForm(product);
   const { sheet, finish } = useSheetResult(onDone, form.formState.isDirty);
+  const { team, canEdit } = useAccess(useCurrentTeamId(product));
+  const saveProduct = () => save(finish);
   return (
     <Sheet
       {...sheet}
       title={isDraft(product) ? 'New product' : product.name}
-      footer={<Button label="Save product" onPress={() => save(finish)} />}
+      footer={
+        canEdit ? (
+          <Button label="Save product" onPress={saveProduct} />
+        ) : (
+          <SaveCopyPrompt team={team} onSave={saveProduct} />
+        )
+      }
     >
+      <TeamBadge teamId={product.teamId} />
       <FormProvider {...form}>
-        <ProductFields focus={focus} />
+        <Fieldset readOnly={!canEdit}>
+          <ProductFields focus={focus} />
+        </Fieldset>
       </FormProvider>
     </Sheet>
   );

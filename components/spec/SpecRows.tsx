@@ -4,7 +4,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import type { LineFigures } from '../../shared/bar/figures';
-import type { Format } from '../../shared/bar/format';
+import { NO_FLAGS } from '../../shared/bar/flags';
 import { dotted, lineCost } from '../../shared/documents/wording';
 import { RowCard } from '../Card';
 import { Icon } from '../Icon';
@@ -12,18 +12,18 @@ import { FlagBadges } from '../products/FlagBadges';
 import { Text } from '../Text';
 import { Measure } from './Measure';
 
-const detailOf = ({ strength, product, prep }: LineFigures, format: Format) =>
-  dotted(
-    strength.abv?.gt(0) && format.abv(strength),
-    product && format.productPrice(product),
-    prep && 'House prep',
-  );
-
 /** Opens the line's product or prep. Free text has neither. */
 function LineName({ row }: { row: LineFigures }) {
   const open = useOpenRecord();
-  const detail = detailOf(row, useFormat());
-  const ingredient = row.product ?? row.prep;
+  const format = useFormat();
+  const { strength, product, prep } = row;
+  const { canSeeCosts } = useAccess(product?.teamId);
+  const detail = dotted(
+    strength.abv?.gt(0) && format.abv(strength),
+    canSeeCosts && product && format.productPrice(product),
+    prep && 'House prep',
+  );
+  const ingredient = product ?? prep;
   const words = (
     <>
       <View className="flex-row items-center gap-0.5">
@@ -77,9 +77,11 @@ export function SpecRows({ lines, teamId, onEdit }: Props) {
                 Add at service
               </Text>
             )}
-            {canEdit && (
-              <FlagBadges flags={row.flags} prep={row.prep} onEdit={onEdit} />
-            )}
+            <FlagBadges
+              flags={canEdit ? row.flags : NO_FLAGS}
+              prep={row.prep}
+              onEdit={onEdit}
+            />
           </View>
           {canSeeCosts && (
             <Text variant="strong" tabular className="max-w-[30%] text-right">

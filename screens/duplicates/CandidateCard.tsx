@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { TeamBadge } from '../../components/TeamBadge';
 import { Text } from '../../components/Text';
 import { useCommit } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
@@ -102,6 +103,7 @@ function Candidate({
           )}
         </Text>
         <Text variant="caption">{factsOf(product, format)}</Text>
+        <TeamBadge teamId={product.teamId} />
       </View>
     </View>
   );

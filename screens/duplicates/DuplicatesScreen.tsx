@@ -6,11 +6,13 @@ import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useTeams } from '../../hooks/useAccess';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { createDuplicateFinder } from '../../shared/bar/duplicates';
 import type { Product } from '../../shared/records/types';
+import { getAccess } from '../../shared/teams/access';
 import { CandidateCard } from './CandidateCard';
 import { type Entry, entriesOf, isHeading, keyOf } from './candidates';
 import { MergeSheet } from './MergeSheet';
@@ -26,10 +28,13 @@ export function DuplicatesScreen({ navigation }: RouteProps<'Duplicates'>) {
   const format = useFormat();
   const products = useRecords('product');
   const [findDuplicates] = useState(createDuplicateFinder);
-  const entries = useMemo(
-    () => entriesOf(findDuplicates(products), format),
-    [findDuplicates, products, format],
-  );
+  const teams = useTeams();
+  const entries = useMemo(() => {
+    const editableProducts = products.filter(
+      product => getAccess(product.teamId, teams).canEdit,
+    );
+    return entriesOf(findDuplicates(editableProducts), format);
+  }, [findDuplicates, products, teams, format]);
   const [reviewed, setReviewed] = useState<readonly Product[]>();
   const renderEntry = useCallback(
     ({ item }: { item: Entry }) =>

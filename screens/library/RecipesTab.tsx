@@ -6,6 +6,7 @@ import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { RecipeRow } from '../../components/RecipeRow';
 import { SwipeRow } from '../../components/SwipeRow';
+import { useAccess } from '../../hooks/useAccess';
 import { useDelete } from '../../hooks/useDelete';
 import { useLibrary, useRecords } from '../../hooks/useLibrary';
 import {
@@ -20,10 +21,12 @@ import { RecipeFilters } from './RecipeFilters';
 const RecipeResult = memo(({ recipe }: { recipe: Recipe }) => {
   const { navigate } = useNavigation();
   const deleteRecord = useDelete();
+  const { canEdit } = useAccess(recipe.teamId);
   return (
     <SwipeRow
       id={recipe.id}
       name={recipe.name}
+      readOnly={!canEdit}
       onPress={() => navigate('Recipe', { recipeId: recipe.id })}
       onDelete={() => deleteRecord(recipe)}
     >

@@ -3,8 +3,10 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { GlassTile } from '../../components/GlassTile';
@@ -14,6 +16,7 @@ import { ReorderList } from '../../components/ReorderList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useAccess } from '../../hooks/useAccess';
 import { useCommit } from '../../hooks/useCommit';
 import { useLibrary, useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
@@ -61,6 +64,7 @@ export function ArrangeScreen({
   const commit = useCommit();
   const library = useLibrary();
   const list = useRecord('list', listId);
+  const { canEdit } = useAccess(list?.teamId);
   const removeDrink = useRemoveDrink(listId);
   const recipes = list
     ? listedDrinks(list, library).map(drink => drink.recipe)
@@ -68,6 +72,17 @@ export function ArrangeScreen({
   const { shown, pager } = usePage(recipes);
   if (!list) {
     return <GoneScreen what="list" />;
+  }
+  if (!canEdit) {
+    return (
+      <Screen title={list.name}>
+        <BlankSlate
+          icon={Lock}
+          title="View only"
+          message={`You are now a viewer, so you can’t rearrange this ${list.kind}. Go back to read it.`}
+        />
+      </Screen>
+    );
   }
 
   const move = (recipe?: Recipe, place?: Recipe) =>

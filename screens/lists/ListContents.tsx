@@ -2,7 +2,9 @@ import { ScrollView, View } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Hairline } from '../../components/Card';
 import { RecipeRow } from '../../components/RecipeRow';
+import { TeamBadge } from '../../components/TeamBadge';
 import { Text } from '../../components/Text';
+import { useAccess } from '../../hooks/useAccess';
 import { useListSummary } from '../../hooks/useListSummary';
 import type { ListedDrink } from '../../shared/bar/menus';
 import type { DrinkList } from '../../shared/records/types';
@@ -11,6 +13,7 @@ import { DrinkRows } from './DrinkRows';
 import { KIND_ICONS } from './kindIcons';
 import { ListedRow } from './ListedRow';
 import { MenuDrinks } from './MenuDrinks';
+import { ReadOnlyDrinks } from './ReadOnlyDrinks';
 
 interface Props {
   list: DrinkList;
@@ -26,12 +29,14 @@ const WHY_ADD = {
 
 export function ListContents({ list, drinks, onAdd, onEditTarget }: Props) {
   const summary = useListSummary(list);
+  const { canEdit } = useAccess(list.teamId);
   const heading = (
     <View>
       <Text variant="title" role="heading">
         {list.name}
       </Text>
       <Text tone="smoke">{summary}</Text>
+      <TeamBadge teamId={list.teamId} />
     </View>
   );
 
@@ -42,10 +47,17 @@ export function ListContents({ list, drinks, onAdd, onEditTarget }: Props) {
         <BlankSlate
           icon={KIND_ICONS[list.kind]}
           title="No drinks yet"
-          message={WHY_ADD[list.kind]}
+          message={
+            canEdit
+              ? WHY_ADD[list.kind]
+              : 'Drinks will show here once an editor adds them.'
+          }
         />
       </ScrollView>
     );
+  }
+  if (!canEdit) {
+    return <ReadOnlyDrinks list={list} drinks={drinks} heading={heading} />;
   }
   return list.kind === 'menu' ? (
     <MenuDrinks
@@ -62,7 +74,7 @@ export function ListContents({ list, drinks, onAdd, onEditTarget }: Props) {
       ItemSeparatorComponent={Hairline}
       renderItem={({ item: { recipe } }) => (
         <ListedRow listId={list.id} recipe={recipe}>
-          <RecipeRow recipe={recipe} />
+          <RecipeRow recipe={recipe} hideTeam={recipe.teamId === list.teamId} />
         </ListedRow>
       )}
     />

@@ -4,6 +4,9 @@ import { Badge } from '../../components/Badge';
 import { CostMark } from '../../components/CostMark';
 import { Row } from '../../components/Row';
 import { SwipeRow } from '../../components/SwipeRow';
+import { TeamBadge } from '../../components/TeamBadge';
+import { Text } from '../../components/Text';
+import { useAccess } from '../../hooks/useAccess';
 import { useDelete } from '../../hooks/useDelete';
 import { useFormat } from '../../hooks/useFormat';
 import { useLibrary } from '../../hooks/useLibrary';
@@ -36,19 +39,28 @@ function PourCost({ menu }: { menu: DrinkList }) {
 export const ListRow = memo(({ list }: { list: DrinkList }) => {
   const { navigate } = useNavigation();
   const deleteRecord = useDelete();
+  const { canEdit, canSeeCosts } = useAccess(list.teamId);
   const summary = useListSummary(list);
   return (
     <SwipeRow
       id={list.id}
       name={list.name}
+      readOnly={!canEdit}
       onPress={() => navigate('List', { listId: list.id })}
       onDelete={() => deleteRecord(list)}
     >
       <Row
         title={list.name}
-        detail={summary}
+        detail={
+          <>
+            <Text variant="caption">{summary}</Text>
+            <TeamBadge teamId={list.teamId} />
+          </>
+        }
         leading={<IconTile icon={KIND_ICONS[list.kind]} />}
-        trailing={list.kind === 'menu' && <PourCost menu={list} />}
+        trailing={
+          canSeeCosts && list.kind === 'menu' && <PourCost menu={list} />
+        }
       />
     </SwipeRow>
   );

@@ -3,8 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { GoneScreen } from '../../components/GoneScreen';
 import { ProductFields } from '../../components/products/ProductFields';
 import { useProductForm } from '../../components/products/useProductForm';
-import { SaveButton } from '../../components/SaveButton';
-import { Screen } from '../../components/Screen';
+import { RecordEditorScreen } from '../../components/RecordEditorScreen';
 import { useRecord, useSettings } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { draftProduct } from '../../shared/records/drafts';
@@ -49,12 +48,14 @@ function ProductEditor({
 
   return (
     <FormProvider {...form}>
-      <Screen
+      <RecordEditorScreen
+        record={product}
         title={isNew ? 'New product' : 'Edit product'}
-        actions={<SaveButton save={save} onSaved={leave} />}
+        save={save}
+        onSaved={leave}
       >
         <ProductFields focus={isNew ? 'name' : undefined} />
-      </Screen>
+      </RecordEditorScreen>
     </FormProvider>
   );
 }

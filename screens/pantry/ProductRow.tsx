@@ -5,7 +5,9 @@ import { Badge } from '../../components/Badge';
 import { labelOf, productStrength } from '../../components/products/labels';
 import { Row } from '../../components/Row';
 import { SwipeRow } from '../../components/SwipeRow';
+import { TeamBadge } from '../../components/TeamBadge';
 import { Text } from '../../components/Text';
+import { useAccess } from '../../hooks/useAccess';
 import { useDeleteIngredient } from '../../hooks/useDeleteIngredient';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../shared/documents/wording';
@@ -20,24 +22,34 @@ export const ProductRow = memo(function SwipeableProduct({
   const navigation = useNavigation();
   const format = useFormat();
   const deleteProduct = useDeleteIngredient();
-  const { id, name, category, price } = product;
+  const { id, name, category, price, teamId } = product;
+  const { canEdit, canSeeCosts } = useAccess(teamId);
   const size = format.productSize(product);
   return (
     <SwipeRow
       id={id}
       name={name}
+      readOnly={!canEdit}
       onPress={() => navigation.navigate('Product', { productId: id })}
       onDelete={() => deleteProduct(product)}
     >
       <Row
         title={name}
-        detail={dotted(labelOf(category), productStrength(product, format))}
+        detail={
+          <>
+            <Text variant="caption">
+              {dotted(labelOf(category), productStrength(product, format))}
+            </Text>
+            <TeamBadge teamId={teamId} />
+          </>
+        }
         leading={<CategoryTile category={category} />}
         trailing={
           <View className="max-w-[40%] items-end gap-0.5">
-            {price === null ? (
+            {canSeeCosts && price === null && (
               <Badge label="No price" accent="amber" />
-            ) : (
+            )}
+            {canSeeCosts && price !== null && (
               <Text variant="strong" tabular>
                 {format.money(price, product.currency)}
               </Text>
@@ -47,9 +59,10 @@ export const ProductRow = memo(function SwipeableProduct({
                 {size}
               </Text>
             ) : (
+              canSeeCosts &&
               Number(price) > 0 && <Badge label="No size" accent="amber" />
             )}
-            {product.priceIsEstimate && (
+            {canSeeCosts && product.priceIsEstimate && (
               <Badge label="Estimate" accent="amber" />
             )}
           </View>

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { GoneScreen } from '../../components/GoneScreen';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useAccess } from '../../hooks/useAccess';
 import { useDeleteIngredient } from '../../hooks/useDeleteIngredient';
 import { useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
@@ -13,6 +14,7 @@ export function ProductScreen({ navigation, route }: RouteProps<'Product'>) {
   const { productId } = route.params;
   const product = useRecord('product', productId);
   const deleteProduct = useDeleteIngredient();
+  const { canEdit } = useAccess(product?.teamId);
   if (!product) {
     return <GoneScreen what="product" />;
   }
@@ -21,19 +23,23 @@ export function ProductScreen({ navigation, route }: RouteProps<'Product'>) {
     <Screen
       scrolls={false}
       actions={
-        <>
-          <IconButton
-            icon={Pencil}
-            label="Edit product"
-            onPress={() => navigation.navigate('ProductEditor', { productId })}
-          />
-          <IconButton
-            icon={Trash}
-            label="Delete product"
-            tone="cherry"
-            onPress={() => deleteProduct(product, navigation.goBack)}
-          />
-        </>
+        canEdit && (
+          <>
+            <IconButton
+              icon={Pencil}
+              label="Edit product"
+              onPress={() =>
+                navigation.navigate('ProductEditor', { productId })
+              }
+            />
+            <IconButton
+              icon={Trash}
+              label="Delete product"
+              tone="cherry"
+              onPress={() => deleteProduct(product, navigation.goBack)}
+            />
+          </>
+        )
       }
     >
       <UsedInList

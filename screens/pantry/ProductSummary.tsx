@@ -3,9 +3,11 @@ import { RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { labelOf, productStrength } from '../../components/products/labels';
 import { Row } from '../../components/Row';
+import { TeamBadge } from '../../components/TeamBadge';
 import { Text } from '../../components/Text';
+import { useAccess } from '../../hooks/useAccess';
+import { useCostingCurrency } from '../../hooks/useCosting';
 import { useFormat } from '../../hooks/useFormat';
-import { useSettings } from '../../hooks/useLibrary';
 import { dotted } from '../../shared/documents/wording';
 import type { Product } from '../../shared/records/types';
 import { CategoryTile } from './CategoryTile';
@@ -13,10 +15,32 @@ import { ProductFigures } from './ProductFigures';
 
 const LONG_NAME = 30;
 
+function ProductPricing({ product }: { product: Product }) {
+  const currency = useCostingCurrency(product.teamId);
+  return (
+    <>
+      {' '}
+      <ProductFigures product={product} />
+      {product.priceIsEstimate && (
+        <Notice
+          accent="amber"
+          message="This price is an estimate. Edit the product to enter what you pay."
+        />
+      )}
+      {Number(product.price) > 0 && product.currency !== currency && (
+        <Notice
+          accent="amber"
+          message={`Priced in ${product.currency}, so it is left out of costs in ${currency}.`}
+        />
+      )}
+    </>
+  );
+}
+
 /** Everything on a product's screen above the list of where it is used. */
 export function ProductSummary({ product }: { product: Product }) {
   const format = useFormat();
-  const { currency } = useSettings();
+  const { canSeeCosts } = useAccess(product.teamId);
   return (
     <View className="gap-4 py-1">
       <View className="flex-row items-center gap-4">
@@ -35,21 +59,10 @@ export function ProductSummary({ product }: { product: Product }) {
               format.productSize(product),
             )}
           </Text>
+          <TeamBadge teamId={product.teamId} />
         </View>
       </View>
-      <ProductFigures product={product} />
-      {product.priceIsEstimate && (
-        <Notice
-          accent="amber"
-          message="This price is an estimate. Edit the product to enter what you pay."
-        />
-      )}
-      {Number(product.price) > 0 && product.currency !== currency && (
-        <Notice
-          accent="amber"
-          message={`Priced in ${product.currency}, so it is left out of costs in ${currency}.`}
-        />
-      )}
+      {canSeeCosts && <ProductPricing product={product} />}
       <RowCard>
         <Row
           title="Allergens"

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { GoneScreen } from '../../components/GoneScreen';
-import { SaveButton } from '../../components/SaveButton';
-import { Screen } from '../../components/Screen';
+import { RecordEditorScreen } from '../../components/RecordEditorScreen';
 import { useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { draftPrep } from '../../shared/records/drafts';
@@ -16,17 +15,25 @@ import { usePrepForm } from './usePrepForm';
 const blankPrep = () =>
   draftPrep({ name: '', type: 'syrup', yieldMl: '', containerMl: '750' });
 
-function PrepEditor({ prep, onSaved }: { prep: Prep; onSaved(): void }) {
+function PrepEditor({
+  prep,
+  onSaved,
+}: {
+  prep: Prep;
+  onSaved(saved: Prep): void;
+}) {
   const { form, save } = usePrepForm(prep);
   return (
     <FormProvider {...form}>
-      <Screen
+      <RecordEditorScreen
+        record={prep}
         title={isDraft(prep) ? 'New prep' : 'Edit prep'}
-        actions={<SaveButton save={save} onSaved={onSaved} />}
+        save={save}
+        onSaved={onSaved}
         footer={<LivePrepFigures />}
       >
         <PrepFields prep={prep} />
-      </Screen>
+      </RecordEditorScreen>
     </FormProvider>
   );
 }
@@ -41,8 +48,9 @@ export function PrepEditorScreen({
   if (!prep) {
     return <GoneScreen what="prep" />;
   }
-  const showNew = () => navigation.replace('Prep', { prepId: prep.id });
-  return (
-    <PrepEditor prep={prep} onSaved={prepId ? navigation.goBack : showNew} />
-  );
+  const showPrep = ({ id }: Prep) =>
+    id === prepId
+      ? navigation.goBack()
+      : navigation.replace('Prep', { prepId: id });
+  return <PrepEditor prep={prep} onSaved={showPrep} />;
 }

@@ -1,6 +1,8 @@
 import { CostMark } from '../../components/CostMark';
 import { Row } from '../../components/Row';
+import { TeamBadge } from '../../components/TeamBadge';
 import { Text } from '../../components/Text';
+import { useAccess } from '../../hooks/useAccess';
 import { useCosting } from '../../hooks/useCosting';
 import { useFormat } from '../../hooks/useFormat';
 import { prepFigures } from '../../shared/bar/figures';
@@ -11,20 +13,26 @@ import { TYPE_ICONS } from './typeIcons';
 
 export function PrepRow({ prep }: { prep: Prep }) {
   const format = useFormat();
-  const { lines, costPerLitre } = prepFigures(prep, useCosting());
+  const { canSeeCosts } = useAccess(prep.teamId);
+  const { lines, costPerLitre } = prepFigures(prep, useCosting(prep.teamId));
   return (
     <Row
       title={prep.name}
       detail={
-        <Text variant="caption" numberOfLines={2}>
-          {lines.map(line => line.name).join(', ') || 'No ingredients yet'}
-        </Text>
+        <>
+          <Text variant="caption" numberOfLines={2}>
+            {lines.map(line => line.name).join(', ') || 'No ingredients yet'}
+          </Text>
+          <TeamBadge teamId={prep.teamId} />
+        </>
       }
       leading={<IconTile icon={TYPE_ICONS[prep.type]} />}
       trailing={
-        <RowFigure value={format.cost(costPerLitre)} label="per litre">
-          <CostMark cost={costPerLitre} />
-        </RowFigure>
+        canSeeCosts && (
+          <RowFigure value={format.cost(costPerLitre)} label="per litre">
+            <CostMark cost={costPerLitre} />
+          </RowFigure>
+        )
       }
     />
   );

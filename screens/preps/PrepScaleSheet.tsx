@@ -11,6 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { ScaledRow } from '../../components/spec/ScaledRow';
 import { ScaleResult } from '../../components/spec/ScaleResult';
 import { TargetField } from '../../components/spec/TargetField';
+import { useAccess } from '../../hooks/useAccess';
 import { useCosting } from '../../hooks/useCosting';
 import { useExport } from '../../hooks/useExport';
 import { useFormat } from '../../hooks/useFormat';
@@ -36,15 +37,16 @@ interface BatchProps {
 
 function PrepBatchFigures({ prep, targetMl, onTarget }: BatchProps) {
   const format = useFormat();
-  const batch = scalePrep(prep, targetMl, useCosting());
+  const batch = scalePrep(prep, targetMl, useCosting(prep.teamId));
+  const { canSeeCosts } = useAccess(prep.teamId);
   const room = leftoverNote(prep, batch, format);
-  const caveat = costNote(batch.cost);
+  const caveat = canSeeCosts && costNote(batch.cost);
   return (
     <>
       <FigureStrip
         figures={[
           ...containerHeadlines(batch, format),
-          costHeadline(batch.cost, format, 'total cost'),
+          canSeeCosts && costHeadline(batch.cost, format, 'total cost'),
         ]}
       />
       {!!room && (
@@ -74,7 +76,8 @@ interface Props {
 
 export function PrepScaleSheet({ prep, ...sheet }: Props) {
   const format = useFormat();
-  const { exportPdf, exporting } = useExport();
+  const { exportPdf, exporting } = useExport(prep.teamId);
+  const { canSeeCosts } = useAccess(prep.teamId);
   const [typed, setTyped] = useState<TypedQuantity>();
   const [pickedDay, setPickedDay] = useState<string>();
   const [withCosts, setWithCosts] = useState(false);
@@ -89,7 +92,7 @@ export function PrepScaleSheet({ prep, ...sheet }: Props) {
       prepSheet(
         prep,
         targetMl,
-        { ...context, withCosts },
+        { ...context, withCosts: canSeeCosts && withCosts },
         { madeOn: dateOf(day) },
       ),
     );
@@ -129,11 +132,13 @@ export function PrepScaleSheet({ prep, ...sheet }: Props) {
         value={day}
         onChange={setPickedDay}
       />
-      <CheckRow
-        title="Show costs on the sheet"
-        checked={withCosts}
-        onChange={setWithCosts}
-      />
+      {canSeeCosts && (
+        <CheckRow
+          title="Show costs on the sheet"
+          checked={withCosts}
+          onChange={setWithCosts}
+        />
+      )}
     </Sheet>
   );
 }

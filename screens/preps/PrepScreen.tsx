@@ -6,6 +6,7 @@ import { GoneScreen } from '../../components/GoneScreen';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { MoreButton } from '../../components/spec/MoreButton';
+import { useAccess } from '../../hooks/useAccess';
 import { useDeleteIngredient } from '../../hooks/useDeleteIngredient';
 import { useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
@@ -17,6 +18,7 @@ export function PrepScreen({ navigation, route }: RouteProps<'Prep'>) {
   const { prepId } = route.params;
   const prep = useRecord('prep', prepId);
   const deletePrep = useDeleteIngredient();
+  const { canEdit } = useAccess(prep?.teamId);
   const [scaling, setScaling] = useState(false);
   if (!prep) {
     return <GoneScreen what="prep" />;
@@ -28,7 +30,7 @@ export function PrepScreen({ navigation, route }: RouteProps<'Prep'>) {
       scrolls={false}
       actions={
         <>
-          <IconButton icon={Pencil} label="Edit" onPress={edit} />
+          {canEdit && <IconButton icon={Pencil} label="Edit" onPress={edit} />}
           <MoreButton
             spec={prep}
             onDelete={() => deletePrep(prep, navigation.goBack)}

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { SwipeRow } from '../../components/SwipeRow';
+import { useAccess } from '../../hooks/useAccess';
 import { useDeleteIngredient } from '../../hooks/useDeleteIngredient';
 import { useRecords } from '../../hooks/useLibrary';
 import type { Prep } from '../../shared/records/types';
@@ -15,10 +16,12 @@ import { PrepRow } from './PrepRow';
 const PrepResult = memo(({ prep }: { prep: Prep }) => {
   const { navigate } = useNavigation();
   const deletePrep = useDeleteIngredient();
+  const { canEdit } = useAccess(prep.teamId);
   return (
     <SwipeRow
       id={prep.id}
       name={prep.name}
+      readOnly={!canEdit}
       onPress={() => navigate('Prep', { prepId: prep.id })}
       onDelete={() => deletePrep(prep)}
     >

@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useCommit } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormFields } from '../../hooks/useFormFields';
 import { useLibrary } from '../../hooks/useLibrary';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { prepsNamedBy, wouldContainItself } from '../../shared/bar/nesting';
-import { addOrChange } from '../../shared/records/saving';
 import type { Line, Prep } from '../../shared/records/types';
 import { prepFormSchema, prepValues } from './prepValues';
 
 /** `opened` is the prep as it was when the editor opened. */
 export function usePrepForm(opened: Prep) {
   const library = useLibrary();
-  const commit = useCommit();
+  const saveRecord = useSaveRecord(opened);
   const form = useForm({
     resolver: zodResolver(prepFormSchema(useFormFields())),
     defaultValues: prepValues(opened, useFormat()),
@@ -24,7 +23,7 @@ export function usePrepForm(opened: Prep) {
       wouldContainItself(opened.id, inner, library),
     );
 
-  const save = (onSaved: () => void) =>
+  const save = (onSaved: (saved: Prep) => void) =>
     form.handleSubmit(fields => {
       const looping = fields.lines.findIndex(loops);
       if (looping >= 0) {
@@ -33,8 +32,11 @@ export function usePrepForm(opened: Prep) {
           { message: 'A prep can’t contain itself. Remove or replace this' },
           { shouldFocus: true },
         );
-      } else if (commit([addOrChange(opened, fields)])) {
-        onSaved();
+        return;
+      }
+      const saved = saveRecord(fields);
+      if (saved) {
+        onSaved(saved);
       }
     })();
 

@@ -1,6 +1,8 @@
+import type { Team } from '../api/teams';
 import { prepsNamedBy, prepsWithin } from '../bar/nesting';
 import { liveByName } from '../records/names';
 import type { Library, Prep, Recipe } from '../records/types';
+import { getAccess } from '../teams/access';
 import { type PrintContext, printable } from './document';
 import { type Content, html } from './html';
 import { cover, pages, section } from './parts';
@@ -12,6 +14,13 @@ import { dotted } from './wording';
 export interface Book {
   title: string;
   recipes: readonly Recipe[];
+}
+
+interface CostOptions {
+  /** The user's teams. A team's spec is costed in its currency, and not at all for a viewer. */
+  teams?: readonly Team[];
+  /** Overrides the currency of every spec, as a menu does. */
+  currency?: string;
 }
 
 const GLASSES_ON_COVER = 5;
@@ -31,7 +40,28 @@ const contentsLine = ({ id, name }: Recipe | Prep, place: string) =>
 const chapter = ({ id }: Recipe | Prep, page: Content) =>
   html`<div id="${id}">${page}</div>`;
 
-export function recipeBook({ title, recipes }: Book, context: PrintContext) {
+function getSpecContext(
+  spec: Recipe | Prep,
+  context: PrintContext,
+  { teams = [], currency }: CostOptions,
+): PrintContext {
+  const { costing, withCosts } = context;
+  const { team, canSeeCosts } = getAccess(spec.teamId, teams);
+  return {
+    ...context,
+    costing: {
+      ...costing,
+      currency: currency ?? team?.currency ?? costing.currency,
+    },
+    withCosts: withCosts && canSeeCosts,
+  };
+}
+
+export function recipeBook(
+  { title, recipes }: Book,
+  context: PrintContext,
+  costOptions: CostOptions = {},
+) {
   const { costing, format } = context;
   const preps = prepsNeeded(recipes, costing.library);
   // Only the printer knows where pages break, so entries are numbered instead.
@@ -70,16 +100,25 @@ export function recipeBook({ title, recipes }: Book, context: PrintContext) {
       ...recipes.map((recipe, index) =>
         chapter(
           recipe,
-          specPage(recipe, context, dotted(recipePlace(index), 'Recipe')),
+          specPage(
+            recipe,
+            getSpecContext(recipe, context, costOptions),
+            dotted(recipePlace(index), 'Recipe'),
+          ),
         ),
       ),
       ...preps.map((prep, index) =>
         chapter(
           prep,
-          prepPages(prep, prep.yieldMl, context, {
-            labels: false,
-            kind: dotted(prepPlace(index), 'House prep'),
-          }),
+          prepPages(
+            prep,
+            prep.yieldMl,
+            getSpecContext(prep, context, costOptions),
+            {
+              labels: false,
+              kind: dotted(prepPlace(index), 'House prep'),
+            },
+          ),
         ),
       ),
     ]),

@@ -7,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { BatchRows } from '../../../components/spec/BatchRows';
 import { ScaleResult } from '../../../components/spec/ScaleResult';
+import { useAccess } from '../../../hooks/useAccess';
 import { useExport } from '../../../hooks/useExport';
 import { useFormat } from '../../../hooks/useFormat';
 import type { LineFigures } from '../../../shared/bar/figures';
@@ -21,16 +22,21 @@ import type { Recipe } from '../../../shared/records/types';
 import { ScaleFields } from './ScaleFields';
 import { useScale } from './useScale';
 
-function BatchFigures({ batch }: { batch: Batch }) {
+interface BatchProps {
+  batch: Batch;
+  canSeeCosts: boolean;
+}
+
+function BatchFigures({ batch, canSeeCosts }: BatchProps) {
   const format = useFormat();
-  const caveat = costNote(batch.cost);
+  const caveat = canSeeCosts && costNote(batch.cost);
   return (
     <>
       <BatchRows batch={batch} />
       <FigureStrip
         figures={[
           ...batchHeadlines(batch, format),
-          costHeadline(batch.cost, format, 'total cost'),
+          canSeeCosts && costHeadline(batch.cost, format, 'total cost'),
         ]}
       />
       {!!caveat && <Notice accent="amber" message={caveat} />}
@@ -47,7 +53,8 @@ interface Props {
 
 export function ScaleSheet({ recipe, lines, visible, onClose }: Props) {
   const { batch, ...form } = useScale(recipe, lines[0]);
-  const { exportPdf, exporting } = useExport();
+  const { exportPdf, exporting } = useExport(recipe.teamId);
+  const { canSeeCosts } = useAccess(recipe.teamId);
   const [withCosts, setWithCosts] = useState(false);
 
   return (
@@ -64,19 +71,26 @@ export function ScaleSheet({ recipe, lines, visible, onClose }: Props) {
           onPress={() =>
             batch &&
             exportPdf(context =>
-              batchSheet(recipe, batch, { ...context, withCosts }),
+              batchSheet(recipe, batch, {
+                ...context,
+                withCosts: canSeeCosts && withCosts,
+              }),
             )
           }
         />
       }
     >
       <ScaleFields lines={lines} {...form} />
-      <ScaleResult>{batch && <BatchFigures batch={batch} />}</ScaleResult>
-      <CheckRow
-        title="Show costs on the sheet"
-        checked={withCosts}
-        onChange={setWithCosts}
-      />
+      <ScaleResult>
+        {batch && <BatchFigures batch={batch} canSeeCosts={canSeeCosts} />}
+      </ScaleResult>
+      {canSeeCosts && (
+        <CheckRow
+          title="Show costs on the sheet"
+          checked={withCosts}
+          onChange={setWithCosts}
+        />
+      )}
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ const STARTING_VOLUMES = { ml: '1000', oz: '32' };
 
 /** The batch is worked out from the text on each render, so it can never be out of date. */
 export function useScale(recipe: Recipe, firstLine: LineFigures) {
-  const costing = useCosting();
+  const costing = useCosting(recipe.teamId);
   const format = useFormat();
   const fields = useFormFields();
   const [{ anchor, ...typed }, setTyped] = useState<Partial<ScaleValues>>({});
