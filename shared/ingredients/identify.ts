@@ -36,7 +36,7 @@ const FORM_TOKENS = new Map([
 /** Products made from an ingredient that are no substitute for it. */
 const DERIVED_PRODUCT =
   /\b(vinegar|shrub|sherbet|oleo|jam|oil|tincture|acid|foam|sorbet)\b/i;
-const ALCOHOL_FREE =
+export const ALCOHOL_FREE =
   /\b(non.?alc|alcohol.?free|zero.?proof)|(^|\s)0([.,]0(?!\d)|\s?%)/i;
 const INFUSED_FLAVOUR =
   /\b(infused|washed) with\b.*|^.*\b(infused|washed)\b(?! with)(?=\s+[^\s(])/i;
@@ -67,15 +67,26 @@ function indexTerms() {
   return index;
 }
 
+function matchesForm({ tokens, ingredient }: Term, formToken: string) {
+  const form = FORM_TOKENS.get(formToken);
+  return (
+    tokens.includes(formToken) ||
+    form === ingredient.category ||
+    form === ingredient.kind
+  );
+}
+
 function findTerms(tokens: string[]): Term[] {
   const index = (termsByFirstToken ??= indexTerms());
-  const forms = tokens.flatMap(token => FORM_TOKENS.get(token) ?? []);
-  const matchesForm = ({ category, kind }: GenericIngredient) =>
-    forms.length === 0 || forms.includes(category) || forms.includes(kind);
+  const formTokens = tokens.filter(token => FORM_TOKENS.has(token));
   return tokens
     .flatMap(token => index.get(token) ?? [])
     .filter(term => term.tokens.every(token => tokens.includes(token)))
-    .filter(term => matchesForm(term.ingredient));
+    .filter(
+      term =>
+        formTokens.length === 0 ||
+        formTokens.some(formToken => matchesForm(term, formToken)),
+    );
 }
 
 /** "sloe gin" extends "gin". */
