@@ -33,6 +33,13 @@ const VISITS = [
   ['DeleteAccount', undefined, 'Delete for good'],
   ['Attention', undefined, 'All clear'],
   ['ScanCode', undefined, 'Or paste a link'],
+  ['Teams', undefined, 'Sign in to use teams'],
+  ['Team', { teamId: 'unknown-team' }, 'This team is gone'],
+  [
+    'JoinTeam',
+    { token: 'token', server: 'https://other.example' },
+    /another server/,
+  ],
   ['Settings', undefined, 'Currency'],
 ];
 

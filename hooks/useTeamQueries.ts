@@ -3,21 +3,19 @@ import { createApi } from '../services/api';
 import { PATHS } from '../services/routes';
 import { POLL_MS } from '../services/sync/syncLoop';
 import type { InvitePreview, TeamDetails } from '../shared/api/teams';
-import { useAccount, useApi } from './useAccount';
+import { useApi } from './useAccount';
 import { useOnline } from './useOnline';
 
 export const getTeamKey = (teamId: string) => ['team', teamId] as const;
 
 /** Members and invites. Unlike the team's records, they are not stored on the phone. */
-export function useTeamDetails(teamId: string, isVisible: boolean) {
+export function useTeamDetails(teamId: string, enabled: boolean) {
   const api = useApi();
-  const { signedIn } = useAccount();
-  const isOnline = useOnline();
   return useQuery({
     queryKey: getTeamKey(teamId),
     queryFn: ({ signal }) =>
       api.get<TeamDetails>(PATHS.team(teamId), { signal }),
-    enabled: isVisible && signedIn && isOnline,
+    enabled,
     refetchInterval: POLL_MS,
   });
 }

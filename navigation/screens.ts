@@ -8,6 +8,7 @@ import { prepRoutes } from '../screens/preps/routes';
 import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
 import { recipeRoutes } from '../screens/recipes/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { teamRoutes } from '../screens/teams/routes';
 import { LibraryTabsScreen } from './LibraryTabsScreen';
 
 export const SCREENS = {
@@ -21,5 +22,6 @@ export const SCREENS = {
   ...eventRoutes,
   ...settingsRoutes,
   ...accountRoutes,
+  ...teamRoutes,
   ...linkRoutes,
 };

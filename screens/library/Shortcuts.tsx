@@ -1,28 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useTeams } from '../../hooks/useAccess';
 
 /** Each is labelled with its route's name. */
 const SHORTCUTS = [
   { route: 'Pantry', icon: BottleWine },
   { route: 'Events', icon: CalendarDays },
+  { route: 'Team', icon: Users },
 ] as const;
 
 const LAYOUT = SHORTCUTS.length > 2 ? 'gap-1' : 'flex-row gap-2';
 
 export const Shortcuts = memo(() => {
   const { navigate } = useNavigation();
+  const [firstTeam, ...otherTeams] = useTeams();
+  const openTeam = () =>
+    firstTeam && otherTeams.length === 0
+      ? navigate('Team', { teamId: firstTeam.id })
+      : navigate('Teams');
+
   return (
     <View className="flex-row gap-2">
       {SHORTCUTS.map(({ route, icon }) => (
         <Pressable
           key={route}
           role="button"
-          onPress={() => navigate(route)}
+          onPress={() => (route === 'Team' ? openTeam() : navigate(route))}
           className={`min-h-12 flex-1 items-center justify-center rounded-field bg-well py-2 active:opacity-60 ${LAYOUT}`}
         >
           <Icon of={icon} tone="bitters" />
