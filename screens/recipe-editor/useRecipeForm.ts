@@ -5,15 +5,22 @@ import { useFormat } from '../../hooks/useFormat';
 import { useFormFields } from '../../hooks/useFormFields';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import type { Recipe } from '../../shared/records/types';
-import { recipeFormSchema, recipeValues } from './recipeValues';
+import {
+  type RecipeValues,
+  recipeFormSchema,
+  recipeValues,
+} from './recipeValues';
 
 /** The form behind `RecipeFields` and `LiveFigures`, for any draft or a saved recipe. */
-export function useRecipeForm(recipe: Recipe) {
+export function useRecipeForm(
+  recipe: Recipe,
+  initialValues: Partial<RecipeValues> = {},
+) {
   const [opened] = useState(recipe);
   const saveRecord = useSaveRecord(opened);
   const form = useForm({
     resolver: zodResolver(recipeFormSchema(useFormFields())),
-    defaultValues: recipeValues(opened, useFormat()),
+    defaultValues: { ...recipeValues(opened, useFormat()), ...initialValues },
   });
 
   const save = (onSaved: (saved: Recipe) => void) =>

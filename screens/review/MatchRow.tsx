@@ -1,0 +1,134 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Type from 'lucide-react-native/icons/type';
+import { useMemo, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import type { Ingredient } from '../../shared/bar/ingredients';
+import {
+  type IngredientChoice,
+  type SourceIngredient,
+  toChoice,
+} from '../../shared/review/ingredientChoice';
+import { showMenu } from '../../stores/overlayStore';
+import { type MatchSheetKind, MatchSheets } from './MatchSheets';
+import { MissingAllergens } from './MissingAllergens';
+import { usePantryMatcher } from './usePantryMatcher';
+
+interface Props {
+  ingredient: SourceIngredient;
+  /** The chosen product or prep. Null for free text. */
+  record: Ingredient | null;
+  /** The status text while `record` is set. */
+  matchedLabel: string;
+  onChange(choice: IngredientChoice): void;
+}
+
+/** One ingredient's match status, with actions to accept, replace or clear the match. */
+export function MatchRow({
+  ingredient,
+  record,
+  matchedLabel,
+  onChange,
+}: Props) {
+  const matchIngredient = usePantryMatcher();
+  const { candidates } = useMemo(
+    () => matchIngredient(ingredient),
+    [matchIngredient, ingredient],
+  );
+  const [openSheet, setOpenSheet] = useState<MatchSheetKind | null>(null);
+  const suggestion = record ? undefined : candidates[0];
+  const unmatchedLabel = suggestion
+    ? `Use your ${suggestion.name}?`
+    : 'Not in your Pantry';
+
+  const showOptions = () =>
+    showMenu(ingredient.name, [
+      ...candidates.map(candidate => ({
+        label: candidate.name,
+        detail: candidate.entity === 'prep' ? 'Your prep' : 'In your Pantry',
+        selected: candidate.id === record?.id,
+        onPress: () => onChange(toChoice(candidate)),
+      })),
+      {
+        label: 'Pick another',
+        icon: Search,
+        onPress: () => setOpenSheet('picker'),
+      },
+      {
+        label: 'Create new product',
+        icon: Plus,
+        onPress: () => setOpenSheet('newProduct'),
+      },
+      record !== null && {
+        label: 'Keep as free text',
+        detail: 'Keeps its strength, but has no cost',
+        icon: Type,
+        onPress: () => onChange(null),
+      },
+    ]);
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center rounded-field bg-well pl-3 pr-1">
+        <Icon
+          of={record ? CircleCheck : CircleDashed}
+          tone={record ? 'mint' : 'amber'}
+          size={16}
+        />
+        <Text variant="caption" tone="oak" className="flex-1 py-2 pl-2">
+          {record ? matchedLabel : unmatchedLabel}
+        </Text>
+        {suggestion && (
+          <MatchAction
+            label="Accept"
+            spokenLabel={`Accept ${suggestion.name} for ${ingredient.name}`}
+            onPress={() => onChange(toChoice(suggestion))}
+          />
+        )}
+        <MatchAction
+          label="Change"
+          spokenLabel={`Change match for ${ingredient.name}`}
+          onPress={showOptions}
+        />
+      </View>
+      {record && <MissingAllergens ingredient={ingredient} record={record} />}
+      {openSheet && (
+        <MatchSheets
+          initialSheet={openSheet}
+          ingredient={ingredient}
+          onDone={choice => {
+            setOpenSheet(null);
+            if (choice !== undefined) {
+              onChange(choice);
+            }
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+interface MatchActionProps {
+  label: string;
+  spokenLabel: string;
+  onPress(): void;
+}
+
+function MatchAction({ label, spokenLabel, onPress }: MatchActionProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      onPress={() => onPress()}
+      className="min-h-11 min-w-11 items-center justify-center px-2 active:opacity-60"
+    >
+      <Text variant="label" tone="bitters">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,77 @@
+import { memoByIdentity } from '../bar/memo';
+import { identifyIngredient } from '../ingredients/identify';
+import { tokenizeText } from '../ingredients/tokenize';
+import type { GenericIngredient } from '../ingredients/vocabulary';
+
+export interface ParsedName {
+  /** Distinct, without sizes, percentages or stop words. */
+  tokens: readonly string[];
+  generic: GenericIngredient | null;
+  hasBrand: boolean;
+  /** Tokens that `generic` does not account for. Any of them may be a flavour, as in "rhubarb gin". */
+  unknownTokens: readonly string[];
+}
+
+const SIZE_OR_PERCENTAGE =
+  /\b(\d+\s?[x×]\s?)?\d+([.,]\d+)?\s?((ml|cl|l|ltr|litre|liter|oz|g|kg)\b|%)/gi;
+const AGE_STATEMENT = /^[1-9]\d?(yo|yr)?$/;
+
+const STOP_WORDS = new Set(
+  tokenizeText(
+    'the of and de di abv bottle fresh freshly squeezed chilled house homemade organic 1:1',
+  ),
+);
+
+/** Grades and producers that leave the generic ingredient unchanged. */
+const NEUTRAL_WORDS = new Set(
+  tokenizeText(`
+    original classic premium straight blended kentucky reserve year years old no ten sapphire
+    vs vsop xo brut doc dom filtered caster granulated double heavy indian club liqueur
+    fever tree schweppes fentimans britvic monin giffard luxardo bols kuyper briottet funkin`),
+);
+
+export const includesAll = (
+  tokens: readonly string[],
+  subset: readonly string[],
+) => subset.every(token => tokens.includes(token));
+
+export const hasSameTokens = (a: ParsedName, b: ParsedName) =>
+  a.tokens.length === b.tokens.length && includesAll(a.tokens, b.tokens);
+
+const getTermTokens = memoByIdentity((generic: GenericIngredient) => ({
+  names: [generic.name, ...generic.synonyms].flatMap(tokenizeText),
+  brands: generic.brands.map(tokenizeText),
+}));
+
+export function extractTokens(name: string): string[] {
+  const tokens = tokenizeText(name.replace(SIZE_OR_PERCENTAGE, ' ')).filter(
+    token => !STOP_WORDS.has(token),
+  );
+  return tokens.length > 0 ? [...new Set(tokens)] : [name.trim().toLowerCase()];
+}
+
+export function parseIngredientName(
+  name: string,
+  generic = identifyIngredient(name),
+): ParsedName {
+  const tokens = extractTokens(name);
+  if (!generic) {
+    return { tokens, generic, hasBrand: false, unknownTokens: tokens };
+  }
+  const rawTokens = tokenizeText(name);
+  const terms = getTermTokens(generic);
+  const brandTokens = terms.brands
+    .filter(brand => includesAll(rawTokens, brand))
+    .flat();
+  const isKnown = (token: string) =>
+    terms.names.includes(token) ||
+    brandTokens.includes(token) ||
+    NEUTRAL_WORDS.has(token) ||
+    AGE_STATEMENT.test(token);
+  return {
+    tokens,
+    generic,
+    hasBrand: brandTokens.some(token => !terms.names.includes(token)),
+    unknownTokens: tokens.filter(token => !isKnown(token)),
+  };
+}
