@@ -1,10 +1,15 @@
 import { createApi, failedWith } from '../../services/api';
 import { PATHS } from '../../services/routes';
 import type { SignedIn } from '../../shared/api/account';
-import { INVITE_ROLES } from '../../shared/api/teams';
-import { TEST_LOGINS, TEST_PASSWORD, type TestLogin } from '../samples/logins';
+import { type Invite, INVITE_ROLES, type Team } from '../../shared/api/teams';
+import {
+  TEST_LOGINS,
+  TEST_PASSWORD,
+  TEST_TEAM_NAME,
+  type TestLogin,
+} from '../samples/logins';
 import type { Mailbox } from './mailbox';
-import { addMember, seedTeam } from './seedTeam';
+import { shareSampleMenu } from './shareSampleMenu';
 
 const ALREADY_REGISTERED = 409;
 
@@ -32,10 +37,16 @@ export async function seedLogins(baseUrl: string, mailbox: Mailbox) {
 
   try {
     const ownerApi = await registerLogin(TEST_LOGINS.owner);
-    const team = await seedTeam(ownerApi);
+    const team = await ownerApi.post<Team>(PATHS.teams, {
+      body: { name: TEST_TEAM_NAME },
+    });
+    await shareSampleMenu(ownerApi, team.id);
     for (const role of INVITE_ROLES) {
       const memberApi = await registerLogin(TEST_LOGINS[role]);
-      await addMember(ownerApi, team.id, memberApi, role);
+      const invite = await ownerApi.post<Invite>(PATHS.teamInvites(team.id), {
+        body: { role },
+      });
+      await memberApi.post(PATHS.acceptInvite(invite.token));
     }
     await registerLogin(TEST_LOGINS.empty);
   } catch (error) {

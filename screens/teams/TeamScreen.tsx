@@ -23,13 +23,14 @@ import { SharedRecords } from './SharedRecords';
 import { TeamMenu } from './TeamMenu';
 
 const TABS = { list: 'Lists', recipe: 'Recipes', members: 'Members' };
+type Tab = keyof typeof TABS;
 
 function TeamContent({ team }: { team: Team }) {
   const format = useFormat();
   const isConnected = useIsConnected();
   const detailsQuery = useTeamDetails(team.id, useIsFocused() && isConnected);
   const createInvite = useCreateInvite(team.id);
-  const [tab, setTab] = useState<keyof typeof TABS>('list');
+  const [tab, setTab] = useState<Tab>('list');
   const [openInvite, setOpenInvite] = useState<Invite>();
   const members = detailsQuery.data?.members;
 
@@ -76,7 +77,12 @@ function TeamContent({ team }: { team: Team }) {
           </Text>
         </View>
         <ConnectionNotice offlineMessage="Offline. Team sync is paused, and shared specs still open." />
-        <Segments label="Show" options={TABS} value={tab} onChange={setTab} />
+        <Segments<Tab>
+          label="Show"
+          options={TABS}
+          value={tab}
+          onChange={setTab}
+        />
       </View>
       {tab === 'members' ? (
         <MemberList
