@@ -3,6 +3,7 @@ import type { KeyValueStore } from '../services/device/types';
 import type { Edit } from '../shared/records/edits';
 import type { Settings } from '../shared/records/settings';
 import { reverseEdit } from '../shared/sync/reverseEdit';
+import { getAccess } from '../shared/teams/access';
 import { type Contents, type Delta, withDelta } from './disk/contents';
 import { openDisk } from './disk/openDisk';
 import { stampEdits } from './stampEdits';
@@ -20,6 +21,15 @@ export interface LibraryState extends Contents {
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
+
+function assertEditable({ library, sync }: Contents, edits: readonly Edit[]) {
+  for (const { after } of edits) {
+    const { teamId, name } = library[after.entity].get(after.id) ?? after;
+    if (!getAccess(teamId, sync.teams).canEdit) {
+      throw new Error(`You can view “${name}”, but not change it.`);
+    }
+  }
+}
 
 export function openLibraryStore(
   storage: KeyValueStore,
@@ -44,6 +54,7 @@ export function openLibraryStore(
       clearKeptCopies: () => write({ sync: { ...get().sync, keptCopies: [] } }),
 
       commit(edits, extras) {
+        assertEditable(get(), edits);
         const { delta, saved } = stampEdits(
           get(),
           edits,

@@ -12,6 +12,7 @@ import { HealthModule } from './health/health.module';
 import { MAILER, type Mailer } from './mail/mailer';
 import { type ServerSettings, SETTINGS } from './settings';
 import { SyncModule } from './sync/sync.module';
+import { TeamsModule } from './teams/teams.module';
 
 export interface AppParts {
   settings: ServerSettings;
@@ -24,6 +25,7 @@ export interface AppParts {
     AuthModule,
     AccountModule,
     SyncModule,
+    TeamsModule,
     HealthModule,
   ],
   providers: [

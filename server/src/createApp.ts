@@ -25,6 +25,7 @@ export async function createApp(
   );
   app.useLogger(app.get(Logger));
   app.set('trust proxy', parts.settings.trustProxy);
+  app.set('public url', parts.settings.publicUrl);
   app.set('etag', false);
   app.use(helmet(), forbidCaching);
   app.enableCors({

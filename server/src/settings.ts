@@ -19,6 +19,10 @@ const origin = z
   })
   .transform(address => new URL(address).origin);
 
+const baseUrl = z
+  .url({ protocol: /^https?$/, error: 'must look like https://example.com' })
+  .transform(url => url.replace(/\/+$/, ''));
+
 const environment = z
   .object({
     DATABASE_URL: required(
@@ -29,6 +33,7 @@ const environment = z
     MAIL_FROM: required(/\S@\S/, 'Pourbook <hello@example.com>'),
     PORT: wholeNumber(0, 65_535).default(3001),
     HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: baseUrl.optional(),
     ALLOWED_ORIGINS: z
       .string()
       .transform(list => list.split(/[\s,]+/).filter(Boolean))
@@ -46,6 +51,7 @@ const environment = z
     mailFrom: env.MAIL_FROM,
     port: env.PORT,
     host: env.HOST,
+    publicUrl: env.PUBLIC_URL,
     allowedOrigins: env.ALLOWED_ORIGINS,
     trustProxy: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,

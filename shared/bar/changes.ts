@@ -18,18 +18,9 @@ import { ingredientStrength, strengthFlagsOn } from './strength';
 import { isVolume } from './units';
 import { namesIngredient, usedIn } from './usage';
 
-export function convertToFreeText(part: Part, library: Library): Line {
+/** The line as free text that keeps its ingredient's name, strength and allergens. */
+export function buildFreeTextLine(part: Part, library: Library): Line {
   const { abv, incomplete } = ingredientStrength(part);
-  const knownAbv = incomplete ? null : abv;
-  // Free text in grams or pieces can't say "alcoholic, strength unknown", and the drink would
-  // pass as alcohol-free. Left on the deleted record, the line reads as free text that does.
-  if (
-    !knownAbv &&
-    !isVolume(part.line.unit) &&
-    strengthFlagsOn(part).length > 0
-  ) {
-    return part.line;
-  }
   const { id, order, amount, unit, atService } = part.line;
   const allergens = allergensIn([part.line], library);
   return {
@@ -38,10 +29,19 @@ export function convertToFreeText(part: Part, library: Library): Line {
     amount,
     unit,
     freeText: nameOf(part.line, part.ingredient),
-    ...(knownAbv && { abv: toStored(knownAbv) }),
+    ...(abv && !incomplete && { abv: toStored(abv) }),
     ...(allergens.length > 0 && { allergens }),
     ...(atService !== undefined && { atService }),
   };
+}
+
+export function convertToFreeText(part: Part, library: Library): Line {
+  const line = buildFreeTextLine(part, library);
+  // Free text in grams or pieces can't say "alcoholic, strength unknown", and the drink would
+  // pass as alcohol-free. Left on the deleted record, the line reads as free text that does.
+  const losesStrengthFlag =
+    !line.abv && !isVolume(line.unit) && strengthFlagsOn(part).length > 0;
+  return losesStrengthFlag ? part.line : line;
 }
 
 /** Deletes a product or prep. Its lines become free text that keeps the name, strength and allergens. */

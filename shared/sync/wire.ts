@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Profile } from '../api/account';
+import type { Team } from '../api/teams';
 import type { BarRecord } from '../records/types';
 
 export const SYNC_LIMITS = {
@@ -50,8 +51,19 @@ export interface PushReply extends SyncReply {
   results: ChangeResult[];
 }
 
+/** The caller has left a team, or has become a viewer of it. */
+export interface Revocation {
+  teamId: string;
+  /** The scope from which the ids of the caller's private copies are derived. */
+  copyScope: string;
+  /** What the caller contributed. A phone that missed the sharing still holds these as private. */
+  recordIds: string[];
+}
+
 export interface PullReply extends SyncReply {
   profile: Profile;
+  teams: Team[];
+  revocations: Revocation[];
   records: BarRecord[];
   /** At most this many records are still to come. 0 ends the pull. */
   remaining: number;

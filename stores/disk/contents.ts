@@ -22,6 +22,8 @@ export const syncStateSchema = z.object({
   /** The account's id and teams, as of the last pull. */
   userId: id.nullable().default(null),
   teams: z.array(teamSchema).default([]),
+  /** Copy scopes, by id, of teams whose records are removed when the current pull ends. */
+  formerTeams: z.record(id, id).default({}),
   /** The settings as the server last had them. */
   settings: settingsSchema.nullable().default(null),
   /** Edits that the server found invalid, by record. They stay queued. */
@@ -96,13 +98,31 @@ export function withDelta(contents: Contents, delta: Delta): Contents {
   };
 }
 
-/** One transaction that does what `first` and then `second` do. `second` drops nothing that `first` adds. */
-export const joinDeltas = (first: Delta, second: Delta): Delta => ({
-  records: [...(first.records ?? []), ...(second.records ?? [])],
-  dropped: [...(first.dropped ?? []), ...(second.dropped ?? [])],
-  outbox: new Map([...(first.outbox ?? []), ...(second.outbox ?? [])]),
-  clock: second.clock ?? first.clock,
-  sync: second.sync ?? first.sync,
-  settings: second.settings ?? first.settings,
-  notes: { ...first.notes, ...second.notes },
-});
+/** One transaction that does what `first` and then `second` do. */
+export function joinDeltas(first: Delta, second: Delta): Delta {
+  const droppedIds = new Set(second.dropped?.map(record => record.id));
+  return {
+    records: [
+      ...(first.records ?? []).filter(record => !droppedIds.has(record.id)),
+      ...(second.records ?? []),
+    ],
+    dropped: [...(first.dropped ?? []), ...(second.dropped ?? [])],
+    outbox: new Map([...(first.outbox ?? []), ...(second.outbox ?? [])]),
+    clock: second.clock ?? first.clock,
+    sync: second.sync ?? first.sync,
+    settings: second.settings ?? first.settings,
+    notes: second.notes ? { ...first.notes, ...second.notes } : first.notes,
+  };
+}
+
+/** Joins `steps` into one transaction. Each receives the contents as the earlier ones left them. */
+export function chainDeltas(
+  contents: Contents,
+  steps: ((current: Contents) => Delta)[],
+): Delta {
+  return steps.reduce<Delta>(
+    (delta, computeDelta) =>
+      joinDeltas(delta, computeDelta(withDelta(contents, delta))),
+    {},
+  );
+}

@@ -2,13 +2,19 @@ import { dequal } from 'dequal';
 import type { Settings } from '../../shared/records/settings';
 import { checkRecord } from '../../shared/records/validate';
 import type { PullReply } from '../../shared/sync/wire';
-import type { Contents, Delta } from '../disk/contents';
+import {
+  chainDeltas,
+  type Contents,
+  type Delta,
+  joinDeltas,
+  withDelta,
+} from '../disk/contents';
+import { removeFormerTeams, updateTeams } from './formerTeams';
 import { unsentSettings } from './queue';
 import { clockSetBy } from './serverTime';
 import { underUnsent } from './underUnsent';
 
-/** What one page of a pull changes on the phone. An empty page changes nothing, so polling writes nothing. */
-export function afterPull(
+function storePage(
   contents: Contents,
   reply: PullReply,
   phoneTime: number,
@@ -33,11 +39,36 @@ export function afterPull(
     currency: reply.profile.currency,
   };
   const settings = { ...agreed, ...unsentSettings(contents) };
-  const sync = { ...contents.sync, cursor: reply.cursor, settings: agreed };
   return {
     records,
     clock: clockSetBy(reply.time, contents.clock, phoneTime),
     settings: dequal(settings, contents.settings) ? undefined : settings,
-    sync: dequal(sync, contents.sync) ? undefined : sync,
+    sync: {
+      ...contents.sync,
+      cursor: reply.cursor,
+      userId: reply.profile.id,
+      settings: agreed,
+    },
   };
+}
+
+/** What one page of a pull changes on the phone. An empty page changes nothing, so polling writes nothing. */
+export function afterPull(
+  contents: Contents,
+  reply: PullReply,
+  phoneTime: number,
+): Delta {
+  let delta = chainDeltas(contents, [
+    current => updateTeams(current, reply),
+    current => storePage(current, reply, phoneTime),
+  ]);
+  if (reply.remaining === 0 && !dequal(delta.sync?.formerTeams, {})) {
+    delta = joinDeltas(
+      delta,
+      removeFormerTeams(withDelta(contents, delta), reply.time),
+    );
+  }
+  return dequal(delta.sync, contents.sync)
+    ? { ...delta, sync: undefined }
+    : delta;
 }

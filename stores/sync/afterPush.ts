@@ -6,8 +6,8 @@ import type {
   PushReply,
   PushRequest,
 } from '../../shared/sync/wire';
-import type { Contents, Delta } from '../disk/contents';
-import { withPrivateCopies } from './privateCopies';
+import { chainDeltas, type Contents, type Delta } from '../disk/contents';
+import { keepRefusedEdits } from './refusedEdits';
 import { clockSetBy } from './serverTime';
 import { underUnsent } from './underUnsent';
 
@@ -46,7 +46,6 @@ export function afterPush(
       };
     } else if (result.status === 403) {
       forbidden.push(local);
-      outbox.set(id, null);
     } else {
       const accepted =
         result.status === 200
@@ -74,6 +73,9 @@ export function afterPush(
     },
   };
   return forbidden.length > 0
-    ? withPrivateCopies(contents, delta, forbidden, reply.time)
+    ? chainDeltas(contents, [
+        () => delta,
+        current => keepRefusedEdits(current, forbidden, reply.time),
+      ])
     : delta;
 }

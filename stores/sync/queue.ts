@@ -4,6 +4,7 @@ import type { Settings } from '../../shared/records/settings';
 import { WHOLE_RECORD } from '../../shared/sync/applyEdit';
 import { lastChangeIn } from '../../shared/sync/merge';
 import type { Change } from '../../shared/sync/wire';
+import { getAccess } from '../../shared/teams/access';
 import type { Contents, Delta } from '../disk/contents';
 
 /** What there is to push, ingredients before the drinks that use them. A refused edit waits for another. */
@@ -39,7 +40,9 @@ export function queueEverything({ library, clock, sync }: Contents): Delta {
   const changes = clock.changes + 1;
   return {
     outbox: new Map(
-      recordsIn(library).map(({ id }) => [id, { [WHOLE_RECORD]: changes }]),
+      recordsIn(library)
+        .filter(record => getAccess(record.teamId, sync.teams).canEdit)
+        .map(({ id }) => [id, { [WHOLE_RECORD]: changes }]),
     ),
     clock: { ...clock, changes },
     sync: { ...sync, cursor: null },

@@ -96,6 +96,8 @@ export function memoryRecords(verdicts: ReadonlyMap<string, ChangeResult>) {
       const page = unseen.slice(0, SYNC_LIMITS.batch);
       return {
         profile,
+        teams: [],
+        revocations: [],
         records: page.map(row => row.record),
         remaining: unseen.length - page.length,
         time: Date.now(),

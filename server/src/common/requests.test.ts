@@ -145,6 +145,7 @@ test('every route needs a token, except the few documented as open', async () =>
     '/auth/reset',
     '/auth/reset/request',
     '/health',
+    '/invites/{token}',
   ]);
 });
 

@@ -1,15 +1,24 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
-import { acceptChange, readChange } from '../../../shared/sync/acceptChange';
-import { addRange, serializeCursor } from '../../../shared/sync/cursor';
-import type {
-  Change,
-  ChangeResult,
-  PushReply,
-} from '../../../shared/sync/wire';
+import { DataSource, type EntityManager } from 'typeorm';
+import { getDependencyIds } from '../../../shared/records/dependencies';
+import { withRecords } from '../../../shared/records/library';
+import { readChange } from '../../../shared/sync/acceptChange';
+import {
+  addRange,
+  type Cursor,
+  getPosition,
+  serializeCursor,
+} from '../../../shared/sync/cursor';
+import type { PushReply } from '../../../shared/sync/wire';
+import { detachExternalReferences } from '../../../shared/teams/externalReferences';
+import { forwardRowEdits } from '../../../shared/teams/privateCopies';
+import { applyServerEdit } from './applyServerEdit';
 import type { PushDto } from './dto/push.dto';
-import { type PlacedRecord, RecordsRepository } from './records.repository';
-import { SpacesService } from './spaces.service';
+import { LibraryLoader } from './library.loader';
+import { type AcceptedRecord, mergeChanges } from './mergeChanges';
+import { RecordsRepository } from './records.repository';
+import { RevocationsRepository } from './revocations.repository';
+import { type Reach, SpacesService } from './spaces.service';
 
 @Injectable()
 export class PushService {
@@ -17,59 +26,105 @@ export class PushService {
     private readonly dataSource: DataSource,
     private readonly spaces: SpacesService,
     private readonly records: RecordsRepository,
+    private readonly revocations: RevocationsRepository,
+    private readonly loader: LibraryLoader,
   ) {}
 
   async push(
     userId: string,
-    { device, since, changes: given }: PushDto,
+    { device, since, changes: inputs }: PushDto,
   ): Promise<PushReply> {
-    const changes = given.map(readChange);
+    const changes = inputs.map(readChange);
     const ids = changes.flatMap(change =>
       'record' in change ? change.record.id : [],
     );
 
     const reply = await this.dataSource.transaction(async db => {
-      const reach = await this.spaces.lock(db, userId);
+      const reach = await this.spaces.lockReach(db, userId);
       const cursor = this.spaces.resolveCursor(reach, since);
-      const found = new Map(
-        (await this.records.withIds(db, ids)).map(row => [row.record.id, row]),
-      );
-      const accepted = new Map<string, PlacedRecord>();
-      const now = Date.now();
+      const storedRows = await this.records.withIds(db, ids);
+      const { results, accepted, refusedCursorKeys } = mergeChanges(changes, {
+        userId,
+        device,
+        spaces: reach.spaces,
+        storedRows,
+      });
 
-      const decide = (change: Change): ChangeResult => {
-        const { id, teamId } = change.record;
-        const kept = accepted.get(id) ?? found.get(id);
-        const spaceId = kept?.spaceId ?? teamId ?? userId;
-        if (
-          teamId === userId ||
-          !reach.spaces.some(space => space.id === spaceId)
-        ) {
-          return { status: 403 };
-        }
-        const { result, keep } = acceptChange(kept, change, {
-          device,
-          now,
-          home: { ownerId: userId, teamId },
-        });
-        if (keep) {
-          accepted.set(id, { ...keep, spaceId });
-        }
-        return result;
-      };
+      const corrections = [
+        ...(await this.correctTeamRecords(db, reach, accepted)),
+        ...(await this.correctPrivateRecords(db, reach, cursor, accepted)),
+      ];
+      for (const { row, record } of corrections) {
+        row.record = record;
+        results[row.resultIndex] = { status: 200, record };
+      }
+      const writtenRanges = await this.records.save(db, reach.spaces, accepted);
 
-      const results = changes.map(change =>
-        'record' in change ? decide(change) : change,
+      // The next pull skips what `results` carry, and restarts any space that refused an edit.
+      const ranges = cursor.ranges.filter(
+        range => !refusedCursorKeys.has(range.spaceKey),
       );
-      const writtenRanges = await this.records.save(db, reach.spaces, [
-        ...accepted.values(),
-      ]);
-      // The results carry these records, so the next pull can skip them.
       return {
         results,
-        cursor: serializeCursor(writtenRanges.reduce(addRange, cursor)),
+        cursor: serializeCursor(
+          writtenRanges.reduce(addRange, { ...cursor, ranges }),
+        ),
       };
     });
     return { ...reply, time: Date.now() };
+  }
+
+  private async correctTeamRecords(
+    db: EntityManager,
+    { spaces }: Reach,
+    accepted: AcceptedRecord[],
+  ) {
+    const teamRows = accepted.filter(row => row.record.teamId !== null);
+    if (teamRows.length === 0) {
+      return [];
+    }
+    const records = accepted.map(row => row.record);
+    const stored = await this.loader.loadWithDependencies(
+      db,
+      spaces,
+      records.flatMap(getDependencyIds),
+    );
+    const library = withRecords(stored.library, records);
+    return teamRows.map(row => ({
+      row,
+      record: applyServerEdit({
+        before: row.record,
+        after: detachExternalReferences(row.record, library),
+      }),
+    }));
+  }
+
+  /** Handles edits that the phone made before pulling a revocation. */
+  private async correctPrivateRecords(
+    db: EntityManager,
+    { spaces: [space] }: Reach,
+    cursor: Cursor,
+    accepted: AcceptedRecord[],
+  ) {
+    const rows = accepted.filter(
+      ({ spaceId, record }) =>
+        spaceId === space.id &&
+        record.version > 1 &&
+        ['list', 'event'].includes(record.entity),
+    );
+    if (rows.length === 0) {
+      return [];
+    }
+    const unread = await this.revocations.findInRange(
+      db,
+      space.id,
+      getPosition(cursor, space.cursorKey),
+      space.counter,
+    );
+    const copyScopes = unread.map(revocation => revocation.copyScope);
+    return rows.map(row => ({
+      row,
+      record: forwardRowEdits(row.record, row.editedPaths, copyScopes),
+    }));
   }
 }

@@ -37,6 +37,12 @@ export class RecordsRepository {
     );
   }
 
+  findInSpaces(db: EntityManager, spaceIds: string[]) {
+    return this.read(db, this.fromEachTable('WHERE space_id = ANY($1)'), [
+      spaceIds,
+    ]);
+  }
+
   changedAfter(db: EntityManager, spaceId: string, seq: number, limit: number) {
     const page = 'ORDER BY seq LIMIT $3';
     const rows = this.fromEachTable(`WHERE space_id = $1 AND seq > $2 ${page}`);

@@ -14,7 +14,10 @@ import { SYNC_LIMITS } from '../../../../shared/sync/wire';
 import { routeOf } from '../routeOf';
 
 const FORM_BYTES = 4 * 1024;
-const LARGER_BODIES = new Map([['/sync', SYNC_LIMITS.bodyBytes]]);
+const LARGER_BODIES = new Map([
+  ['/sync', SYNC_LIMITS.bodyBytes],
+  ['/teams/:id/records', 512 * 1024],
+]);
 const NOT_AN_OBJECT = 'The request’s body must be a JSON object.';
 
 async function readBody(request: Request, response: Response) {

@@ -1,7 +1,9 @@
 import { CreateAccounts1767225600000 } from './1767225600000-CreateAccounts';
 import { CreateRecords1767225700000 } from './1767225700000-CreateRecords';
+import { CreateTeams1767225800000 } from './1767225800000-CreateTeams';
 
 export const migrations = [
   CreateAccounts1767225600000,
   CreateRecords1767225700000,
+  CreateTeams1767225800000,
 ];

@@ -4,7 +4,9 @@ import type {
   ChangeResult,
   PullReply,
   PushReply,
+  Revocation,
 } from '../../../../shared/sync/wire';
+import { TeamDto } from '../../teams/dto/replies.dto';
 import { ProfileDto } from '../../users/dto/profile.dto';
 import { CHANGE_RESULT, RECORD } from './schemas';
 
@@ -25,9 +27,31 @@ export class PushReplyDto extends SyncReplyDto implements PushReply {
   results!: ChangeResult[];
 }
 
+class RevocationDto implements Revocation {
+  @ApiProperty()
+  teamId!: string;
+
+  @ApiProperty({
+    description: 'The scope from which the ids of private copies are derived.',
+  })
+  copyScope!: string;
+
+  @ApiProperty({
+    type: [String],
+    description: 'The records that the caller contributed.',
+  })
+  recordIds!: string[];
+}
+
 export class PullReplyDto extends SyncReplyDto implements PullReply {
   @ApiProperty()
   profile!: ProfileDto;
+
+  @ApiProperty({ type: [TeamDto] })
+  teams!: TeamDto[];
+
+  @ApiProperty({ type: [RevocationDto] })
+  revocations!: RevocationDto[];
 
   @ApiProperty({ type: 'array', items: RECORD })
   records!: BarRecord[];

@@ -1,0 +1,42 @@
+import { Injectable } from '@nestjs/common';
+import { Between, type EntityManager } from 'typeorm';
+import type { Revocation } from '../../../shared/sync/wire';
+import { RevocationEntity } from './entities/revocation.entity';
+import { Space } from './entities/space.entity';
+import type { SpaceAccess } from './spaces.service';
+
+@Injectable()
+export class RevocationsRepository {
+  /** `space` must be locked. */
+  async addRevocation(
+    db: EntityManager,
+    space: SpaceAccess,
+    revocation: Revocation,
+  ) {
+    const seq = String(++space.counter);
+    await db.insert(RevocationEntity, {
+      ...revocation,
+      spaceId: space.id,
+      seq,
+    });
+    await db.update(Space, space.id, { counter: seq });
+  }
+
+  /** Those with a sequence number above `start`, up to and including `end`. */
+  async findInRange(
+    db: EntityManager,
+    spaceId: string,
+    start: number,
+    end: number,
+  ): Promise<Revocation[]> {
+    const rows = await db.find(RevocationEntity, {
+      where: { spaceId, seq: Between(String(start + 1), String(end)) },
+      order: { seq: 'ASC' },
+    });
+    return rows.map(({ teamId, copyScope, recordIds }) => ({
+      teamId,
+      copyScope,
+      recordIds,
+    }));
+  }
+}
