@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SCREENS } from './navigation/screens';
+import { toRecipeDraft } from './shared/review/publishedDraft';
+import { BOULEVARDIER_SPEC } from './test/support/publishedSpecs';
 import { goTo, renderApp } from './test/support/renderApp';
 import { testDevice } from './test/support/testDevice';
 
@@ -39,6 +41,17 @@ const VISITS = [
     'JoinTeam',
     { token: 'token', server: 'https://other.example' },
     /another server/,
+  ],
+  ['Variations', undefined, 'No server is set up'],
+  [
+    'CompareVariation',
+    { recipeId: 'sample-negroni', spec: BOULEVARDIER_SPEC },
+    'Removed',
+  ],
+  [
+    'ReviewRecipe',
+    { draft: toRecipeDraft(BOULEVARDIER_SPEC), origin: 'variation' },
+    'Matched to “Bourbon”',
   ],
   ['Settings', undefined, 'Currency'],
 ];

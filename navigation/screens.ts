@@ -7,8 +7,10 @@ import { pantryRoutes } from '../screens/pantry/routes';
 import { prepRoutes } from '../screens/preps/routes';
 import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
 import { recipeRoutes } from '../screens/recipes/routes';
+import { reviewRoutes } from '../screens/review/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { teamRoutes } from '../screens/teams/routes';
+import { variationRoutes } from '../screens/variations/routes';
 import { LibraryTabsScreen } from './LibraryTabsScreen';
 
 export const SCREENS = {
@@ -24,4 +26,6 @@ export const SCREENS = {
   ...accountRoutes,
   ...teamRoutes,
   ...linkRoutes,
+  ...variationRoutes,
+  ...reviewRoutes,
 };

@@ -1,5 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PublishedSpec } from '../shared/api/variations';
+import type { Origin } from '../shared/records/enums';
+import type { IngredientChoice } from '../shared/review/ingredientChoice';
+import type { RecipeDraft } from '../shared/review/recipeDraft';
 
 export type LibraryTabs = {
   Recipes: undefined;
@@ -46,6 +50,14 @@ export type RootRoutes = {
   ScanCode: undefined;
   /** Without `recipeId`, searches the published specs. */
   Variations: { recipeId?: string } | undefined;
+  CompareVariation: { recipeId: string; spec: PublishedSpec };
+  ReviewRecipe: {
+    draft: RecipeDraft;
+    origin: Origin;
+    parentId?: string;
+    /** The entries of an `IngredientChoices` map, since route parameters must be serialisable. */
+    choiceEntries?: [string, IngredientChoice][];
+  };
 };
 
 export type RouteProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Martini from 'lucide-react-native/icons/martini';
@@ -23,6 +24,11 @@ export const LibraryHeader = memo(({ title }: { title: string }) => {
         label: 'New recipe',
         icon: Martini,
         onPress: () => navigate('RecipeEditor'),
+      },
+      {
+        label: 'Find a published spec',
+        icon: BookOpen,
+        onPress: () => navigate('Variations'),
       },
       {
         label: 'New prep',

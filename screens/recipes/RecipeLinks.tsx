@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
 import Globe from 'lucide-react-native/icons/globe';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState } from 'react';
@@ -10,12 +12,18 @@ import type { Recipe } from '../../shared/records/types';
 import { showFailure } from '../../stores/overlayStore';
 
 export function RecipeLinks({ recipe }: { recipe: Recipe }) {
+  const { navigate } = useNavigation();
   const { browser } = useDevice();
   const [listing, setListing] = useState(false);
   const { sourceUrl } = recipe;
   return (
     <>
       <RowCard>
+        <Row
+          title="Compare variations"
+          icon={GitCompare}
+          onPress={() => navigate('Variations', { recipeId: recipe.id })}
+        />
         <Row
           title="Add to list"
           icon={ListPlus}

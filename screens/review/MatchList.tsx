@@ -19,41 +19,49 @@ interface Props {
   header?: ReactElement;
 }
 
+type ItemProps = Pick<Props, 'choices' | 'onChange'> & {
+  ingredient: KeyedIngredient;
+};
+
+export function MatchListItem({ ingredient, choices, onChange }: ItemProps) {
+  const format = useFormat();
+  const { key, name, abv = '0' } = ingredient;
+  const record = findChosenRecord(choices.get(key) ?? null, useLibrary());
+  return (
+    <View className="gap-1.5 px-4 py-2">
+      <View className="flex-row items-baseline gap-2">
+        <Text variant="strong" className="shrink">
+          {name}
+        </Text>
+        {Number(abv) > 0 && (
+          <Text variant="caption">{format.percent(abv)}</Text>
+        )}
+      </View>
+      <MatchRow
+        ingredient={ingredient}
+        record={record}
+        matchedLabel={`Uses your ${record?.name}`}
+        onChange={choice => onChange(key, choice)}
+      />
+    </View>
+  );
+}
+
 /** Matches each distinct ingredient of an import once. It scrolls, so its parent must not. */
 export function MatchList({ ingredients, choices, onChange, header }: Props) {
-  const library = useLibrary();
-  const format = useFormat();
-
-  function renderItem({ item }: { item: KeyedIngredient }) {
-    const record = findChosenRecord(choices.get(item.key) ?? null, library);
-    return (
-      <View className="gap-1.5 px-4 py-2">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="strong" className="shrink">
-            {item.name}
-          </Text>
-          {Number(item.abv) > 0 && (
-            <Text variant="caption">{format.percent(item.abv ?? null)}</Text>
-          )}
-        </View>
-        <MatchRow
-          ingredient={item}
-          record={record}
-          matchedLabel={`Uses your ${record?.name}`}
-          onChange={choice => onChange(item.key, choice)}
-        />
-      </View>
-    );
-  }
-
   return (
     <FlashList
       data={ingredients}
-      extraData={choices}
       keyExtractor={item => item.key}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      renderItem={renderItem}
+      renderItem={({ item }) => (
+        <MatchListItem
+          ingredient={item}
+          choices={choices}
+          onChange={onChange}
+        />
+      )}
     />
   );
 }

@@ -5,11 +5,15 @@ import { Notice } from '../../components/Notice';
 import { SaveButton } from '../../components/SaveButton';
 import { Screen } from '../../components/Screen';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useLibrary';
 import type { Origin } from '../../shared/records/enums';
 import {
+  type IngredientChoices,
+  listDistinctIngredients,
+} from '../../shared/review/ingredientChoice';
+import {
+  applyChoices,
   createRecipeFromDraft,
-  matchDraftLines,
+  getDefaultChoices,
 } from '../../shared/review/matchDraft';
 import type { RecipeDraft } from '../../shared/review/recipeDraft';
 import { LiveFigures } from '../recipe-editor/LiveFigures';
@@ -23,8 +27,9 @@ interface Props {
   /** Read once, on mount. */
   draft: RecipeDraft;
   origin: Origin;
-  /** The recipe that `draft` is a variation of. Its ingredients are the preferred matches. */
   parentId?: string;
+  /** Matches made on an earlier screen. Defaults to the matcher's confident ones. */
+  initialChoices?: IngredientChoices;
   /** Rendered above the form, such as the scanned photo. */
   header?: ReactNode;
   reminder?: string;
@@ -36,18 +41,26 @@ export function RecipeReview({
   draft,
   origin,
   parentId,
+  initialChoices,
   header,
   reminder = 'Check the amounts and Pantry matches. It joins your Library when you save.',
   onSaved,
 }: Props) {
   const format = useFormat();
-  const matchIngredient = usePantryMatcher(useRecord('recipe', parentId));
+  const matchIngredient = usePantryMatcher();
   const [{ recipe, matchedLines }] = useState(() => ({
     recipe: createRecipeFromDraft(draft, {
       origin,
       parentId: parentId ?? null,
     }),
-    matchedLines: matchDraftLines(draft.lines, matchIngredient),
+    matchedLines: applyChoices(
+      draft.lines,
+      initialChoices ??
+        getDefaultChoices(
+          listDistinctIngredients(draft.lines),
+          matchIngredient,
+        ),
+    ),
   }));
   const { form, save } = useRecipeForm(recipe, {
     lines: matchedLines.map(matched => toLineValues(matched, format)),

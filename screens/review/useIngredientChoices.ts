@@ -1,28 +1,26 @@
 import { useCallback, useMemo, useState } from 'react';
-import {
-  type IngredientChoice,
-  type IngredientChoices,
-  type KeyedIngredient,
-  toChoice,
+import type { Recipe } from '../../shared/records/types';
+import type {
+  IngredientChoice,
+  IngredientChoices,
+  KeyedIngredient,
 } from '../../shared/review/ingredientChoice';
+import { getDefaultChoices } from '../../shared/review/matchDraft';
 import { usePantryMatcher } from './usePantryMatcher';
 
 /**
  * The state behind `MatchList`: the matcher's confident matches, overridden by the user's selections.
  * `ingredients` must be referentially stable between renders.
  */
-export function useIngredientChoices(ingredients: readonly KeyedIngredient[]) {
-  const matchIngredient = usePantryMatcher();
+export function useIngredientChoices(
+  ingredients: readonly KeyedIngredient[],
+  parent?: Recipe,
+) {
+  const matchIngredient = usePantryMatcher(parent);
   const [overrides, setOverrides] = useState<IngredientChoices>(new Map());
 
   const defaults = useMemo(
-    () =>
-      new Map(
-        ingredients.map(ingredient => [
-          ingredient.key,
-          toChoice(matchIngredient(ingredient).confident),
-        ]),
-      ),
+    () => getDefaultChoices(ingredients, matchIngredient),
     [ingredients, matchIngredient],
   );
   const choices: IngredientChoices = useMemo(

@@ -1,6 +1,12 @@
 import { draftRecipe, newRowId } from '../records/drafts';
 import type { Line, Recipe } from '../records/types';
-import { toChoice, toLineSource } from './ingredientChoice';
+import {
+  type IngredientChoices,
+  type KeyedIngredient,
+  getIngredientKey,
+  toChoice,
+  toLineSource,
+} from './ingredientChoice';
 import type { PantryMatcher } from './pantryMatcher';
 import type { DraftLine, RecipeDraft } from './recipeDraft';
 
@@ -10,10 +16,22 @@ export interface MatchedLine {
   line: Omit<Line, 'amount' | 'unit'>;
 }
 
-/** Links each line to its confident match. The other lines become free text. */
-export function matchDraftLines(
-  lines: readonly DraftLine[],
+/** Each ingredient's confident match, or null. */
+export const getDefaultChoices = (
+  ingredients: readonly KeyedIngredient[],
   matchIngredient: PantryMatcher,
+): IngredientChoices =>
+  new Map(
+    ingredients.map(ingredient => [
+      ingredient.key,
+      toChoice(matchIngredient(ingredient).confident),
+    ]),
+  );
+
+/** `choices` is keyed by `getIngredientKey`. A line without a choice becomes free text. */
+export function applyChoices(
+  lines: readonly DraftLine[],
+  choices: IngredientChoices,
 ): MatchedLine[] {
   return lines.map((source, order) => ({
     source,
@@ -21,10 +39,16 @@ export function matchDraftLines(
       id: newRowId(),
       order,
       ...(source.atService && { atService: true }),
-      ...toLineSource(source, toChoice(matchIngredient(source).confident)),
+      ...toLineSource(source, choices.get(getIngredientKey(source)) ?? null),
     },
   }));
 }
+
+/** Omits the lines whose amount is null. */
+export const listMeasuredLines = (lines: readonly MatchedLine[]): Line[] =>
+  lines.flatMap(({ line, source: { amount, unit } }) =>
+    amount === null ? [] : [{ ...line, amount, unit }],
+  );
 
 /** A new private recipe with every field of `draft` except its lines. */
 export function createRecipeFromDraft(

@@ -1,0 +1,3 @@
+import { ReviewRecipeScreen } from './ReviewRecipeScreen';
+
+export const reviewRoutes = { ReviewRecipe: ReviewRecipeScreen };

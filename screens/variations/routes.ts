@@ -1,0 +1,7 @@
+import { CompareScreen } from './CompareScreen';
+import { VariationsScreen } from './VariationsScreen';
+
+export const variationRoutes = {
+  Variations: VariationsScreen,
+  CompareVariation: CompareScreen,
+};
