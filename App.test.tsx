@@ -34,6 +34,7 @@ const VISITS = [
   ['Profile', undefined, 'Your name'],
   ['DeleteAccount', undefined, 'Delete for good'],
   ['Attention', undefined, 'All clear'],
+  ['MyLinks', undefined, 'Sign in to see your links'],
   ['ScanCode', undefined, 'Or paste a link'],
   ['Teams', undefined, 'Sign in to use teams'],
   ['Team', { teamId: 'unknown-team' }, 'This team is gone'],

@@ -11,7 +11,7 @@ export function useRecipeBook() {
   const teams = useTeams();
 
   /** Each spec is costed in its team's or the user's currency, unless `currency` is given. */
-  function offerBook(book: Book, currency?: string) {
+  function getBookOptions(book: Book, currency?: string) {
     const canSeeCosts = book.recipes.some(
       recipe => getAccess(recipe.teamId, teams).canSeeCosts,
     );
@@ -19,7 +19,7 @@ export function useRecipeBook() {
       exportPdf(context =>
         recipeBook(book, { ...context, withCosts }, { teams, currency }),
       );
-    showMenu('Recipe book', [
+    return [
       {
         label: 'Export recipe book',
         detail: 'A PDF of the specs and their preps, with no costs',
@@ -32,8 +32,11 @@ export function useRecipeBook() {
         icon: Coins,
         onPress: () => print(true),
       },
-    ]);
+    ];
   }
 
-  return { offerBook, exporting };
+  const offerBook = (book: Book, currency?: string) =>
+    showMenu('Recipe book', getBookOptions(book, currency));
+
+  return { getBookOptions, offerBook, exporting };
 }

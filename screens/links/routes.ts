@@ -1,3 +1,4 @@
+import { MyLinksScreen } from './MyLinksScreen';
 import { ScanCodeScreen } from './ScanCodeScreen';
 
-export const linkRoutes = { ScanCode: ScanCodeScreen };
+export const linkRoutes = { MyLinks: MyLinksScreen, ScanCode: ScanCodeScreen };

@@ -30,6 +30,7 @@ import {
 } from './ExportButtons';
 import { KIND_ICONS } from './kindIcons';
 import { ListContents } from './ListContents';
+import { ShareListButton } from './ShareListButton';
 
 function MoreActions({ list, onAdd }: { list: DrinkList; onAdd(): void }) {
   const { goBack, navigate } = useNavigation();
@@ -101,6 +102,9 @@ function OpenList({ list }: { list: DrinkList }) {
               label="Reorder or remove drinks"
               onPress={() => navigate('ArrangeList', { listId })}
             />
+          )}
+          {(canEdit || drinks.length > 0) && (
+            <ShareListButton list={list} drinks={drinks} />
           )}
           {canEdit && (
             <IconButton

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Link from 'lucide-react-native/icons/link';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Button } from '../../components/Button';
@@ -52,6 +53,14 @@ export function AccountSection() {
           />
         )}
         <SyncRow />
+        {signedIn && (
+          <Row
+            icon={Link}
+            title="Your links"
+            detail="See or revoke what you have shared"
+            onPress={() => navigate('MyLinks')}
+          />
+        )}
         {!!localWork && (
           <Row
             icon={FolderInput}
