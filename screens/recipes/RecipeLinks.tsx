@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import GitBranch from 'lucide-react-native/icons/git-branch';
 import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
 import Globe from 'lucide-react-native/icons/globe';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -8,11 +9,13 @@ import { RowCard } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useRecord } from '../../hooks/useLibrary';
 import type { Recipe } from '../../shared/records/types';
 import { showFailure } from '../../stores/overlayStore';
 
 export function RecipeLinks({ recipe }: { recipe: Recipe }) {
-  const { navigate } = useNavigation();
+  const { navigate, dispatch } = useNavigation();
+  const parent = useRecord('recipe', recipe.parentId ?? undefined);
   const { browser } = useDevice();
   const [listing, setListing] = useState(false);
   const { sourceUrl } = recipe;
@@ -29,6 +32,15 @@ export function RecipeLinks({ recipe }: { recipe: Recipe }) {
           icon={ListPlus}
           onPress={() => setListing(true)}
         />
+        {parent && recipe.origin === 'variation' && (
+          <Row
+            title={`Variation of ${parent.name}`}
+            icon={GitBranch}
+            onPress={() =>
+              dispatch(StackActions.push('Recipe', { recipeId: parent.id }))
+            }
+          />
+        )}
         {sourceUrl !== null && (
           <Row
             role="link"

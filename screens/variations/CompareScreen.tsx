@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useAccess } from '../../hooks/useAccess';
 import { useCosting } from '../../hooks/useCosting';
 import { useFormat } from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import type { PublishedSpec } from '../../shared/api/variations';
 import type { Recipe } from '../../shared/records/types';

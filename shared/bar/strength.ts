@@ -31,7 +31,11 @@ interface Reading {
 
 const ALCOHOL_FREE_BELOW = 0.5;
 const SOFT: readonly Category[] = ['juice', 'mixer', 'syrup'];
-const ALCOHOLIC: readonly Category[] = ['spirit', 'liqueur', 'wine'];
+export const ALCOHOLIC_CATEGORIES: readonly Category[] = [
+  'spirit',
+  'liqueur',
+  'wine',
+];
 
 /** What a new product starts with; null is unknown. */
 export const defaultAbv = (category: Category) =>
@@ -89,7 +93,7 @@ function readIngredient(part: Part): Reading {
 const holdsAlcohol = ({ ingredient }: Part, abv: number | null) =>
   abv === null
     ? ingredient?.entity === 'product' &&
-      ALCOHOLIC.includes(ingredient.category)
+      ALCOHOLIC_CATEGORIES.includes(ingredient.category)
     : abv > 0;
 
 function readPart(part: Part): Reading {

@@ -1,7 +1,7 @@
 import { blendOf } from '../bar/blend';
 import { type Ingredient, lineName } from '../bar/ingredients';
 import { memoByIdentity } from '../bar/memo';
-import { prepStrength } from '../bar/strength';
+import { ALCOHOLIC_CATEGORIES, prepStrength } from '../bar/strength';
 import { measuredAmount } from '../bar/units';
 import { ALCOHOL_FREE, identifyIngredient } from '../ingredients/identify';
 import type { Library, Prep, Product } from '../records/types';
@@ -12,22 +12,32 @@ import { type ParsedName, parseIngredientName } from './parseIngredientName';
 export interface IngredientProfile extends ParsedName {
   /** The stated ABV, or else the typical one. Null when neither is known. */
   abv: number | null;
+  /** Null when unknown. */
+  isAlcoholic: boolean | null;
 }
 
 /** Alcohol-free products are labelled "0.5%", so the limit is inclusive. */
 const MAX_ALCOHOL_FREE_ABV = 0.5;
 const MIN_RICH_SYRUP_RATIO = 1.5;
+/** At most two whole digits, which excludes "100% agave". */
+const PERCENTAGE = /(?:^|[\s(])(\d{1,2}(?:[.,]\d+)?)\s?%/;
+
+function inferAbv(name: string, { generic }: ParsedName): number | null {
+  const percentage = PERCENTAGE.exec(name)?.[1];
+  if (percentage && generic && generic.abv > 0) {
+    return Number(percentage.replace(',', '.'));
+  }
+  return ALCOHOL_FREE.test(name) ? 0 : (generic?.abv ?? null);
+}
 
 function createProfile(
   name: string,
   statedAbv: string | null | undefined,
   parsedName = parseIngredientName(name),
 ): IngredientProfile {
-  const typicalAbv = ALCOHOL_FREE.test(name) ? 0 : parsedName.generic?.abv;
-  return {
-    ...parsedName,
-    abv: statedAbv ? Number(statedAbv) : (typicalAbv ?? null),
-  };
+  const abv = statedAbv ? Number(statedAbv) : inferAbv(name, parsedName);
+  const isAlcoholic = abv === null ? null : abv > MAX_ALCOHOL_FREE_ABV;
+  return { ...parsedName, abv, isAlcoholic };
 }
 
 /** Identifies a prep of only sugar and water by its ratio, whatever its name. */
@@ -54,9 +64,12 @@ function identifySugarSyrup({ lines }: Prep, library: Library) {
   );
 }
 
-const getProductProfile = memoByIdentity(({ name, abv }: Product) =>
-  createProfile(name, abv),
-);
+const getProductProfile = memoByIdentity(({ name, abv, category }: Product) => {
+  const profile = createProfile(name, abv);
+  return profile.abv === null && ALCOHOLIC_CATEGORIES.includes(category)
+    ? { ...profile, isAlcoholic: true }
+    : profile;
+});
 
 const parsePrepName = memoByIdentity(({ name }: Prep) =>
   parseIngredientName(name),
@@ -85,12 +98,10 @@ export function getRecordProfile(
 }
 
 /** True when one is known to be alcohol-free and the other to contain alcohol. */
-export function hasAlcoholConflict(a: IngredientProfile, b: IngredientProfile) {
-  if (a.abv === null || b.abv === null) {
-    return false;
-  }
-  return (
-    Math.min(a.abv, b.abv) <= MAX_ALCOHOL_FREE_ABV &&
-    Math.max(a.abv, b.abv) > MAX_ALCOHOL_FREE_ABV
-  );
-}
+export const hasAlcoholConflict = (
+  a: IngredientProfile,
+  b: IngredientProfile,
+) =>
+  a.isAlcoholic !== null &&
+  b.isAlcoholic !== null &&
+  a.isAlcoholic !== b.isAlcoholic;

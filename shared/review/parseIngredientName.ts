@@ -4,7 +4,7 @@ import { tokenizeText } from '../ingredients/tokenize';
 import type { GenericIngredient } from '../ingredients/vocabulary';
 
 export interface ParsedName {
-  /** Distinct, without sizes, percentages or stop words. */
+  /** Distinct, without the size, the ABV or stop words. */
   tokens: readonly string[];
   generic: GenericIngredient | null;
   hasBrand: boolean;
@@ -12,8 +12,9 @@ export interface ParsedName {
   unknownTokens: readonly string[];
 }
 
-const SIZE_OR_PERCENTAGE =
-  /\b(\d+\s?[x×]\s?)?\d+([.,]\d+)?\s?((ml|cl|l|ltr|litre|liter|oz|g|kg)\b|%)/gi;
+const SIZE =
+  /\b(\d+\s?[x×]\s?)?\d+([.,]\d+)?\s?(ml|cl|l|ltr|litre|liter|oz|g|kg)\b/gi;
+const PERCENTAGE = /\b\d+([.,]\d+)?\s?%/g;
 const AGE_STATEMENT = /^[1-9]\d?(yo|yr)?$/;
 
 const STOP_WORDS = new Set(
@@ -44,7 +45,7 @@ const getTermTokens = memoByIdentity((generic: GenericIngredient) => ({
 }));
 
 export function extractTokens(name: string): string[] {
-  const tokens = tokenizeText(name.replace(SIZE_OR_PERCENTAGE, ' ')).filter(
+  const tokens = tokenizeText(name.replace(SIZE, ' ')).filter(
     token => !STOP_WORDS.has(token),
   );
   return tokens.length > 0 ? [...new Set(tokens)] : [name.trim().toLowerCase()];
@@ -54,7 +55,11 @@ export function parseIngredientName(
   name: string,
   generic = identifyIngredient(name),
 ): ParsedName {
-  const tokens = extractTokens(name);
+  // In a non-alcoholic ingredient, a percentage is a concentration: "Saline 20%".
+  const isPercentageAbv = !!generic && generic.abv > 0;
+  const tokens = extractTokens(
+    isPercentageAbv ? name.replace(PERCENTAGE, ' ') : name,
+  );
   if (!generic) {
     return { tokens, generic, hasBrand: false, unknownTokens: tokens };
   }
