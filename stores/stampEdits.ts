@@ -37,7 +37,11 @@ export function stampEdits(
   for (const edit of edits) {
     const { entity, id, name } = edit.after;
     const stored = contents.library[entity].get(id);
-    const applied = applyEdit(saved.get(id)?.after ?? stored, edit, stamp);
+    const applied = applyEdit(
+      saved.get(id)?.after ?? stored,
+      edit,
+      edit.stamp ?? stamp,
+    );
     if (applied.paths.length === 0) {
       continue;
     }

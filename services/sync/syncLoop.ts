@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Profile } from '../../shared/api/account';
 import { messageOf } from '../../shared/api/failure';
 import type { NetworkState } from '../device/types';
+import { createLinkRefresher } from './linkRefresher';
 import type { SyncJob } from './syncJob';
 import { syncOnce } from './syncOnce';
 import type { SyncStatus } from './types';
@@ -30,6 +31,7 @@ export function createSyncLoop({ store, api, network, onProfile }: Options) {
     problem: null,
     syncedAt: null,
   }));
+  const linkRefresher = createLinkRefresher(store);
   let life: AbortController | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let online = true;
@@ -71,6 +73,7 @@ export function createSyncLoop({ store, api, network, onProfile }: Options) {
         editedMeanwhile || inFront,
       );
       onProfile?.(profile);
+      linkRefresher.refreshDueLinks(profile.id, life?.signal);
     } catch (error) {
       status.setState({
         phase: online ? 'failed' : 'offline',
@@ -100,7 +103,11 @@ export function createSyncLoop({ store, api, network, onProfile }: Options) {
 
   return {
     status,
-    syncNow,
+
+    syncNow() {
+      linkRefresher.markAllDue();
+      return syncNow();
+    },
 
     setActive(active: boolean) {
       inFront = active;

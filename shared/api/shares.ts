@@ -15,12 +15,19 @@ export const SHARE_LIMITS = {
 
 export const SHARE_UNAVAILABLE_MESSAGE = 'This share is no longer available';
 
-export interface CreateShareRequest {
-  targetType: ShareTargetType;
-  targetId: string;
-  /** ISO 8601, in the future. Without it the link lasts until it is revoked. */
-  expiresAt?: string | null;
-}
+export const createShareSchema = z.object({
+  targetType: z.enum(SHARE_TARGET_TYPES, 'Share a recipe or a list'),
+  targetId: field.id,
+  /** Without it the link lasts until it is revoked. */
+  expiresAt: z.iso
+    .datetime({ offset: true, error: 'Send an ISO 8601 date and time' })
+    .refine(
+      value => Date.parse(value) > Date.now(),
+      'Pick a time in the future',
+    )
+    .nullish(),
+});
+export type CreateShareRequest = z.infer<typeof createShareSchema>;
 
 /** The reply to `POST /shares`, and one element of the reply to `GET /shares`. */
 export interface ShareLink {

@@ -1,3 +1,4 @@
+import { getFollowedUrl } from '../links/following';
 import { type Edit, change } from '../records/edits';
 import { liveByName } from '../records/names';
 import type {
@@ -110,6 +111,8 @@ export function mergeProducts(
     ),
     ...usersOf(products, library)
       .filter(user => canCascade(merged, user))
+      // An edit would stop a copy following its link. Its lines resolve through `mergedInto`.
+      .filter(user => !getFollowedUrl(user))
       .flatMap(user => repointLines(user, merge)),
     ...repointStock(merge),
   ];

@@ -7,6 +7,8 @@ import type { BarRecord } from './types';
 export interface Edit {
   before: BarRecord | null;
   after: BarRecord;
+  /** Replaces the commit's stamp. Only updates from a share link set it. */
+  stamp?: string;
 }
 
 export const add = (record: BarRecord): Edit => ({

@@ -30,6 +30,18 @@ const common = {
 const removed = <Row extends z.ZodType<{ id: string }>>(row: Row) =>
   field.rows(row, LIMITS.listEntries * 2).optional();
 
+/** On a copy that was imported from a share link. See shared/links/following.ts. */
+const sourceLink = z
+  .object({
+    /** Null once the link has ended. */
+    url: field.webAddress.nullable(),
+    /** Counts the updates taken from the source. */
+    revision: z.int().min(1),
+    /** Lines that arrived as free text. Matching one to the Pantry is not a change of spec. */
+    unmatchedLineIds: z.array(field.id).max(LIMITS.listEntries * 2),
+  })
+  .optional();
+
 /** Names one of a product, a prep or free text. Only free text has its own `abv` and `allergens`. */
 export const lineSchema = z
   .object({
@@ -89,6 +101,7 @@ export const prepSchema = z.object({
   /** A strength that the user entered; null works it out from the lines. */
   abv: field.percent.nullable(),
   removed: z.object({ lines: removed(lineSchema) }).optional(),
+  sourceLink,
 });
 
 export const recipeSchema = z.object({
@@ -107,6 +120,7 @@ export const recipeSchema = z.object({
   parentId: field.id.nullable(),
   lines: field.rows(lineSchema, LIMITS.lines),
   removed: z.object({ lines: removed(lineSchema) }).optional(),
+  sourceLink,
 });
 
 /** Its id is the recipe's, so two people who add the same drink make one entry. */
@@ -126,6 +140,7 @@ export const listSchema = z.object({
     .nullable(),
   entries: field.rows(entrySchema, LIMITS.listEntries),
   removed: z.object({ entries: removed(entrySchema) }).optional(),
+  sourceLink,
 });
 
 const expenseSchema = z.object({

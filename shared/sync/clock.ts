@@ -21,6 +21,9 @@ export const makeStamp = (time: number, counter: number, device: string) =>
 export const timeOf = (stamp: string) =>
   parseInt(stamp.slice(0, TIME_DIGITS), 36);
 
+export const replaceDevice = (stamp: string, device: string) =>
+  stamp.slice(0, TIME_DIGITS + COUNTER_DIGITS) + device;
+
 /** A stamp for now that is later than `previous`, whatever the clock says. */
 export function stampAfter(
   previous: string,

@@ -56,6 +56,7 @@ export const LAYOUTS: Record<Entity, Layout> = {
       'containerMl',
       'shelfLifeDays',
       'abv',
+      'sourceLink',
     ),
     tables: { lines: LINE },
   },
@@ -72,11 +73,19 @@ export const LAYOUTS: Record<Entity, Layout> = {
       'origin',
       'sourceUrl',
       'parentId',
+      'sourceLink',
     ),
     tables: { lines: LINE },
   },
   list: {
-    groups: each('deleted', 'name', 'kind', 'currency', 'targetPourCostPct'),
+    groups: each(
+      'deleted',
+      'name',
+      'kind',
+      'currency',
+      'targetPourCostPct',
+      'sourceLink',
+    ),
     tables: { entries: each('order', 'price') },
   },
   event: {

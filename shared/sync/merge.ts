@@ -1,3 +1,4 @@
+import { revertConcurrentUpdates } from '../links/following';
 import type { BarRecord } from '../records/types';
 import { WHOLE_RECORD } from './applyEdit';
 import { cellsOf, fromCells } from './cells';
@@ -16,9 +17,9 @@ export function mergeChange(
   { record, paths }: Change,
   applied = 0,
 ): BarRecord {
-  const cells = cellsOf(base);
+  const cells = cellsOf(revertConcurrentUpdates(base, record));
   let won = false;
-  for (const [path, cell] of cellsOf(record)) {
+  for (const [path, cell] of cellsOf(revertConcurrentUpdates(record, base))) {
     const held = cells.get(path);
     const isNew = (paths[path] ?? paths[WHOLE_RECORD] ?? 0) > applied;
     // A row that `base` has never seen is taken whole.
