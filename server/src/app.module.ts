@@ -13,6 +13,7 @@ import { MAILER, type Mailer } from './mail/mailer';
 import { type ServerSettings, SETTINGS } from './settings';
 import { SyncModule } from './sync/sync.module';
 import { TeamsModule } from './teams/teams.module';
+import { VariationsModule } from './variations/variations.module';
 
 export interface AppParts {
   settings: ServerSettings;
@@ -26,6 +27,7 @@ export interface AppParts {
     AccountModule,
     SyncModule,
     TeamsModule,
+    VariationsModule,
     HealthModule,
   ],
   providers: [

@@ -42,6 +42,8 @@ export interface PublishedLine {
   /** Typical for the ingredient, not stated by the source. Absent when unknown. */
   abv?: number;
   allergens?: Allergen[];
+  /** The source marks the ingredient as optional. */
+  isOptional?: boolean;
 }
 
 /** One serve. The measures are the source's; the family, glass, technique and dilution are labels. */

@@ -49,13 +49,13 @@ Orange soda | | 0
 Cream soda | | 0
 Root beer | | 0
 Coconut water | | 0
+Hot water | | 0 | boiling water
 Coffee | | 0 | cold brew
 Espresso | Coffee | 0
 `;
 
 export const GROCERIES = `
 Water | | 0
-Hot water | Water | 0 | boiling water
 Sugar | | 0
 Sugar cube | Sugar | 0 | sugar cubes
 Vanilla sugar | Sugar | 0
@@ -90,6 +90,7 @@ Cocktail cherry | | 0 | cherry, cherries, maraschino cherry, maraschino cherries
 Blackberries | | 0 | blackberry
 Strawberries | | 0 | strawberry
 Raspberries | | 0 | raspberry
+Grapes | | 0 | grape
 Cucumber | | 0
 Ginger slice | | 0 | ginger
 Chilli slice | | 0 | chilli, chili

@@ -25,7 +25,7 @@ Tequila | | 40 | | patron, don julio, olmeca, altos, espolon, el jimador, herrad
 Blanco tequila | Tequila | 40 | silver tequila, plata tequila, white tequila | patron silver, don julio blanco, altos plata, espolon blanco, ocho blanco
 Reposado tequila | Tequila | 40 | reposado
 Añejo tequila | Tequila | 40
-Mezcal | Tequila | 45 | mescal, espadin | del maguey, montelobos, ilegal
+Mezcal | | 45 | mescal, espadin | del maguey, montelobos, ilegal
 Whiskey | | 40
 Bourbon | Whiskey | 45 | bourbon whiskey, tennessee whiskey | buffalo trace, makers mark, woodford, bulleit, wild turkey, four roses, jim beam, evan williams, elijah craig, knob creek, jack daniels, old forester
 Rye whiskey | Whiskey | 45 | rye | rittenhouse, overholt, whistlepig

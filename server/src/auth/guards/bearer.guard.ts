@@ -6,6 +6,7 @@ import {
 import { Reflector } from '@nestjs/core';
 import type { Request, Response } from 'express';
 import passport from 'passport';
+import { IS_AUTH_OPTIONAL } from '../decorators/optional-auth.decorator';
 import { OPEN_TO_ALL } from '../decorators/public.decorator';
 import { SessionsService } from '../sessions.service';
 import { SignedOutException } from '../signed-out.exception';
@@ -22,13 +23,17 @@ export class BearerGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext) {
-    const open = this.reflector.getAllAndOverride<boolean>(OPEN_TO_ALL, [
-      context.getHandler(),
-      context.getClass(),
-    ]);
-    if (!open) {
-      const http = context.switchToHttp();
-      const request = http.getRequest<Request>();
+    const hasMetadata = (key: symbol) =>
+      this.reflector.getAllAndOverride<boolean>(key, [
+        context.getHandler(),
+        context.getClass(),
+      ]);
+    const http = context.switchToHttp();
+    const request = http.getRequest<Request>();
+    const isAnonymous =
+      hasMetadata(OPEN_TO_ALL) ||
+      (hasMetadata(IS_AUTH_OPTIONAL) && !request.headers.authorization);
+    if (!isAnonymous) {
       Object.assign(request, await this.identify(request, http.getResponse()));
     }
     return true;
