@@ -7,6 +7,12 @@ import { testDevice } from './test/support/testDevice';
 
 jest.useFakeTimers();
 
+jest
+  .spyOn(globalThis, 'fetch')
+  .mockRejectedValue(new TypeError('Network request failed'));
+
+const SHARE_LINK = { token: 'abc', server: 'https://bar.example' };
+
 /** Each route, its parameters, and something that only it shows. */
 const VISITS = [
   ['Library', { screen: 'Recipes' }, 'Daiquiri'],
@@ -35,6 +41,8 @@ const VISITS = [
   ['DeleteAccount', undefined, 'Delete for good'],
   ['Attention', undefined, 'All clear'],
   ['MyLinks', undefined, 'Sign in to see your links'],
+  ['SharedLink', SHARE_LINK, /This link is from bar.example/],
+  ['ImportLink', SHARE_LINK, 'Couldn’t load this share'],
   ['ScanCode', undefined, 'Or paste a link'],
   ['Teams', undefined, 'Sign in to use teams'],
   ['Team', { teamId: 'unknown-team' }, 'This team is gone'],

@@ -6,6 +6,7 @@ import { useCurrentTeamId } from '../hooks/useSaveRecord';
 import type { BarRecord } from '../shared/records/types';
 import { Button } from './Button';
 import { Fieldset } from './Fieldset';
+import { FollowedCopyNotice } from './links/FollowedCopyNotice';
 import { SaveCopyPrompt } from './SaveCopyPrompt';
 import { Screen } from './Screen';
 import { TeamBadge } from './TeamBadge';
@@ -44,6 +45,7 @@ export function RecordEditorScreen<R extends BarRecord>({
         }
       >
         <TeamBadge teamId={teamId} />
+        <FollowedCopyNotice record={record} />
         <Fieldset readOnly={!canEdit}>{children}</Fieldset>
       </Screen>
     </EditedTeamContext>

@@ -46,6 +46,7 @@ export type RootRoutes = {
   Team: { teamId: string };
   JoinTeam: LinkParams;
   SharedLink: LinkParams;
+  ImportLink: LinkParams;
   MyLinks: undefined;
   ScanCode: undefined;
   /** Without `recipeId`, searches the published specs. */

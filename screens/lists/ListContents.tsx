@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Hairline } from '../../components/Card';
+import { FollowedCopyNotice } from '../../components/links/FollowedCopyNotice';
 import { RecipeRow } from '../../components/RecipeRow';
 import { TeamBadge } from '../../components/TeamBadge';
 import { Text } from '../../components/Text';
@@ -31,12 +32,15 @@ export function ListContents({ list, drinks, onAdd, onEditTarget }: Props) {
   const summary = useListSummary(list);
   const { canEdit } = useAccess(list.teamId);
   const heading = (
-    <View>
-      <Text variant="title" role="heading">
-        {list.name}
-      </Text>
-      <Text tone="smoke">{summary}</Text>
-      <TeamBadge teamId={list.teamId} />
+    <View className="gap-2">
+      <View>
+        <Text variant="title" role="heading">
+          {list.name}
+        </Text>
+        <Text tone="smoke">{summary}</Text>
+        <TeamBadge teamId={list.teamId} />
+      </View>
+      <FollowedCopyNotice record={list} />
     </View>
   );
 

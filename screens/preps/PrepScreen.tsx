@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { GoneScreen } from '../../components/GoneScreen';
 import { IconButton } from '../../components/IconButton';
+import { FollowedCopyNotice } from '../../components/links/FollowedCopyNotice';
 import { Screen } from '../../components/Screen';
 import { MoreButton } from '../../components/spec/MoreButton';
 import { useAccess } from '../../hooks/useAccess';
@@ -48,7 +49,12 @@ export function PrepScreen({ navigation, route }: RouteProps<'Prep'>) {
     >
       <UsedInList
         ingredient={prep}
-        header={<PrepSummary prep={prep} onEdit={edit} />}
+        header={
+          <>
+            <PrepSummary prep={prep} onEdit={edit} />
+            <FollowedCopyNotice record={prep} />
+          </>
+        }
       />
       <PrepScaleSheet
         prep={prep}

@@ -8,6 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { GoneScreen } from '../../components/GoneScreen';
 import { IconButton } from '../../components/IconButton';
+import { FollowedCopyNotice } from '../../components/links/FollowedCopyNotice';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -84,6 +85,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
       }
     >
       <RecipeSummary recipe={recipe} figures={figures} />
+      <FollowedCopyNotice record={recipe} />
       <Section title="Spec" note={yieldNote(recipe, figures, format)}>
         {firstLine ? (
           <SpecRows

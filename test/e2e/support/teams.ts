@@ -13,7 +13,7 @@ import { registerUser } from './users';
 
 type User = Awaited<ReturnType<typeof registerUser>>;
 
-async function callApi<Reply>(
+export async function callApi<Reply>(
   user: User,
   method: string,
   path: string,
