@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
+import { labelOf } from '../../components/products/labels';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -9,6 +10,7 @@ import { attempt } from '../../hooks/useCommit';
 import { useLibrary, useStored } from '../../hooks/useLibrary';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useSyncNow } from '../../hooks/useSync';
+import { findRecord } from '../../shared/records/dependencies';
 
 export function AttentionScreen() {
   const library = useLibrary();
@@ -58,9 +60,16 @@ export function AttentionScreen() {
           note="You aren’t allowed to change the originals, so your versions are now private copies in your library."
         >
           <RowCard>
-            {keptCopies.map((name, index) => (
-              <Row key={index} title={name} />
-            ))}
+            {keptCopies
+              .flatMap(id => findRecord(library, id) ?? [])
+              .map(copy => (
+                <Row
+                  key={copy.id}
+                  title={copy.name}
+                  detail={copy.deleted ? 'Deleted' : labelOf(copy.entity)}
+                  onPress={copy.deleted ? undefined : () => openRecord(copy)}
+                />
+              ))}
           </RowCard>
           <Button
             look="secondary"

@@ -37,7 +37,7 @@ export const syncStateSchema = z.object({
       }),
     )
     .default({}),
-  /** The names of records that became private copies, until the user has been told. */
+  /** Ids of the private copies made of refused edits, until the user dismisses them. */
   keptCopies: z.array(z.string()).default([]),
 });
 

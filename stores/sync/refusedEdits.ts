@@ -82,7 +82,7 @@ export function keepRefusedEdits(
       ),
       keptCopies: [
         ...sync.keptCopies,
-        ...copies.filter(copy => !copy.deleted).map(copy => copy.name),
+        ...copies.filter(copy => !copy.deleted).map(copy => copy.id),
       ],
     },
   });

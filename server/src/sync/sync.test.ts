@@ -255,7 +255,7 @@ describe('merging', () => {
     expect([...library.list.values()]).toMatchObject([
       { entries: [{ id: copies[0].id }] },
     ]);
-    expect([sync.keptCopies, outbox.size]).toEqual([['Mine'], 0]);
+    expect([sync.keptCopies, outbox.size]).toEqual([[copies[0].id], 0]);
   });
 });
 
