@@ -34,12 +34,7 @@ function ImportReview({ content, navigation, route }: Props) {
   const { choices, setChoice } = useIngredientChoices(ingredients);
 
   function importContent() {
-    const matches = new Map(
-      [...choices].flatMap(([id, choice]) =>
-        choice ? [[id, choice] as const] : [],
-      ),
-    );
-    if (!copyId || !importShare(matches)) {
+    if (!copyId || !importShare(choices)) {
       return;
     }
     showToast({ message: `Imported ${content.name}` });

@@ -4,9 +4,9 @@ import { useCommit } from '../../../hooks/useCommit';
 import type { RootRoutes } from '../../../navigation/types';
 import { PATHS } from '../../../services/routes';
 import type { SharedContent } from '../../../shared/api/shares';
-import type { Matches } from '../../../shared/links/copyLines';
 import { getCopyId } from '../../../shared/links/following';
 import { planImport } from '../../../shared/links/importShare';
+import type { IngredientChoices } from '../../../shared/review/ingredientChoice';
 
 /** `copyId` is undefined without an account. `importShare` returns whether it committed. */
 export function useImportShare(
@@ -17,7 +17,7 @@ export function useImportShare(
   const commit = useCommit();
   const recipientId = useAccount().profile?.id;
 
-  function importShare(matches: Matches = new Map()) {
+  function importShare(matches: IngredientChoices = new Map()) {
     if (!recipientId) {
       return false;
     }
