@@ -2,7 +2,6 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
-import { labelOf } from '../../components/products/labels';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -66,7 +65,7 @@ export function AttentionScreen() {
                 <Row
                   key={copy.id}
                   title={copy.name}
-                  detail={copy.deleted ? 'Deleted' : labelOf(copy.entity)}
+                  detail={copy.deleted ? 'Deleted' : undefined}
                   onPress={copy.deleted ? undefined : () => openRecord(copy)}
                 />
               ))}
