@@ -13,7 +13,7 @@ White rum | Rum | 40 | light rum, silver rum, ron blanco, blanco rum, white ron 
 Gold rum | Rum | 40 | golden rum, amber rum | bacardi gold, bacardi carta oro, havana club especial, mount gay
 Aged rum | Rum | 40 | anejo rum, ron anejo | havana 7, havana club 7, bacardi 8, bacardi ocho, diplomatico, zacapa, flor de cana, doorlys, santa teresa
 Dark rum | Rum | 40 | black rum, blackstrap rum | goslings, myerss, myers
-Jamaican rum | Rum | 43 | jamaica rum | appleton, smith cross, hampden, worthy park
+Jamaican rum | Rum | 43 | jamaica rum, gold jamaican rum, amber jamaican rum | appleton, smith cross, hampden, worthy park
 Demerara rum | Rum | 40 | | el dorado, lemon hart
 Overproof rum | Rum | 63 | 151 rum, overproof white rum | wray nephew
 Spiced rum | Rum | 37.5 | | sailor jerry, kraken, captain morgan spiced, bacardi spiced
@@ -62,7 +62,7 @@ Orange curaçao | Orange liqueur | 40 | curacao, dry curacao
 Grand Marnier | Orange liqueur | 40
 Blue curaçao | | 21
 Maraschino liqueur | | 32 | maraschino
-Cherry liqueur | | 24 | cherry brandy | heering, sangue morlacco
+Cherry liqueur | | 24 | cherry brandy | heering, cherry herring, sangue morlacco
 Apricot liqueur | | 24 | apricot brandy, abricot
 Peach liqueur | | 20 | peach schnapps, peach brandy, creme de peche | archers
 Banana liqueur | | 25 | banane
@@ -88,6 +88,9 @@ Yellow Chartreuse | Chartreuse | 43 | chartreuse jaune
 Bénédictine | | 40
 Drambuie | | 40
 Galliano | | 42
+Licor 43 | | 31
+Melon liqueur | | 20 | | midori
+Fruit cup | | 25 | | pimms
 Falernum | | 11
 Allspice dram | | 22.5 | pimento dram, allspice liqueur
 Bergamot liqueur | | 20 | | italicus
@@ -111,6 +114,8 @@ Amontillado sherry | Sherry | 18 | amontillado | | sulphites
 Palo cortado sherry | Sherry | 19 | palo cortado | | sulphites
 Oloroso sherry | Sherry | 19 | oloroso | | sulphites
 Pedro Ximénez sherry | Sherry | 16 | pedro ximenez, px | | sulphites
+Cream sherry | Sherry | 17.5 | | bristol cream | sulphites
+Madeira | | 19 | | | sulphites
 Port | | 20 | porto | | sulphites
 Tawny port | Port | 20 | red tawny port wine | | sulphites
 Sparkling wine | | 12 | cava, cremant, sparkling white wine | | sulphites

@@ -28,6 +28,7 @@ test.each([
   ['Coconut oil washed rum', 'Rum'],
   ['Rum infused with coconut', 'Rum'],
   ['Tequila (chilli infused)', 'Tequila'],
+  ['Gin, lavender infused 70cl', 'Gin'],
   ['Oat milk', 'Plant milk'],
 ])('%s is identified as %s', (text, expectedName) => {
   expect(identifyIngredient(text)?.name).toBe(expectedName);
@@ -38,6 +39,7 @@ test.each([
   'constructor',
   'Mint syrup',
   'Cherry bitters',
+  'Ginger wine',
   'Sherry vinegar',
   'Tanqueray 0.0%',
   'Non-alcoholic gin',

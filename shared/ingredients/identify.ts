@@ -28,6 +28,9 @@ const FORM_TOKENS = new Map([
   ['cordial', 'syrup'],
   ['liqueur', 'liqueur'],
   ['schnapps', 'liqueur'],
+  ['spirit', 'spirit'],
+  ['wine', 'wine'],
+  ['cider', 'wine'],
   ['juice', 'juice'],
   ['puree', 'juice'],
   ['bitters', 'Bitters'],
@@ -39,7 +42,7 @@ const DERIVED_PRODUCT =
 export const ALCOHOL_FREE =
   /\b(non.?alc|alcohol.?free|zero.?proof)|(^|\s)0([.,]0(?!\d)|\s?%)/i;
 const INFUSED_FLAVOUR =
-  /\b(infused|washed) with\b.*|^.*\b(infused|washed)\b(?! with)(?=\s+[^\s(])/i;
+  /\b(infused|washed) with\b.*|^.*\b(infused|washed)\b(?! with)(?=\s+[^\s(\d])/i;
 
 let termsByFirstToken: Map<string, Term[]> | undefined;
 

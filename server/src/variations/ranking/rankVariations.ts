@@ -1,7 +1,7 @@
 import { FAMILIES, type Family } from '../../../../shared/api/variations';
 import type { RecipeDescription } from '../../../../shared/ingredients/describeRecipe';
 import { identifyIngredient } from '../../../../shared/ingredients/identify';
-import { createFeature, measureSimilarity } from './similarity';
+import { createFeature, createSimilarityScorer } from './similarity';
 import { type IndexedSpec, toPhrase } from './specIndex';
 
 interface Candidate {
@@ -82,14 +82,16 @@ export function rankVariations(
   index: IndexedSpec[],
   { name, ingredients }: RecipeDescription,
 ): IndexedSpec[] {
-  const features = ingredients.map(createFeature);
+  const scoreSimilarity = createSimilarityScorer(
+    ingredients.map(createFeature),
+  );
   const isAlcoholFree =
     ingredients.length > 0 &&
     ingredients.every(text => identifyIngredient(text)?.abv === 0);
   const namePhrase = toPhrase(name);
   const candidates = index.map(spec => ({
     spec,
-    similarity: measureSimilarity(features, spec.features),
+    similarity: scoreSimilarity(spec.features),
   }));
   const namedDrink = findDrinkByName(candidates, namePhrase);
   const drink = namedDrink ?? findDrinkByIngredients(candidates);

@@ -76,26 +76,72 @@ function scoreMatch(a: Feature, b: Feature): number {
     : 0;
 }
 
-/** The weighted share of `features` that has a match in `others`. */
-function measureCoverage(features: Feature[], others: Feature[]): number {
-  let matchedWeight = 0;
-  let totalWeight = 0;
-  for (const feature of features) {
-    const bestScore = others.reduce(
-      (best, other) => Math.max(best, scoreMatch(feature, other)),
-      0,
-    );
-    matchedWeight += feature.weight * bestScore;
-    totalWeight += feature.weight;
-  }
-  return totalWeight === 0 ? 0 : matchedWeight / totalWeight;
+/** One ingredient of a spec against the recipe. */
+interface Comparison {
+  /** One for each feature of the recipe. */
+  scores: number[];
+  bestScore: number;
+  sharesKind: boolean;
 }
 
-/** From 0, when no kind of ingredient is shared, to 1 for the same ingredients. */
-export function measureSimilarity(a: Feature[], b: Feature[]): number {
-  const sharesKind = a.some(
-    feature =>
-      feature.weight > 0 && b.some(other => other.kind === feature.kind),
-  );
-  return sharesKind ? (measureCoverage(a, b) + measureCoverage(b, a)) / 2 : 0;
+function compareFeature(
+  feature: Feature,
+  recipeFeatures: Feature[],
+): Comparison {
+  const scores = recipeFeatures.map(other => scoreMatch(feature, other));
+  return {
+    scores,
+    bestScore: Math.max(0, ...scores),
+    sharesKind:
+      feature.weight > 0 &&
+      recipeFeatures.some(other => other.kind === feature.kind),
+  };
+}
+
+function averageByWeight(
+  features: Feature[],
+  getScore: (index: number) => number,
+): number {
+  let weightedSum = 0;
+  let totalWeight = 0;
+  features.forEach(({ weight }, index) => {
+    weightedSum += weight * getScore(index);
+    totalWeight += weight;
+  });
+  return weightedSum / totalWeight;
+}
+
+/**
+ * Scores a spec from 0, when it shares no kind of ingredient with the recipe, to 1 for the same
+ * ingredients. Specs repeat ingredients, so each is compared with the recipe once.
+ */
+export function createSimilarityScorer(recipeFeatures: Feature[]) {
+  const comparisonsByName = new Map<string, Comparison>();
+
+  function getComparison(feature: Feature): Comparison {
+    let comparison = comparisonsByName.get(feature.name);
+    if (!comparison) {
+      comparison = compareFeature(feature, recipeFeatures);
+      comparisonsByName.set(feature.name, comparison);
+    }
+    return comparison;
+  }
+
+  return (specFeatures: Feature[]): number => {
+    const comparisons = specFeatures.map(getComparison);
+    if (!comparisons.some(comparison => comparison.sharesKind)) {
+      return 0;
+    }
+    const specCoverage = averageByWeight(
+      specFeatures,
+      index => comparisons[index]?.bestScore ?? 0,
+    );
+    const recipeCoverage = averageByWeight(recipeFeatures, index =>
+      comparisons.reduce(
+        (best, { scores }) => Math.max(best, scores[index] ?? 0),
+        0,
+      ),
+    );
+    return (specCoverage + recipeCoverage) / 2;
+  };
 }
