@@ -45,6 +45,10 @@ async function checkItRuns() {
     await createApi({ baseUrl: api.url })
       .post(PATHS.register, { body })
       .then(() => codeFor(body.email))
+      .then(() =>
+        fetch(`${api.url}/fonts/Fraunces-Bold.ttf`, { method: 'HEAD' }),
+      )
+      .then(font => assert(font.ok, 'The build must serve the fonts'))
       .finally(api.stop);
   } finally {
     await Promise.all([close(), dropDatabase(database)]);

@@ -11,6 +11,7 @@ import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { MAILER, type Mailer } from './mail/mailer';
 import { type ServerSettings, SETTINGS } from './settings';
+import { SharesModule } from './shares/shares.module';
 import { SyncModule } from './sync/sync.module';
 import { TeamsModule } from './teams/teams.module';
 import { VariationsModule } from './variations/variations.module';
@@ -27,6 +28,7 @@ export interface AppParts {
     AccountModule,
     SyncModule,
     TeamsModule,
+    SharesModule,
     VariationsModule,
     HealthModule,
   ],

@@ -7,6 +7,7 @@ import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule, type AppParts } from './app.module';
 import { serveOpenApi } from './common/openApi';
+import { serveFonts } from './pages/fonts';
 
 const PREFLIGHT_SECONDS = 7_200;
 
@@ -39,6 +40,7 @@ export async function createApp(
       brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     }),
   );
+  serveFonts(app);
   serveOpenApi(app);
   return app;
 }

@@ -30,6 +30,10 @@ export const getIngredientPath = (lineId: string) =>
 const getSourceLink = (record: BarRecord) =>
   'sourceLink' in record ? record.sourceLink : undefined;
 
+/** For a record that leaves its recipient: the link's URL was sent to them alone. */
+export const omitSourceLink = (record: BarRecord): BarRecord =>
+  'sourceLink' in record ? { ...record, sourceLink: undefined } : record;
+
 /** The stamp of the last update from the source. Null for other records, duplicates of a copy included. */
 export function getSourceStamp(record: BarRecord): string | null {
   const link = getSourceLink(record);

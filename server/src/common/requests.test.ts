@@ -146,6 +146,7 @@ test('every route needs a token, except the few documented as open', async () =>
     '/auth/reset/request',
     '/health',
     '/invites/{token}',
+    '/shares/{token}',
     '/variations',
   ]);
 });

@@ -5,13 +5,21 @@ import {
   HttpCode,
   HttpStatus,
   Post,
+  Res,
+  UseFilters,
 } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { Caller } from '../auth/decorators/caller.decorator';
 import { Public } from '../auth/decorators/public.decorator';
 import { IdParam } from '../common/id-param.decorator';
+import { PublicUrl } from '../common/public-url.decorator';
+import { buildDeepLink } from '../pages/layout';
+import { sendJsonOrPage } from '../pages/sendJsonOrPage';
+import { UnavailableLinkFilter } from '../pages/unavailable-link.filter';
 import { User } from '../users/entities/user.entity';
 import { InvitePreviewDto, TeamDto } from './dto/replies.dto';
+import { renderInvitePage } from './invitePage';
 import { InvitesService } from './invites.service';
 
 @Controller('invites')
@@ -20,12 +28,20 @@ export class InvitesController {
 
   @Get(':token')
   @Public()
+  @UseFilters(UnavailableLinkFilter)
   @ApiOkResponse({
     type: InvitePreviewDto,
-    description: 'What accepting would give.',
+    description: 'What accepting would give. A browser gets a page.',
   })
-  previewInvite(@IdParam('token') token: string) {
-    return this.invites.previewInvite(token);
+  async previewInvite(
+    @IdParam('token') token: string,
+    @PublicUrl() publicUrl: string,
+    @Res() response: Response,
+  ) {
+    const preview = await this.invites.previewInvite(token);
+    sendJsonOrPage(response, preview, () =>
+      renderInvitePage(preview, buildDeepLink('invites', token, publicUrl)),
+    );
   }
 
   @Post(':token/accept')

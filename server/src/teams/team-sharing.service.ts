@@ -1,6 +1,7 @@
 import { Injectable, NotFoundException } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import type { TeamShareReply } from '../../../shared/api/teams';
+import { omitSourceLink } from '../../../shared/links/following';
 import { createCopy, redirectReferences } from '../../../shared/records/copies';
 import { derivedId } from '../../../shared/records/derivedId';
 import type { Edit } from '../../../shared/records/edits';
@@ -74,8 +75,12 @@ export class TeamSharingService {
       }));
 
       const storedRows = new Map([...sources.rows, ...earlierCopies.rows]);
-      const rows = [...copyEdits, ...moveEdits].map(edit =>
-        toServerRow(edit, { ownerId: userId, teamId }, storedRows),
+      const rows = [...copyEdits, ...moveEdits].map(({ before, after }) =>
+        toServerRow(
+          { before, after: omitSourceLink(after) },
+          { ownerId: userId, teamId },
+          storedRows,
+        ),
       );
       await this.records.save(db, reach.spaces, rows);
       return { recordIds: recordIds.map(id => copyIds.get(id) ?? id) };

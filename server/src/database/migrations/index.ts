@@ -1,11 +1,13 @@
 import { CreateAccounts1767225600000 } from './1767225600000-CreateAccounts';
 import { CreateRecords1767225700000 } from './1767225700000-CreateRecords';
 import { CreateTeams1767225800000 } from './1767225800000-CreateTeams';
+import { CreateShareLinks1767225900000 } from './1767225900000-CreateShareLinks';
 import { CreatePublishedSpecs1767226000000 } from './1767226000000-CreatePublishedSpecs';
 
 export const migrations = [
   CreateAccounts1767225600000,
   CreateRecords1767225700000,
   CreateTeams1767225800000,
+  CreateShareLinks1767225900000,
   CreatePublishedSpecs1767226000000,
 ];

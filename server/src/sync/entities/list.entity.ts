@@ -21,4 +21,7 @@ export class ListEntity extends RecordEntity {
 
   @Column('json', { nullable: true })
   removed!: object | null;
+
+  @Column('json', { name: 'source_link', nullable: true })
+  sourceLink!: object | null;
 }

@@ -31,4 +31,7 @@ export class PrepEntity extends RecordEntity {
 
   @Column('json', { nullable: true })
   removed!: object | null;
+
+  @Column('json', { name: 'source_link', nullable: true })
+  sourceLink!: object | null;
 }

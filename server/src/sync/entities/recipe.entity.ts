@@ -40,4 +40,7 @@ export class RecipeEntity extends RecordEntity {
 
   @Column('json', { nullable: true })
   removed!: object | null;
+
+  @Column('json', { name: 'source_link', nullable: true })
+  sourceLink!: object | null;
 }
