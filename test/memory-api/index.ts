@@ -3,9 +3,11 @@ import { createServer } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { listen, LOOPBACK } from '../../dev/server/listen';
 import type { ChangeResult } from '../../shared/sync/wire';
+import { memoryAccounts } from './accounts';
 import { memoryRecords } from './records';
 import { Refusal } from './refusal';
 import { memoryRoutes, type Reply, routeOf } from './routes';
+import { createMemoryTeams } from './teams';
 
 /** A status to answer with, or a connection that drops before or after the work is done. */
 type Fault = number | 'request lost' | 'reply lost';
@@ -17,15 +19,17 @@ function asReply(error: unknown): Reply {
 }
 
 /**
- * The account and sync routes, held in memory on a free loopback port. Routes
+ * The account, sync, team and share routes, held in memory on a free loopback port. Routes
  * are named like "POST /sync", and stay slow or faulty until `recover`.
  */
 export async function startMemoryApi() {
   const faults = new Map<string, Fault>();
   const delays = new Map<string, number | Promise<unknown>>();
   const verdicts = new Map<string, ChangeResult>();
-  const records = memoryRecords(verdicts);
-  const answer = memoryRoutes(records);
+  const accounts = memoryAccounts();
+  const teams = createMemoryTeams();
+  const records = memoryRecords(verdicts, teams);
+  const answer = memoryRoutes(accounts, records, teams);
   const handled: string[] = [];
 
   const server = createServer(async (request, response) => {
@@ -59,6 +63,9 @@ export async function startMemoryApi() {
     /** Answers every change to the record with this id so. */
     refuse: verdicts.set.bind(verdicts),
     recover: () => [faults, delays, verdicts].forEach(map => map.clear()),
+    /** Replaces the route that accepts an invite. Returns the new membership's id. */
+    acceptInvite: (sessionToken: string, inviteToken: string) =>
+      teams.acceptInvite(accounts.caller(sessionToken).profile, inviteToken),
     restoreEmptyBackup: records.restoreEmptyBackup,
     async close() {
       server.close().closeAllConnections();

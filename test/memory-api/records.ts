@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { Profile } from '../../shared/api/account';
+import { libraryOf } from '../../shared/records/library';
+import type { BarRecord } from '../../shared/records/types';
 import {
   acceptChange,
   type Kept,
@@ -7,6 +9,7 @@ import {
 } from '../../shared/sync/acceptChange';
 import {
   addRange,
+  type Cursor,
   cursorTextSchema,
   getPosition,
   parseCursor,
@@ -19,7 +22,9 @@ import {
   type PushReply,
   SYNC_LIMITS,
 } from '../../shared/sync/wire';
+import { redactPrices } from '../../shared/teams/redaction';
 import { read, Refusal } from './refusal';
+import type { MemoryTeams } from './teams';
 
 const pullQuery = z.object({ since: cursorTextSchema.optional() });
 
@@ -29,18 +34,34 @@ const pushRequest = z.object({
   changes: z.array(z.unknown()).max(SYNC_LIMITS.batch),
 });
 
+const getSpaceId = ({ teamId, ownerId }: BarRecord) => teamId ?? ownerId;
+
 /** `verdicts` holds answers to give, by record id, in place of the true ones. */
-export function memoryRecords(verdicts: ReadonlyMap<string, ChangeResult>) {
+export function memoryRecords(
+  verdicts: ReadonlyMap<string, ChangeResult>,
+  teams: MemoryTeams,
+) {
   const rows = new Map<string, Kept & { position: number }>();
   let epoch = 1;
   let head = 0;
 
-  function resolveCursor(ownerId: string, since?: string | null) {
+  const listSpaces = (userId: string) => [
+    { id: userId, cursorKey: userId, isReadOnly: false },
+    ...teams
+      .listMemberships(userId)
+      .map(({ team, cursorKey, role }) => ({
+        id: team.id,
+        cursorKey,
+        isReadOnly: role === 'viewer',
+      })),
+  ];
+
+  function resolveCursor(userId: string, since?: string | null) {
     const query = read(pullQuery, { since: since ?? undefined });
     const cursor = parseCursor(
       query.since,
       String(epoch),
-      new Map([[ownerId, head]]),
+      new Map(listSpaces(userId).map(space => [space.cursorKey, head])),
     );
     if (!cursor) {
       throw new Refusal(CURSOR_GONE, 'The database was restored.');
@@ -48,9 +69,30 @@ export function memoryRecords(verdicts: ReadonlyMap<string, ChangeResult>) {
     return cursor;
   }
 
-  const rowsAfter = (ownerId: string, from: number) =>
-    [...rows.values()]
-      .filter(row => row.record.ownerId === ownerId && row.position > from)
+  /** All spaces share one counter here, so a range applies to each of the user's. */
+  const advanceCursor = (
+    userId: string,
+    cursor: Cursor,
+    start: number,
+    end: number,
+  ) =>
+    serializeCursor(
+      listSpaces(userId)
+        .map(space => ({ spaceKey: space.cursorKey, start, end }))
+        .reduce(addRange, cursor),
+    );
+
+  /** The rows that the user may read and `cursor` does not cover, oldest first. */
+  const listReadableRows = (userId: string, cursor?: Cursor) =>
+    listSpaces(userId)
+      .flatMap(({ id, cursorKey, isReadOnly }) => {
+        const start = cursor ? getPosition(cursor, cursorKey) : 0;
+        return [...rows.values()]
+          .filter(row => getSpaceId(row.record) === id && row.position > start)
+          .map(row =>
+            isReadOnly ? { ...row, record: redactPrices(row.record) } : row,
+          );
+      })
       .sort((a, b) => a.position - b.position);
 
   function save(ownerId: string, device: string, input: unknown): ChangeResult {
@@ -58,19 +100,23 @@ export function memoryRecords(verdicts: ReadonlyMap<string, ChangeResult>) {
     if ('status' in change) {
       return change;
     }
-    const kept = rows.get(change.record.id);
-    const verdict = verdicts.get(change.record.id);
-    if (verdict || (kept && kept.record.ownerId !== ownerId)) {
+    const { id, teamId } = change.record;
+    const kept = rows.get(id);
+    const verdict = verdicts.get(id);
+    const spaceId = kept ? getSpaceId(kept.record) : (teamId ?? ownerId);
+    const canEdit = listSpaces(ownerId).some(
+      space => space.id === spaceId && !space.isReadOnly,
+    );
+    if (verdict || !canEdit) {
       return verdict ?? { status: 403 };
     }
-    const home = { ownerId, teamId: null };
     const { result, keep } = acceptChange(kept, change, {
       device,
-      home,
+      home: { ownerId, teamId },
       now: Date.now(),
     });
     if (keep) {
-      rows.set(change.record.id, { ...keep, position: ++head });
+      rows.set(id, { ...keep, position: ++head });
     }
     return result;
   }
@@ -84,35 +130,37 @@ export function memoryRecords(verdicts: ReadonlyMap<string, ChangeResult>) {
       return {
         results,
         time: Date.now(),
-        cursor: serializeCursor(
-          addRange(cursor, { spaceKey: id, start, end: head }),
-        ),
+        cursor: advanceCursor(id, cursor, start, head),
       };
     },
 
     pull(profile: Profile, since: string | null): PullReply {
       const cursor = resolveCursor(profile.id, since);
-      const unseen = rowsAfter(profile.id, getPosition(cursor, profile.id));
+      const unseen = listReadableRows(profile.id, cursor);
       const page = unseen.slice(0, SYNC_LIMITS.batch);
       return {
         profile,
-        teams: [],
+        teams: teams.listTeams(profile.id),
         revocations: [],
         records: page.map(row => row.record),
         remaining: unseen.length - page.length,
         time: Date.now(),
-        cursor: serializeCursor(
-          addRange(cursor, {
-            spaceKey: profile.id,
-            start: 0,
-            end: page.at(-1)?.position ?? head,
-          }),
+        cursor: advanceCursor(
+          profile.id,
+          cursor,
+          0,
+          page.at(-1)?.position ?? head,
         ),
       };
     },
 
+    getLibrary: (userId: string) =>
+      libraryOf(listReadableRows(userId).map(row => row.record)),
+
     erase({ id }: Profile) {
-      rowsAfter(id, 0).forEach(row => rows.delete(row.record.id));
+      listReadableRows(id)
+        .filter(row => row.record.teamId === null)
+        .forEach(row => rows.delete(row.record.id));
     },
 
     restoreEmptyBackup() {
@@ -121,3 +169,5 @@ export function memoryRecords(verdicts: ReadonlyMap<string, ChangeResult>) {
     },
   };
 }
+
+export type MemoryRecords = ReturnType<typeof memoryRecords>;
