@@ -1,8 +1,9 @@
 import { syncPhone } from '../support/syncPhone';
 import { startTestServer } from '../support/testServer';
-import { bartender } from './bartender';
 import { createLedger } from './ledger';
+import { commitRandomEdit } from './randomEdits';
 import { dieFor, SEEDS } from './seeds';
+import { createUnreliablePhone } from './unreliablePhone';
 
 const STEPS = 70;
 const SKEWS_MS = [0, 600, -90_000, 90_000, -3e10, 3e10];
@@ -19,7 +20,9 @@ test.each(SEEDS)(
     const ledger = createLedger();
     const { token } = await server.register();
     const phones = [0, 1, 2].map(() =>
-      bartender(server.url, token, roll, ledger),
+      createUnreliablePhone(server.url, token, roll, phone =>
+        commitRandomEdit(phone, roll, ledger),
+      ),
     );
     const clocksAreRight = seed % 3 === 0;
 
@@ -28,7 +31,7 @@ test.each(SEEDS)(
       if (!clocksAreRight && roll(8) === 0) {
         phone.clock.skewMs = SKEWS_MS[roll(SKEWS_MS.length)];
       }
-      await phone.act();
+      await phone.runStep();
     }
 
     const newcomer = syncPhone(server.url, token);
