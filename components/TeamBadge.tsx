@@ -10,7 +10,9 @@ export function TeamBadge({ teamId }: { teamId: string | null }) {
   return (
     team && (
       <View className="max-w-full flex-row items-center gap-1 pt-0.5">
-        <Icon of={Users} tone="tonic" size={13} />
+        <View className="shrink-0">
+          <Icon of={Users} tone="tonic" size={13} />
+        </View>
         <Text variant="small" tone="tonic" numberOfLines={1} className="shrink">
           {team.name}
         </Text>

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type Ref, useImperativeHandle } from 'react';
 import { Pressable } from 'react-native';
+import { useIsReadOnly } from '../contexts/ReadOnlyContext';
 import type { EntryUnit } from '../shared/parsing/quantities';
 import { showMenu } from '../stores/overlayStore';
 import { Icon } from './Icon';
@@ -25,6 +26,7 @@ export const UnitButton = memo(function UnitMenuButton({
   onChange,
   ref,
 }: Props) {
+  const isReadOnly = useIsReadOnly();
   const offerUnits = () =>
     showMenu(
       label,
@@ -40,8 +42,9 @@ export const UnitButton = memo(function UnitMenuButton({
     <Pressable
       role="button"
       aria-label={`${label}: ${unitName(value)}`}
+      disabled={isReadOnly}
       onPress={offerUnits}
-      className="min-h-[46px] min-w-[66px] flex-row items-center justify-between gap-0.5 rounded-field border border-rim bg-card pl-2 pr-1 active:opacity-60"
+      className={`min-h-[46px] min-w-[66px] flex-row items-center justify-between gap-0.5 rounded-field border border-rim pl-2 pr-1 active:opacity-60 ${isReadOnly ? 'bg-well' : 'bg-card'}`}
     >
       <Text tone="stout">{value === 'barspoon' ? 'bsp' : unitName(value)}</Text>
       <Icon of={ChevronDown} tone="smoke" size={14} />

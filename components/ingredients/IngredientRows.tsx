@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
+import { useIsReadOnly } from '../../contexts/ReadOnlyContext';
 import { useLibrary } from '../../hooks/useLibrary';
 import type { Flag } from '../../shared/bar/flags';
 import { lineName } from '../../shared/bar/ingredients';
@@ -34,6 +35,7 @@ interface Props {
 /** Edits the `lines` of the form around it: see `linesSchema` and `lineValues`. */
 export function IngredientRows({ prepId, renderRowFooter }: Props) {
   const library = useLibrary();
+  const isReadOnly = useIsReadOnly();
   const { setFocus } = useFormContext<HasLineValues>();
   const { rows, put, toggleAtService, move, remove } = useLineRows();
   const [task, setTask] = useState<
@@ -115,7 +117,7 @@ export function IngredientRows({ prepId, renderRowFooter }: Props) {
           icon={Plus}
           tone="bitters"
           trailing={null}
-          disabled={full}
+          disabled={full || isReadOnly}
           onPress={() => setTask({ kind: 'pick' })}
         />
       </View>

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { FormField } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
+import { useIsReadOnly } from '../../contexts/ReadOnlyContext';
 import { useFormFields } from '../../hooks/useFormFields';
 import type { RecipeValues } from './recipeValues';
 
@@ -10,6 +11,7 @@ export function ServesField() {
   const { control, setValue } = useFormContext<RecipeValues>();
   const typed = useWatch({ control, name: 'serves' });
   const serves = useFormFields().count.safeParse(typed).data ?? 0;
+  const isReadOnly = useIsReadOnly();
   const step = (by: number) =>
     setValue('serves', String(serves + by), {
       shouldDirty: true,
@@ -30,7 +32,7 @@ export function ServesField() {
           label="One serve fewer"
           look="bare"
           className="-ml-3"
-          disabled={serves <= 1}
+          disabled={isReadOnly || serves <= 1}
           onPress={() => step(-1)}
         />
       }
@@ -40,6 +42,7 @@ export function ServesField() {
           label="One serve more"
           look="bare"
           className="-mr-3"
+          disabled={isReadOnly}
           onPress={() => step(1)}
         />
       }
