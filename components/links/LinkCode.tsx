@@ -51,7 +51,12 @@ export function LinkCode({ url, title, caption }: Props) {
             {caption}
           </Text>
         )}
-        <Text selectable variant="caption" className="text-center">
+        <Text
+          selectable
+          variant="caption"
+          numberOfLines={1}
+          className="text-center"
+        >
           {url}
         </Text>
       </View>
