@@ -30,6 +30,9 @@ export function LineMatch({ source, index, line, setSource }: Props) {
             : 'The source gives no amount. How much do you use?'}
         </Text>
       )}
+      {source.isOptional && (
+        <Text variant="caption">Optional. Tap its name to remove it.</Text>
+      )}
       <MatchRow
         ingredient={source}
         record={findChosenRecord(line, library)}

@@ -43,7 +43,7 @@ export function RecipeReview({
   parentId,
   initialChoices,
   header,
-  reminder = 'Check the amounts and Pantry matches. It joins your Library when you save.',
+  reminder = 'Check the amounts and Pantry matches. The recipe joins your Library when you save.',
   onSaved,
 }: Props) {
   const format = useFormat();

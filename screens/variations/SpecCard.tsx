@@ -7,12 +7,14 @@ import { GlassTile } from '../../components/GlassTile';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import type { PublishedSpec } from '../../shared/api/variations';
+import { NO_FIGURE } from '../../shared/bar/format';
 import { dotted } from '../../shared/documents/wording';
 import {
   applyChoices,
   listMeasuredLines,
 } from '../../shared/review/matchDraft';
 import { toRecipeDraft } from '../../shared/review/publishedDraft';
+import { formatDraftLineName } from '../../shared/review/recipeDraft';
 import { SourceLink } from './SourceLink';
 
 interface Props {
@@ -41,14 +43,16 @@ export const SpecCard = memo(({ spec, recipeId }: Props) => {
         </View>
       </View>
       <View className="gap-0.5">
-        {draft.lines.map(({ name, amount, unit, amountText }, index) => (
-          <View key={index} className="flex-row items-baseline gap-2">
-            <Text variant="label" tone="bitters" tabular className="w-[72px]">
-              {amount === null ? amountText : format.amount({ amount, unit })}
-            </Text>
-            <Text className="flex-1">{name}</Text>
-          </View>
-        ))}
+        {draft.lines.map(
+          ({ amount, unit, amountText = NO_FIGURE, ...line }, index) => (
+            <View key={index} className="flex-row items-baseline gap-2">
+              <Text variant="label" tone="bitters" tabular className="w-[88px]">
+                {amount === null ? amountText : format.amount({ amount, unit })}
+              </Text>
+              <Text className="flex-1">{formatDraftLineName(line)}</Text>
+            </View>
+          ),
+        )}
       </View>
       <View className="flex-row items-center justify-between gap-3">
         <SourceLink spec={spec} />

@@ -8,6 +8,7 @@ import { findChosenRecord } from './ingredientChoice';
 import { getRecordProfile, getSourceProfile } from './ingredientProfile';
 import { type DiffLine, type DiffRow, diffLines } from './lineDiff';
 import { type MatchedLine, listMeasuredLines } from './matchDraft';
+import { formatDraftLineName } from './recipeDraft';
 
 export interface ServeFigures {
   strength: Pick<Strength, 'abv' | 'incomplete'>;
@@ -48,9 +49,9 @@ function describeVariationLine(
   { source, line }: MatchedLine,
   library: Library,
 ): DiffLine {
-  const { name, amount, unit, amountText } = source;
+  const { amount, unit, amountText } = source;
   return {
-    name,
+    name: formatDraftLineName(source),
     recordId: findChosenRecord(line, library)?.id,
     profile: getSourceProfile(source),
     quantity: amount === null ? null : { amount, unit },

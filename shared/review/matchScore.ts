@@ -4,11 +4,7 @@ import {
   hasAlcoholConflict,
 } from './ingredientProfile';
 import type { PantryEntry } from './pantryIndex';
-import {
-  extractTokens,
-  hasSameTokens,
-  includesAll,
-} from './parseIngredientName';
+import { hasSameTokens, includesAll } from './parseIngredientName';
 
 export const MATCH_SCORE = {
   none: 0,
@@ -50,10 +46,7 @@ function isEquivalent(
     return true;
   }
   // Two synonyms may differ from each other, as oat milk and almond milk do.
-  const genericTokens = extractTokens(generic.name);
-  const usesGenericName = [source, profile].some(({ tokens }) =>
-    includesAll(tokens, genericTokens),
-  );
+  const usesGenericName = source.hasGenericName || profile.hasGenericName;
   return (
     usesGenericName && !source.hasBrand && source.unknownTokens.length === 0
   );

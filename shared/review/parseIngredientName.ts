@@ -7,6 +7,8 @@ export interface ParsedName {
   /** Distinct, without the size, the ABV or stop words. */
   tokens: readonly string[];
   generic: GenericIngredient | null;
+  /** Whether it contains `generic.name`, as opposed to only a synonym or a brand. */
+  hasGenericName: boolean;
   hasBrand: boolean;
   /** Tokens that `generic` does not account for. Any of them may be a flavour, as in "rhubarb gin". */
   unknownTokens: readonly string[];
@@ -40,8 +42,9 @@ export const hasSameTokens = (a: ParsedName, b: ParsedName) =>
   a.tokens.length === b.tokens.length && includesAll(a.tokens, b.tokens);
 
 const getTermTokens = memoByIdentity((generic: GenericIngredient) => ({
+  genericName: extractTokens(generic.name),
   names: [generic.name, ...generic.synonyms].flatMap(tokenizeText),
-  brands: generic.brands.map(tokenizeText),
+  brands: generic.brands.map(extractTokens),
 }));
 
 export function extractTokens(name: string): string[] {
@@ -61,12 +64,17 @@ export function parseIngredientName(
     isPercentageAbv ? name.replace(PERCENTAGE, ' ') : name,
   );
   if (!generic) {
-    return { tokens, generic, hasBrand: false, unknownTokens: tokens };
+    return {
+      tokens,
+      generic,
+      hasGenericName: false,
+      hasBrand: false,
+      unknownTokens: tokens,
+    };
   }
-  const rawTokens = tokenizeText(name);
   const terms = getTermTokens(generic);
   const brandTokens = terms.brands
-    .filter(brand => includesAll(rawTokens, brand))
+    .filter(brand => includesAll(tokens, brand))
     .flat();
   const isKnown = (token: string) =>
     terms.names.includes(token) ||
@@ -76,6 +84,7 @@ export function parseIngredientName(
   return {
     tokens,
     generic,
+    hasGenericName: includesAll(tokens, terms.genericName),
     hasBrand: brandTokens.some(token => !terms.names.includes(token)),
     unknownTokens: tokens.filter(token => !isKnown(token)),
   };

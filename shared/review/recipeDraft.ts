@@ -14,6 +14,7 @@ export const draftLineSchema = z.object({
   abv: field.percent.optional(),
   allergens: field.allergens.optional(),
   atService: z.boolean().optional(),
+  isOptional: z.boolean().optional(),
 });
 
 /** A recipe from a published spec, a link, a photo or pasted text. Nothing stores one unreviewed. */
@@ -31,3 +32,9 @@ export const recipeDraftSchema = z.object({
 
 export type DraftLine = z.infer<typeof draftLineSchema>;
 export type RecipeDraft = z.infer<typeof recipeDraftSchema>;
+
+export const formatDraftLineName = ({
+  name,
+  isOptional,
+}: Pick<DraftLine, 'name' | 'isOptional'>) =>
+  isOptional ? `${name} (optional)` : name;
