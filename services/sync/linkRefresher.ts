@@ -1,42 +1,26 @@
-import {
-  SHARE_UNAVAILABLE_MESSAGE,
-  type SharedContent,
-  sharedContentSchema,
-} from '../../shared/api/shares';
+import { dequal } from 'dequal';
+import type { SharedContent } from '../../shared/api/shares';
 import {
   listFollowedUrls,
   planRefresh,
   planUnfollow,
 } from '../../shared/links/refreshCopies';
+import type { Library } from '../../shared/records/types';
 import type { LibraryStore } from '../../stores/libraryStore';
-import { ApiError, createApi } from '../api';
+import { fetchSharedContent } from '../fetchSharedContent';
 
 export const LINK_REFRESH_INTERVAL_MS = 60_000;
 
-/** Null if the link has ended. Sends no session token, since `url` may be on any server. */
-async function fetchContent(
-  url: string,
-  signal?: AbortSignal,
-): Promise<SharedContent | null> {
-  try {
-    return sharedContentSchema.parse(
-      await createApi({ baseUrl: url }).get('', { signal }),
-    );
-  } catch (error) {
-    // A 404 alone could come from a proxy or a captive portal.
-    if (
-      error instanceof ApiError &&
-      error.message === SHARE_UNAVAILABLE_MESSAGE
-    ) {
-      return null;
-    }
-    throw error;
-  }
+/** A link's content, and the library just after it was applied. */
+interface AppliedContent {
+  content: SharedContent | null;
+  library: Library;
 }
 
 /** Updates the copies that follow share links, in the background so that no sync waits for it. */
 export function createLinkRefresher(store: LibraryStore) {
   const refreshTimes = new Map<string, number>();
+  const appliedContents = new Map<string, AppliedContent>();
   const pendingRefreshes = new Map<string, Promise<unknown>>();
 
   async function refreshLink(
@@ -44,21 +28,21 @@ export function createLinkRefresher(store: LibraryStore) {
     recipientId: string,
     signal?: AbortSignal,
   ) {
-    const content = await fetchContent(url, signal);
-    if (!signal?.aborted) {
-      const { library, settings, commit } = store.getState();
-      commit(
-        content
-          ? planRefresh({
-              content,
-              url,
-              recipientId,
-              library,
-              currency: settings.currency,
-            })
-          : planUnfollow(library, url),
-      );
+    const content = await fetchSharedContent(url, signal);
+    const { library, settings, commit } = store.getState();
+    const applied = appliedContents.get(url);
+    const isCurrent =
+      applied?.library === library && dequal(applied.content, content);
+    if (signal?.aborted || isCurrent) {
+      return;
     }
+    const { currency } = settings;
+    commit(
+      content
+        ? planRefresh({ content, url, recipientId, library, currency })
+        : planUnfollow(library, url),
+    );
+    appliedContents.set(url, { content, library: store.getState().library });
   }
 
   return {

@@ -20,6 +20,7 @@ import {
   batchHeadlines,
   bottlesNote,
   costHeadline,
+  describeBatchWater,
   lineCost,
   pourNote,
   strengthHeadline,
@@ -96,11 +97,7 @@ function serviceSection(batch: Batch, context: PrintContext) {
 
 function methodSection(recipe: Recipe, batch: Batch) {
   const method = prose(recipe.method);
-  const diluted =
-    batch.waterMl.gt(0) &&
-    note(
-      'The batch already holds its water. Shaking or stirring it with ice adds more.',
-    );
+  const diluted = note(describeBatchWater(batch));
   return passage('Method', method && [method, diluted]);
 }
 

@@ -73,6 +73,11 @@ export const yieldNote = (
 export const pourNote = (batch: Batch, format: Format) =>
   `Pour ${format.volume(batch.pourMl)} of the batch for each drink${batch.atService.length > 0 ? ', then add:' : '.'}`;
 
+export const describeBatchWater = (batch: Batch) =>
+  batch.waterMl.gt(0)
+    ? 'The batch already holds its water. Shaking or stirring it with ice adds more.'
+    : '';
+
 /** Accounts for a batch that is smaller than the total asked for. */
 export const totalNote = ({ totalMl, batchMl }: Batch, format: Format) =>
   totalMl.gt(batchMl) ? `out of ${format.volume(totalMl)} served` : '';

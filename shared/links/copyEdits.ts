@@ -21,7 +21,7 @@ function listUnmatchedLineIds(copy: Copy, previousIds: readonly string[] = []) {
 
 /** Saves `copy` as following `url`, in place of `deletedCopy` if there is one. */
 export function addCopy(copy: Copy, url: string, deletedCopy?: Copy): Edit {
-  const revision = 1;
+  const revision = (deletedCopy?.sourceLink?.revision ?? 0) + 1;
   const unmatchedLineIds = listUnmatchedLineIds(copy);
   return {
     before: deletedCopy ?? null,

@@ -17,7 +17,8 @@ export function mergeChange(
   { record, paths }: Change,
   applied = 0,
 ): BarRecord {
-  const cells = cellsOf(revertConcurrentUpdates(base, record));
+  const revertedBase = revertConcurrentUpdates(base, record);
+  const cells = cellsOf(revertedBase);
   let won = false;
   for (const [path, cell] of cellsOf(revertConcurrentUpdates(record, base))) {
     const held = cells.get(path);
@@ -28,5 +29,5 @@ export function mergeChange(
       won = true;
     }
   }
-  return won ? fromCells(base, cells) : base;
+  return won ? fromCells(base, cells) : revertedBase;
 }

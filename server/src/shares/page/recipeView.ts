@@ -13,6 +13,7 @@ import { note, prose } from '../../../../shared/documents/parts';
 import { prepSubtitle } from '../../../../shared/documents/prepWording';
 import {
   allergenNote,
+  describeBatchWater,
   dotted,
   type Headline,
   pourNote,
@@ -153,6 +154,7 @@ export function renderRecipe(recipe: Recipe, context: PageContext): Content {
           note(yieldNote(recipe, figures, format)),
         ],
     renderSection('Method', prose(recipe.method)),
+    batch && note(describeBatchWater(batch)),
     renderSection('Allergens', prose(allergenNote(figures.allergens))),
     preps.length > 0 &&
       renderSection(
