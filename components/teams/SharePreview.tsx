@@ -1,6 +1,7 @@
 import { useFormat } from '../../hooks/useFormat';
 import { getPlanRecords } from '../../hooks/useShareWithTeam';
 import type { Team } from '../../shared/api/teams';
+import { getFollowedUrl } from '../../shared/links/following';
 import type { BarRecord } from '../../shared/records/types';
 import type { SharePlan } from '../../shared/teams/sharePlan';
 import { RowCard } from '../Card';
@@ -20,6 +21,7 @@ function joinNames(records: BarRecord[]) {
 export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
   const format = useFormat();
   const records = getPlanRecords(plan).filter(record => !record.deleted);
+  const followedCopies = records.filter(getFollowedUrl);
   const priceCurrencies = records.flatMap(record =>
     record.entity === 'product' && record.price !== null ? record.currency : [],
   );
@@ -39,6 +41,11 @@ export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
         <Notice
           accent="amber"
           message={`The team costs its drinks in ${team.currency}. Prices in ${otherCurrencies.join(', ')} aren’t converted, and won’t count until you change them.`}
+        />
+      )}
+      {followedCopies.length > 0 && (
+        <Notice
+          message={`Once shared, ${joinNames(followedCopies)} will stop updating from the original link.`}
         />
       )}
       <RowCard>

@@ -76,7 +76,7 @@ function TeamContent({ team }: { team: Team }) {
             )}
           </Text>
         </View>
-        <ConnectionNotice offlineMessage="Offline. Team sync is paused, and shared specs still open." />
+        <ConnectionNotice offlineMessage="Offline. Team sync is paused, but you can still use shared specs." />
         <Segments<Tab>
           label="Show"
           options={TABS}

@@ -14,7 +14,7 @@ export function confirmRoleChange({ displayName }: Member, role: Role) {
       return askToConfirm({
         title: `Make ${displayName} a viewer?`,
         message:
-          'They will read the team’s specs without costs, and can’t change them. They keep private copies of what they brought.',
+          'They will read the team’s specs without costs, and can’t change them. They keep private copies of what they brought.\n\nOpen editor invitations stop working, as do their links to the team’s specs.',
         confirmLabel: 'Make viewer',
       });
     case 'owner':
@@ -32,7 +32,7 @@ export const confirmRemoveMember = ({ displayName }: Member) =>
   askToConfirm({
     title: `Remove ${displayName}?`,
     message:
-      'The team keeps everything that is shared. They keep private copies of what they brought, and of what their own recipes use, without the team’s prices. Revoke any open invitation that they have, or they can join again.',
+      'They lose access to the team’s recipes and lists. They keep private copies of what they brought, and of what their own recipes use, without the team’s prices.\n\nAll open invitations stop working, as do their links to the team’s specs.',
     confirmLabel: 'Remove',
     danger: true,
   });
@@ -41,7 +41,7 @@ export const confirmLeaveTeam = ({ name }: Team) =>
   askToConfirm({
     title: `Leave ${name}?`,
     message:
-      'Its recipes and lists leave your library. You keep private copies of what you brought, and of what your own recipes use, without the team’s prices. You’ll need an invitation to come back.',
+      'Its recipes and lists leave your library. You keep private copies of what you brought, and of what your own recipes use, without the team’s prices.\n\nYour links to the team’s specs stop working.',
     confirmLabel: 'Leave',
     danger: true,
   });
