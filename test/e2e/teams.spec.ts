@@ -34,6 +34,25 @@ test('an invite reopens after signing in', async ({ page }) => {
   await expect(button(page, /^House menu/)).toBeVisible();
 });
 
+test('an invite from another server is fetched without the session token', async ({
+  phoneOf,
+}) => {
+  const { owner, createInvite } = await createSampleTeam();
+  // The test API under a second hostname is another server to the app.
+  const inviteUrl = new URL((await createInvite('viewer')).url);
+  inviteUrl.hostname = 'localhost';
+  const page = await phoneOf(owner);
+  await pasteLink(page, inviteUrl.href);
+  await shown(page, 'Open a link from another server?').waitFor();
+  const previewRequest = page.waitForRequest(inviteUrl.href);
+  await button(page, 'Open link').click();
+
+  expect(await (await previewRequest).allHeaders()).not.toHaveProperty(
+    'authorization',
+  );
+  await expect(button(page, 'Sign in to join')).toBeVisible();
+});
+
 test('a revoked invite cannot be accepted', async ({ page, phoneOf }) => {
   const { owner, createInvite } = await createSampleTeam();
   const invite = await createInvite('viewer');
