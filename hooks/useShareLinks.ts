@@ -1,12 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { failedWith } from '../services/api';
+import { failedWith, NOT_FOUND } from '../services/api';
 import { PATHS } from '../services/routes';
 import type { CreateShareRequest, ShareLink } from '../shared/api/shares';
 import { askToConfirm, showFailure, showToast } from '../stores/overlayStore';
 import { useAccount, useAccountState, useApi } from './useAccount';
 import { useOnline } from './useOnline';
 
-const NOT_FOUND = 404;
 const SHARE_LINKS_KEY = ['shareLinks'] as const;
 
 const sortNewestFirst = (links: ShareLink[]) =>

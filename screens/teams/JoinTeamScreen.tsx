@@ -13,14 +13,12 @@ import { useSignInForLink } from '../../hooks/useSignInForLink';
 import { useAcceptInvite } from '../../hooks/useTeamMutations';
 import { useInvitePreview } from '../../hooks/useTeamQueries';
 import type { RootRoutes, RouteProps } from '../../navigation/types';
-import { failedWith } from '../../services/api';
+import { failedWith, NOT_FOUND } from '../../services/api';
 import { messageOf } from '../../shared/api/failure';
 import { INVITE_UNAVAILABLE_MESSAGE } from '../../shared/api/teams';
 import { getServerHost } from '../../shared/parsing/links';
 import { QueryFallback } from './QueryFallback';
 import { ROLE_LABELS } from './roleLabels';
-
-const NOT_FOUND = 404;
 
 type InviteLink = RootRoutes['JoinTeam'];
 
