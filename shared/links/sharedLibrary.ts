@@ -10,24 +10,27 @@ export const NO_CURRENCY = 'XXX';
 export function toSharedLibrary(content: SharedContent): Library {
   const prepIds = new Set(content.preps.map(prep => prep.id));
   const toLine = (
-    { ingredientId, ...measure }: SharedLine,
+    { id, ingredientId, amount, unit, atService }: SharedLine,
     order: number,
-  ): Line => ({
-    ...measure,
-    order,
-    ...(prepIds.has(ingredientId)
-      ? { prepId: ingredientId }
-      : { pantryItemId: ingredientId }),
-  });
+  ): Line =>
+    prepIds.has(ingredientId)
+      ? { id, order, amount, unit, atService, prepId: ingredientId }
+      : { id, order, amount, unit, atService, pantryItemId: ingredientId };
+  // Drafting each record separately would take most of the time of a large share page.
+  const productDefaults = draftProduct({ name: '', currency: NO_CURRENCY });
+  const recipeDefaults = draftRecipe({ name: '' });
   return libraryOf([
-    ...content.ingredients.map(ingredient =>
-      draftProduct({ ...ingredient, currency: NO_CURRENCY }),
-    ),
+    ...content.ingredients.map(ingredient => ({
+      ...productDefaults,
+      ...ingredient,
+    })),
     ...content.preps.map(prep =>
       draftPrep({ ...prep, lines: prep.lines.map(toLine) }),
     ),
-    ...content.recipes.map(recipe =>
-      draftRecipe({ ...recipe, lines: recipe.lines.map(toLine) }),
-    ),
+    ...content.recipes.map(recipe => ({
+      ...recipeDefaults,
+      ...recipe,
+      lines: recipe.lines.map(toLine),
+    })),
   ]);
 }
