@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { createServer } from 'vite';
+import { startModelStandIn } from './model/standIn';
 import { TEST_LOGINS, TEST_PASSWORD } from './samples/logins';
 import { startApi } from './server/apiProcess';
 import { createDatabase } from './server/database';
@@ -23,6 +24,7 @@ function printLogins() {
 async function start() {
   process.env.VITE_API_URL ??= `http://${host}:${port}`;
   const mailbox = await startMailbox();
+  const model = await startModelStandIn();
   const preview = await createServer({
     configFile: path.join(__dirname, 'preview/vite.config.mts'),
     plugins: [mailboxRoutes(mailbox)],
@@ -42,7 +44,11 @@ async function start() {
       host,
       port,
       from: 'watched source',
-      env: { ALLOWED_ORIGINS: process.env.ALLOWED_ORIGINS ?? origins.join() },
+      env: {
+        ...model.env,
+        WELCOME_CREDITS: process.env.WELCOME_CREDITS ?? '50',
+        ALLOWED_ORIGINS: process.env.ALLOWED_ORIGINS ?? origins.join(),
+      },
     });
     stopApi = api.stop;
     await seedLogins(api.url, mailbox);

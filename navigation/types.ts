@@ -48,6 +48,10 @@ export type RootRoutes = {
   SharedLink: LinkParams;
   ImportLink: LinkParams;
   MyLinks: undefined;
+  Assistant: undefined;
+  Credits: undefined;
+  Scan: undefined;
+  Research: { productId: string };
   ScanCode: undefined;
   /** Without `recipeId`, searches the published specs. */
   Variations: { recipeId?: string } | undefined;

@@ -20,4 +20,8 @@ export const PATHS = {
   shares: '/shares',
   share: (token: string) => `/shares/${encodeURIComponent(token)}`,
   variations: '/variations',
+  credits: '/credits',
+  chat: '/ai/chat',
+  scan: '/ai/scan',
+  research: '/ai/research',
 } as const;

@@ -7,9 +7,11 @@ import { FailureFilter } from './common/filters/failure.filter';
 import { JsonBodyInterceptor } from './common/interceptors/json-body.interceptor';
 import { loggingOptions } from './common/logging';
 import { validationPipe } from './common/validation';
+import { CreditsModule } from './credits/credits.module';
 import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { MAILER, type Mailer } from './mail/mailer';
+import { MODEL_CLIENT, type ModelClient } from './model/modelClient';
 import { type ServerSettings, SETTINGS } from './settings';
 import { SharesModule } from './shares/shares.module';
 import { SyncModule } from './sync/sync.module';
@@ -19,6 +21,7 @@ import { VariationsModule } from './variations/variations.module';
 export interface AppParts {
   settings: ServerSettings;
   mailer: Mailer;
+  modelClient: ModelClient | null;
 }
 
 @Module({
@@ -30,6 +33,7 @@ export interface AppParts {
     TeamsModule,
     SharesModule,
     VariationsModule,
+    CreditsModule,
     HealthModule,
   ],
   providers: [
@@ -39,7 +43,7 @@ export interface AppParts {
   ],
 })
 export class AppModule {
-  static forRoot({ settings, mailer }: AppParts): DynamicModule {
+  static forRoot({ settings, mailer, modelClient }: AppParts): DynamicModule {
     return {
       module: AppModule,
       global: true,
@@ -47,8 +51,9 @@ export class AppModule {
       providers: [
         { provide: SETTINGS, useValue: settings },
         { provide: MAILER, useValue: mailer },
+        { provide: MODEL_CLIENT, useValue: modelClient },
       ],
-      exports: [SETTINGS, MAILER],
+      exports: [SETTINGS, MAILER, MODEL_CLIENT],
     };
   }
 }

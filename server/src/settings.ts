@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { MAX_MODEL_TIMEOUT_SECONDS } from '../../shared/api/credits';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
+
+const MODEL_SETTINGS = ['MODEL_URL', 'MODEL_KEY', 'MODEL_NAME'] as const;
 
 const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -44,6 +47,22 @@ const environment = z
       .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
       .default('info'),
     BCRYPT_COST: wholeNumber(4, 16).default(12),
+    MODEL_URL: baseUrl.optional(),
+    MODEL_KEY: z.string().optional(),
+    MODEL_NAME: z.string().optional(),
+    MODEL_TIMEOUT_SECONDS: wholeNumber(1, MAX_MODEL_TIMEOUT_SECONDS).default(
+      90,
+    ),
+    WELCOME_CREDITS: wholeNumber(0, 1_000_000).default(0),
+  })
+  .superRefine((env, context) => {
+    const missingNames = MODEL_SETTINGS.filter(name => !env[name]);
+    if (missingNames.length < MODEL_SETTINGS.length) {
+      const message = `is missing. Set all of ${MODEL_SETTINGS.join(', ')}, or none`;
+      missingNames.forEach(name =>
+        context.addIssue({ code: 'custom', path: [name], message }),
+      );
+    }
   })
   .transform(env => ({
     databaseUrl: env.DATABASE_URL,
@@ -56,6 +75,17 @@ const environment = z
     trustProxy: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,
     bcryptCost: env.BCRYPT_COST,
+    model:
+      env.MODEL_URL && env.MODEL_KEY && env.MODEL_NAME
+        ? {
+            // The SDK appends "/v1" itself.
+            url: env.MODEL_URL.replace(/\/v1$/, ''),
+            key: env.MODEL_KEY,
+            name: env.MODEL_NAME,
+          }
+        : null,
+    modelTimeoutSeconds: env.MODEL_TIMEOUT_SECONDS,
+    welcomeCredits: env.WELCOME_CREDITS,
   }));
 
 export type ServerSettings = z.output<typeof environment>;

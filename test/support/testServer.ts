@@ -4,6 +4,7 @@ import { createDatabase, dropDatabase } from '../../dev/server/database';
 import { startMailbox } from '../../dev/server/mailbox';
 import { createApp } from '../../server/src/createApp';
 import { createSmtpMailer } from '../../server/src/mail/smtpMailer';
+import { createModelClient } from '../../server/src/model/createModelClient';
 import { readSettings } from '../../server/src/settings';
 import type { SignedIn } from '../../shared/api/account';
 
@@ -85,6 +86,7 @@ export async function startTestServer(overrides: Record<string, string> = {}) {
     const app = await createApp({
       settings,
       mailer: createSmtpMailer(settings),
+      modelClient: createModelClient(settings),
     });
     await app.listen(0, '127.0.0.1');
     return {

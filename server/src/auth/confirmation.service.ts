@@ -1,6 +1,8 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
+import { grantWelcomeCredits } from '../credits/ledger';
 import { ALLOWANCES } from '../limits/allowances';
 import { AttemptsService } from '../limits/attempts.service';
+import { type ServerSettings, SETTINGS } from '../settings';
 import { User } from '../users/entities/user.entity';
 import { profileOf } from '../users/profile';
 import { CodesService } from './codes.service';
@@ -8,6 +10,7 @@ import { CodesService } from './codes.service';
 @Injectable()
 export class ConfirmationService {
   constructor(
+    @Inject(SETTINGS) private readonly settings: ServerSettings,
     private readonly attempts: AttemptsService,
     private readonly codes: CodesService,
   ) {}
@@ -18,6 +21,7 @@ export class ConfirmationService {
       async (manager, user) => {
         const change = { emailConfirmed: true };
         await manager.update(User, user.id, change);
+        await grantWelcomeCredits(manager, user, this.settings.welcomeCredits);
         return profileOf({ ...user, ...change });
       },
     );

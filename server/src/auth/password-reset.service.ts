@@ -1,9 +1,11 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
 import type { PasswordReset } from '../../../shared/api/account';
+import { grantWelcomeCredits } from '../credits/ledger';
 import { ALLOWANCES } from '../limits/allowances';
 import { AttemptsService } from '../limits/attempts.service';
+import { type ServerSettings, SETTINGS } from '../settings';
 import { User } from '../users/entities/user.entity';
 import { CodesService } from './codes.service';
 import { SecretsService } from './secrets.service';
@@ -13,6 +15,7 @@ import { SessionsService } from './sessions.service';
 export class PasswordResetService {
   constructor(
     @InjectRepository(User) private readonly users: Repository<User>,
+    @Inject(SETTINGS) private readonly settings: ServerSettings,
     private readonly attempts: AttemptsService,
     private readonly codes: CodesService,
     private readonly secrets: SecretsService,
@@ -38,6 +41,7 @@ export class PasswordResetService {
       async (manager, user) => {
         const change = { passwordHash, emailConfirmed: true };
         await manager.update(User, user.id, change);
+        await grantWelcomeCredits(manager, user, this.settings.welcomeCredits);
         await this.sessions.endAll(manager, user);
         return this.sessions.open(manager, { ...user, ...change });
       },

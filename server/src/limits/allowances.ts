@@ -19,4 +19,6 @@ export const ALLOWANCES = {
   resetMailsFromNetwork: { name: 'reset mails from', limit: 5, ttl: days(1) },
   /** Each code brings five more guesses, so this one counts every network. */
   resetMails: { name: 'reset mails', limit: 15, ttl: days(1) },
+  /** Failed requests cost no credits, so credits alone don't bound the model's use. */
+  modelRequests: { name: 'model requests', limit: 120, ttl: hours(1) },
 } satisfies Record<string, Allowance>;

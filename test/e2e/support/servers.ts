@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { build, preview } from 'vite';
+import { startModelStandIn } from '../../../dev/model/standIn';
 import { startApi } from '../../../dev/server/apiProcess';
 import { createDatabase, dropDatabase } from '../../../dev/server/database';
 import { freePort } from '../../../dev/server/listen';
@@ -24,12 +25,15 @@ export default async function startServers() {
   await dropDatabase(DATABASE);
   const databaseUrl = await createDatabase(DATABASE);
   const mailbox = await startMailbox();
+  const model = await startModelStandIn();
   const [api] = await Promise.all([
     startApi({
       databaseUrl,
       smtpUrl: mailbox.smtpUrl,
       port: apiPort,
       env: {
+        ...model.env,
+        WELCOME_CREDITS: '20',
         ALLOWED_ORIGINS: previewUrl,
         TRUST_PROXY: '1',
         BCRYPT_COST: '4',
@@ -41,7 +45,7 @@ export default async function startServers() {
   const site = await preview({ ...VITE, plugins: [mailboxRoutes(mailbox)] });
 
   return async () => {
-    await Promise.all([site.close(), api.stop()]);
+    await Promise.all([site.close(), model.close(), api.stop()]);
     await Promise.all([mailbox.close(), dropDatabase(DATABASE)]);
   };
 }

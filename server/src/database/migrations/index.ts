@@ -3,6 +3,7 @@ import { CreateRecords1767225700000 } from './1767225700000-CreateRecords';
 import { CreateTeams1767225800000 } from './1767225800000-CreateTeams';
 import { CreateShareLinks1767225900000 } from './1767225900000-CreateShareLinks';
 import { CreatePublishedSpecs1767226000000 } from './1767226000000-CreatePublishedSpecs';
+import { CreateCredits1767226100000 } from './1767226100000-CreateCredits';
 
 export const migrations = [
   CreateAccounts1767225600000,
@@ -10,4 +11,5 @@ export const migrations = [
   CreateTeams1767225800000,
   CreateShareLinks1767225900000,
   CreatePublishedSpecs1767226000000,
+  CreateCredits1767226100000,
 ];

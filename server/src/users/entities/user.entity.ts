@@ -13,6 +13,7 @@ import type { Settings } from '../../../../shared/records/settings';
 @Unique('users_email_key', ['email'])
 @Check('users_unit_check', `unit IN ('ml', 'oz')`)
 @Check('users_currency_check', `currency ~ '^[A-Z]{3}$'`)
+@Check('users_ai_credits_check', 'ai_credits >= 0')
 export class User {
   @PrimaryColumn('text')
   id!: string;
@@ -37,6 +38,9 @@ export class User {
 
   @Column('text')
   currency!: string;
+
+  @Column('integer', { name: 'ai_credits', default: 0 })
+  aiCredits!: number;
 
   @CreateDateColumn({ name: 'created_at', type: 'timestamptz' })
   createdAt!: Date;

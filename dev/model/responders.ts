@@ -1,0 +1,3 @@
+import type { Responder } from './replies';
+
+export const RESPONDERS: Responder[] = [];
