@@ -22,6 +22,7 @@ export const PATHS = {
   variations: '/variations',
   credits: '/credits',
   chat: '/ai/chat',
+  chatAction: (actionId: string) => `/ai/chat/actions/${actionId}`,
   scan: '/ai/scan',
   research: '/ai/research',
 } as const;
