@@ -1,5 +1,6 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { AppLink } from '../shared/parsing/links';
+import type { RootRoutes } from './types';
 
 const ROUTE_NAMES = { share: 'SharedLink', invite: 'JoinTeam' } as const;
 
@@ -8,15 +9,21 @@ export const getLinkRoute = ({ kind, ...params }: AppLink) => ({
   params,
 });
 
-const isLinkRoute = ({ name }: { name: string }) =>
-  name === ROUTE_NAMES.share || name === ROUTE_NAMES.invite;
+/** Screens that offer Sign-in, and are restored after it. */
+const RESTORABLE_ROUTES: string[] = [
+  ...Object.values(ROUTE_NAMES),
+  'Assistant',
+  'Scan',
+  'Research',
+] satisfies (keyof RootRoutes)[];
 
-/** Returns the link route directly below `SignIn` in the stack, if there is one. */
-export function findInterruptedLinkRoute(state: NavigationState | undefined) {
+/** Returns the restorable route directly below `SignIn` in the stack, if there is one. */
+export function findInterruptedRoute(state: NavigationState | undefined) {
   const routes = state?.routes ?? [];
   const route = routes.find(
     (candidate, index) =>
-      isLinkRoute(candidate) && routes[index + 1]?.name === 'SignIn',
+      RESTORABLE_ROUTES.includes(candidate.name) &&
+      routes[index + 1]?.name === 'SignIn',
   );
   return route ? { name: route.name, params: route.params } : null;
 }

@@ -2,15 +2,15 @@ import { StackActions } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useEffect } from 'react';
 import { useLinkStore } from '../stores/linkStore';
-import { findInterruptedLinkRoute, getLinkRoute } from './linkRouting';
+import { findInterruptedRoute, getLinkRoute } from './linkRouting';
 import { rootNavigation } from './rootNavigation';
 
 const saveInterruptedRoute = () =>
   useLinkStore.setState({
-    interruptedRoute: findInterruptedLinkRoute(rootNavigation.getRootState()),
+    interruptedRoute: findInterruptedRoute(rootNavigation.getRootState()),
   });
 
-/** Opens queued deep links, and tracks the link screen that a sign-in interrupts. */
+/** Opens queued deep links, and tracks the screen that a sign-in interrupts. */
 export function useLinkNavigation(navigatorReady: boolean) {
   const incomingLink = useLinkStore(state => state.incomingLink);
 

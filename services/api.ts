@@ -7,6 +7,7 @@ const BAD_GATEWAY = 502;
 
 /** The status of a request that got no reply. */
 export const UNREACHABLE = 0;
+export const PAYMENT_REQUIRED = 402;
 export const NOT_FOUND = 404;
 
 export class ApiError extends Error {

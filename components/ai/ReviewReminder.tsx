@@ -1,0 +1,9 @@
+import { Text } from '../Text';
+
+export function ReviewReminder() {
+  return (
+    <Text variant="caption">
+      AI can make mistakes. Review the result before you use it.
+    </Text>
+  );
+}
