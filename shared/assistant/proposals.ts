@@ -102,6 +102,9 @@ export const PROPOSAL_INPUT_SCHEMAS = {
         .describe(
           'A recipe id for specSheet, a prep id for prepSheet, a list id for recipeBook. Omit it for a book of every recipe.',
         ),
+      targetMl: field.positiveDecimal
+        .optional()
+        .describe('prepSheet only: ml to make. Defaults to one batch.'),
     })
     .describe('Propose exporting a PDF.'),
 };
