@@ -1,4 +1,4 @@
-import type { Proposal } from '../assistant/proposals';
+import type { Proposal, ProposalStatus } from '../assistant/proposals';
 import type { NumberLocale } from '../bar/numerals';
 import * as field from '../records/fields';
 import type { AiReply, AiRequest } from './credits';
@@ -12,20 +12,10 @@ export const CHAT_LIMITS = {
 export const CHAT_ROLES = ['user', 'assistant'] as const;
 export type ChatRole = (typeof CHAT_ROLES)[number];
 
-export const ACTION_STATUSES = ['pending', 'applied', 'dismissed'] as const;
-export type ActionStatus = (typeof ACTION_STATUSES)[number];
-
 export const chatTextSchema = field
   .text(CHAT_LIMITS.messageLength)
   .trim()
   .min(1, 'Type a message');
-
-export interface ProposedAction {
-  /** Unique across all users and messages. */
-  id: string;
-  status: ActionStatus;
-  proposal: Proposal;
-}
 
 export interface ChatMessage {
   /** A user message has the `requestId` that it was sent with. */
@@ -33,7 +23,7 @@ export interface ChatMessage {
   role: ChatRole;
   /** Plain text with line breaks. */
   text: string;
-  proposedActions: ProposedAction[];
+  proposedActions: Proposal[];
   creditsUsed: number;
   /** ISO 8601. */
   createdAt: string;
@@ -58,6 +48,6 @@ export interface ChatHistoryPage {
   nextCursor: string | null;
 }
 
-export interface ActionStatusChange {
-  status: ActionStatus;
+export interface ProposalStatusChange {
+  status: ProposalStatus;
 }
