@@ -1,3 +1,4 @@
 import type { Responder } from './replies';
+import { respondToResearch } from './researchResponder';
 
-export const RESPONDERS: Responder[] = [];
+export const RESPONDERS: Responder[] = [respondToResearch];

@@ -12,6 +12,7 @@ import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { MAILER, type Mailer } from './mail/mailer';
 import { MODEL_CLIENT, type ModelClient } from './model/modelClient';
+import { ResearchModule } from './research/research.module';
 import { type ServerSettings, SETTINGS } from './settings';
 import { SharesModule } from './shares/shares.module';
 import { SyncModule } from './sync/sync.module';
@@ -34,6 +35,7 @@ export interface AppParts {
     SharesModule,
     VariationsModule,
     CreditsModule,
+    ResearchModule,
     HealthModule,
   ],
   providers: [

@@ -18,6 +18,7 @@ function toModelException(error: unknown, signal: AbortSignal) {
     status
       ? `MODEL_URL responded with status ${status}.`
       : describeError(error),
+    status,
   );
 }
 

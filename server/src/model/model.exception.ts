@@ -22,6 +22,10 @@ const FAILURES = {
     HttpStatus.UNPROCESSABLE_ENTITY,
     'That was too much for the AI at once. Ask for less.',
   ],
+  noSearch: [
+    HttpStatus.UNPROCESSABLE_ENTITY,
+    'The AI on this server couldn’t search the web, so it has nothing to suggest.',
+  ],
 } as const;
 
 /** `detail` is for logs and operators, and is never sent to the app. */
@@ -29,6 +33,8 @@ export class ModelException extends HttpException {
   constructor(
     readonly kind: keyof typeof FAILURES,
     readonly detail: string,
+    /** The HTTP status that the model server responded with. */
+    readonly upstreamStatus?: number,
   ) {
     const [status, message] = FAILURES[kind];
     super(`${message} No credits were used.`, status);

@@ -64,6 +64,11 @@ export function parseModelReply(body: unknown) {
       .join('')
       .trim(),
     toolCalls: parseBlocks('tool_use', toolCallSchema),
+    /** True for a successful search, even one with no results. */
+    hasSearched: content.some(
+      block =>
+        block.type === 'web_search_tool_result' && Array.isArray(block.content),
+    ),
     searchResults: parseBlocks(
       'web_search_tool_result',
       searchBlockSchema,

@@ -18,6 +18,8 @@ export interface ModelTask {
   tools: BoundTool[];
   /** Tools that the model's server runs, such as web search. */
   serverTools?: ToolUnion[];
+  /** Fails with `noSearch` if the model answers before any web search has succeeded. */
+  requiresSearch?: boolean;
   /** If set, the task ends with a successful call of this tool. Otherwise it ends with text. */
   resultToolName?: string;
 }
@@ -44,17 +46,25 @@ export async function runToolLoop(
   ];
   const messages = [...task.messages];
   const searchResults: SearchResult[] = [];
+  let hasSearched = false;
   let isRepairTurn = false;
 
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const request = { system, messages, tools, max_tokens: MAX_OUTPUT_TOKENS };
     const reply = parseModelReply(await client.createMessage(request, signal));
     searchResults.push(...reply.searchResults);
+    hasSearched ||= reply.hasSearched;
     if (reply.content.length > 0) {
       messages.push({ role: 'assistant', content: reply.content });
     }
     if (reply.isPaused && reply.toolCalls.length === 0) {
       continue;
+    }
+    if (task.requiresSearch && !hasSearched) {
+      throw new ModelException(
+        'noSearch',
+        'The reply has no successful web_search_tool_result block.',
+      );
     }
 
     const results: ToolResultBlockParam[] = [];
