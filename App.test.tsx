@@ -62,6 +62,8 @@ const VISITS = [
     { draft: toRecipeDraft(BOULEVARDIER_SPEC), origin: 'variation' },
     'Matched to “Bourbon”',
   ],
+  ['Assistant', undefined, 'Sign in to use Assistant.'],
+  ['Credits', undefined, 'Sign in to see your credits'],
   ['Settings', undefined, 'Currency'],
 ];
 

@@ -1,4 +1,6 @@
 import { accountRoutes } from '../screens/account/routes';
+import { assistantRoutes } from '../screens/assistant/routes';
+import { creditRoutes } from '../screens/credits/routes';
 import { duplicateRoutes } from '../screens/duplicates/routes';
 import { eventRoutes } from '../screens/events/routes';
 import { linkRoutes } from '../screens/links/routes';
@@ -28,4 +30,6 @@ export const SCREENS = {
   ...linkRoutes,
   ...variationRoutes,
   ...reviewRoutes,
+  ...assistantRoutes,
+  ...creditRoutes,
 };

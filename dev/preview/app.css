@@ -26,6 +26,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /*
  * A covered screen keeps its layout, as on a phone. With none, its list would
  * measure every row as 0 high and draw them all.

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Camera from 'lucide-react-native/icons/camera';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Martini from 'lucide-react-native/icons/martini';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -24,6 +26,12 @@ export const LibraryHeader = memo(({ title }: { title: string }) => {
         label: 'New recipe',
         icon: Martini,
         onPress: () => navigate('RecipeEditor'),
+      },
+      { label: 'Scan a recipe', icon: Camera, onPress: () => navigate('Scan') },
+      {
+        label: 'Ask assistant',
+        icon: Sparkles,
+        onPress: () => navigate('Assistant'),
       },
       {
         label: 'Find a published spec',

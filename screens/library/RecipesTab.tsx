@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
 import Martini from 'lucide-react-native/icons/martini';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, useMemo, useState } from 'react';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
@@ -76,6 +78,18 @@ export function RecipesTab() {
               label="New recipe"
               icon={Plus}
               onPress={() => navigate('RecipeEditor')}
+            />
+            <Button
+              label="Scan a recipe"
+              look="secondary"
+              icon={Camera}
+              onPress={() => navigate('Scan')}
+            />
+            <Button
+              label="Ask assistant"
+              look="secondary"
+              icon={Sparkles}
+              onPress={() => navigate('Assistant')}
             />
           </BlankSlate>
         )

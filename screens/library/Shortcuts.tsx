@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
@@ -12,10 +13,9 @@ import { useTeams } from '../../hooks/useAccess';
 const SHORTCUTS = [
   { route: 'Pantry', icon: BottleWine },
   { route: 'Events', icon: CalendarDays },
+  { route: 'Assistant', icon: Sparkles },
   { route: 'Team', icon: Users },
 ] as const;
-
-const LAYOUT = SHORTCUTS.length > 2 ? 'gap-1' : 'flex-row gap-2';
 
 export const Shortcuts = memo(() => {
   const { navigate } = useNavigation();
@@ -32,7 +32,7 @@ export const Shortcuts = memo(() => {
           key={route}
           role="button"
           onPress={() => (route === 'Team' ? openTeam() : navigate(route))}
-          className={`min-h-12 flex-1 items-center justify-center rounded-field bg-well py-2 active:opacity-60 ${LAYOUT}`}
+          className="min-h-12 flex-1 items-center justify-center gap-1 rounded-field bg-well py-2 active:opacity-60"
         >
           <Icon of={icon} tone="bitters" />
           <Text variant="label" tone="stout" maxFontSizeMultiplier={1.2}>

@@ -12,6 +12,7 @@ import { SyncProgress } from '../../components/sync/SyncProgress';
 import { Text } from '../../components/Text';
 import { useAccount, useAccountState } from '../../hooks/useAccount';
 import { useLocalWork } from '../account/useLocalWork';
+import { CreditsRow } from '../credits/CreditsRow';
 import { SyncRow } from './SyncRow';
 
 export function AccountSection() {
@@ -53,6 +54,7 @@ export function AccountSection() {
           />
         )}
         <SyncRow />
+        {signedIn && <CreditsRow />}
         {signedIn && (
           <Row
             icon={Link}

@@ -1,0 +1,54 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import { TextInput, View } from 'react-native';
+import { FieldError } from '../../components/Field';
+import { IconButton } from '../../components/IconButton';
+import { useFormat } from '../../hooks/useFormat';
+import { AI_COSTS } from '../../shared/api/credits';
+import { usePalette } from '../../theme/usePalette';
+import type { ChatDraft } from './useChatDraft';
+
+interface Props {
+  draft: ChatDraft;
+  disabled: boolean;
+}
+
+export function Composer({ draft, disabled }: Props) {
+  const palette = usePalette();
+  const format = useFormat();
+  return (
+    <View className="gap-1">
+      <FieldError message={draft.validationError} />
+      <View className="flex-row items-end gap-2">
+        <TextInput
+          aria-label="Message"
+          aria-disabled={disabled}
+          multiline
+          editable={!disabled}
+          // While it is pending, the text shows in the conversation.
+          value={draft.isPending ? '' : draft.text}
+          onChangeText={draft.setText}
+          placeholder={`Ask about your bar · ${format.count(AI_COSTS.chat, 'credit')}`}
+          placeholderTextColor={palette.smoke}
+          cursorColor={palette.bitters}
+          className={`max-h-32 min-h-11 w-0 flex-1 rounded-[22px] border border-rim px-4 py-2.5 font-sans text-[16px] text-stout focus:border-stout web:outline-none ${disabled ? 'bg-well' : 'bg-card'}`}
+        />
+        {draft.isPending ? (
+          <IconButton
+            icon={Square}
+            label="Cancel"
+            onPress={draft.cancelRequest}
+          />
+        ) : (
+          <IconButton
+            icon={ArrowUp}
+            label="Send"
+            look="primary"
+            disabled={disabled || !draft.isValid}
+            onPress={draft.sendMessage}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

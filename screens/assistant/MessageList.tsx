@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef } from 'react';
+import { Button } from '../../components/Button';
+import type { ChatMessage } from '../../shared/api/chat';
+import { MessageRow, PendingExchange } from './MessageRow';
+
+interface Props {
+  /** Oldest first. */
+  messages: ChatMessage[];
+  pendingText: string | null;
+  isLoadingEarlier: boolean;
+  /** Omitted when there is no earlier page to load. */
+  onLoadEarlier?(): void;
+}
+
+const START_AT_BOTTOM = { startRenderingFromBottom: true };
+
+const renderMessage = ({ item }: { item: ChatMessage }) => (
+  <MessageRow message={item} />
+);
+
+export const MessageList = memo(
+  ({ messages, pendingText, isLoadingEarlier, onLoadEarlier }: Props) => {
+    const listRef = useRef<FlashListRef<ChatMessage>>(null);
+    const newestId = messages.at(-1)?.id;
+    const previousNewestId = useRef(newestId);
+    const lastQuestionIndex = Math.max(0, messages.length - 2);
+
+    // A reply can be taller than the screen, so it is shown from its question down.
+    useEffect(() => {
+      if (newestId !== previousNewestId.current) {
+        previousNewestId.current = newestId;
+        listRef.current?.scrollToIndex({ index: lastQuestionIndex });
+      }
+    }, [newestId, lastQuestionIndex]);
+
+    return (
+      <FlashList
+        ref={listRef}
+        data={messages}
+        keyExtractor={message => message.id}
+        getItemType={message => message.role}
+        renderItem={renderMessage}
+        maintainVisibleContentPosition={START_AT_BOTTOM}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          onLoadEarlier && (
+            <Button
+              compact
+              look="quiet"
+              label="Show earlier messages"
+              busy={isLoadingEarlier}
+              onPress={onLoadEarlier}
+            />
+          )
+        }
+        ListFooterComponent={
+          pendingText === null ? null : (
+            <PendingExchange
+              text={pendingText}
+              onLayout={() => listRef.current?.scrollToEnd()}
+            />
+          )
+        }
+      />
+    );
+  },
+);

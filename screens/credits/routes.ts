@@ -1,0 +1,3 @@
+import { CreditsScreen } from './CreditsScreen';
+
+export const creditRoutes = { Credits: CreditsScreen };
