@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { createServer } from 'vite';
+import { createFaultRoutes } from './model/faultRoutes';
 import { startModelStandIn } from './model/standIn';
 import { TEST_LOGINS, TEST_PASSWORD } from './samples/logins';
 import { startApi } from './server/apiProcess';
@@ -27,7 +28,7 @@ async function start() {
   const model = await startModelStandIn();
   const preview = await createServer({
     configFile: path.join(__dirname, 'preview/vite.config.mts'),
-    plugins: [mailboxRoutes(mailbox)],
+    plugins: [mailboxRoutes(mailbox), createFaultRoutes(model)],
     server: { host: HOST },
   });
   const origins = ['localhost', host].map(

@@ -38,6 +38,15 @@
           >
           <input id="deny-permissions" type="checkbox" role="switch" />
         </label>
+        <label>
+          <span>AI stand-in <small>How it treats each request</small></span>
+          <select id="model-fault" disabled>
+            <option value="">Answer</option>
+            <option value="refuse">Refuse</option>
+            <option value="stall">Stall</option>
+            <option value="nonsense">Nonsense</option>
+          </select>
+        </label>
       </fieldset>
 
       <h2 id="mailbox-heading">Mailbox</h2>

@@ -138,6 +138,16 @@ small {
     sans-serif;
 }
 
+select {
+  min-height: 44px;
+  padding-inline: 10px;
+  border: 1px solid var(--rim);
+  border-radius: 14px;
+  background: var(--card);
+  color: var(--stout);
+  font: inherit;
+}
+
 input {
   width: 48px;
   height: 28px;

@@ -8,6 +8,7 @@ import { find } from '../dom';
 import { loadFonts } from '../fonts';
 import { isOn, setSwitch, type Switch } from '../switches';
 import { showMailbox } from './mailbox';
+import { connectModelFault } from './modelFault';
 
 const frame = find('main');
 const phone = find('#phone');
@@ -55,5 +56,6 @@ find('#large').onclick = () =>
 find('#erase').onclick = erase;
 connectSwitch('offline');
 connectSwitch('deny-permissions');
+connectModelFault();
 showMailbox();
 await loadFonts();
