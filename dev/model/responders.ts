@@ -1,4 +1,5 @@
 import type { Responder } from './replies';
 import { respondToResearch } from './researchResponder';
+import { respondToScan } from './scanResponder';
 
-export const RESPONDERS: Responder[] = [respondToResearch];
+export const RESPONDERS: Responder[] = [respondToScan, respondToResearch];

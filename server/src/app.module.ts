@@ -13,6 +13,7 @@ import { HealthModule } from './health/health.module';
 import { MAILER, type Mailer } from './mail/mailer';
 import { MODEL_CLIENT, type ModelClient } from './model/modelClient';
 import { ResearchModule } from './research/research.module';
+import { ScanModule } from './scan/scan.module';
 import { type ServerSettings, SETTINGS } from './settings';
 import { SharesModule } from './shares/shares.module';
 import { SyncModule } from './sync/sync.module';
@@ -36,6 +37,7 @@ export interface AppParts {
     VariationsModule,
     CreditsModule,
     ResearchModule,
+    ScanModule,
     HealthModule,
   ],
   providers: [

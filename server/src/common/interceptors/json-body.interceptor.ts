@@ -10,11 +10,13 @@ import {
   UnsupportedMediaTypeException,
 } from '@nestjs/common';
 import { json, type Request, type Response } from 'express';
+import { SCAN_LIMITS } from '../../../../shared/api/scan';
 import { SYNC_LIMITS } from '../../../../shared/sync/wire';
 import { routeOf } from '../routeOf';
 
 const FORM_BYTES = 4 * 1024;
 const LARGER_BODIES = new Map([
+  ['/ai/scan', SCAN_LIMITS.imageLength + FORM_BYTES],
   ['/sync', SYNC_LIMITS.bodyBytes],
   ['/teams/:id/records', 512 * 1024],
 ]);
