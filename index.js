@@ -11,6 +11,7 @@ import { incomingLinks } from './services/device/incomingLinks';
 import { readLocale } from './services/device/locale';
 import { network } from './services/device/network';
 import { pdf } from './services/device/pdf';
+import { photos } from './services/device/photos';
 import { QrScanner } from './services/device/QrScanner';
 import { secrets } from './services/device/secrets';
 import { shareSheet } from './services/device/shareSheet';
@@ -30,6 +31,7 @@ const services = {
   shareSheet,
   clipboard,
   QrScanner,
+  photos,
   systemSettings,
   incomingLinks,
   browser,

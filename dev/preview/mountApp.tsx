@@ -9,6 +9,7 @@ import { incomingLinks } from './device/incomingLinks';
 import { locale } from './device/locale';
 import { network } from './device/network';
 import { pdf } from './device/pdf';
+import { photos } from './device/photos';
 import { QrScanner } from './device/QrScanner';
 import { secretsIn } from './device/secrets';
 import { shareSheet } from './device/shareSheet';
@@ -28,6 +29,7 @@ export function mountApp(storage: DeviceStorage) {
     shareSheet,
     clipboard,
     QrScanner,
+    photos,
     systemSettings,
     incomingLinks,
     browser,

@@ -83,6 +83,25 @@ export interface QrScannerProps {
   renderFailure(failure: ScannerFailure): ReactNode;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+export interface Photo {
+  base64: string;
+  mimeType: string;
+  /** In pixels, as displayed. */
+  width: number;
+  height: number;
+}
+
+export type PhotoResult =
+  | { status: 'picked'; photo: Photo }
+  | { status: 'cancelled' | 'permission-denied' | 'no-camera' | 'unreadable' };
+
+export interface PhotoPicker {
+  /** The photo is at most `maxSide` pixels a side, has no location data, and is never HEIC. */
+  pickPhoto(source: PhotoSource, maxSide: number): Promise<PhotoResult>;
+}
+
 export interface SystemSettings {
   /** Opens the app's page in the system settings. */
   open(): Promise<void>;
@@ -120,6 +139,7 @@ export interface DeviceServices {
   shareSheet: ShareSheet;
   clipboard: DeviceClipboard;
   QrScanner: ComponentType<QrScannerProps>;
+  photos: PhotoPicker;
   systemSettings: SystemSettings;
   incomingLinks: IncomingLinks;
   browser: InAppBrowser;

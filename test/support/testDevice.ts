@@ -42,6 +42,9 @@ export const testDevice = (
   },
   clipboard: { writeText: jest.fn(async () => {}) },
   QrScanner: () => null,
+  photos: {
+    pickPhoto: jest.fn(async () => ({ status: 'cancelled' as const })),
+  },
   systemSettings: { open: jest.fn(async () => {}) },
   incomingLinks: { getInitialUrl: async () => null, subscribe: () => () => {} },
   browser: { open: jest.fn(async () => {}) },
