@@ -21,6 +21,14 @@ interface Options {
   syncFirst?: boolean;
 }
 
+/** For a request whose retry must reuse its id after a restart. */
+interface IdStorage {
+  /** The id of an earlier attempt with the same body. */
+  storedId?: string;
+  /** Called before the request is sent. */
+  storeId(requestId: string): void;
+}
+
 /** Runs one charged request at a time. Unmounting cancels it. */
 export function useAiRequest<Body extends object, Reply extends AiReply>(
   action: AiAction,
@@ -58,8 +66,14 @@ export function useAiRequest<Body extends object, Reply extends AiReply>(
     }
   }
 
-  async function postRequest(body: Body, signal: AbortSignal) {
-    let request = unansweredRequest.current;
+  async function postRequest(
+    body: Body,
+    signal: AbortSignal,
+    idStorage?: IdStorage,
+  ) {
+    let request = idStorage?.storedId
+      ? { id: idStorage.storedId, body }
+      : unansweredRequest.current;
     // A retry skips the balance check, since its first attempt may have spent the last credit.
     if (!request || !dequal(request.body, body)) {
       await assertSufficientBalance();
@@ -70,6 +84,7 @@ export function useAiRequest<Body extends object, Reply extends AiReply>(
     }
     if (!signal.aborted) {
       unansweredRequest.current = request;
+      idStorage?.storeId(request.id);
     }
     const reply = await api.post<Reply>(PATHS[action], {
       body: { ...body, requestId: request.id },
@@ -88,7 +103,10 @@ export function useAiRequest<Body extends object, Reply extends AiReply>(
    * Resolves to null if the request fails, is cancelled, or another is pending.
    * Sending an equal `body` after that reuses the request id, so it is charged once.
    */
-  async function sendRequest(body: Body): Promise<Reply | null> {
+  async function sendRequest(
+    body: Body,
+    idStorage?: IdStorage,
+  ): Promise<Reply | null> {
     if (activeController.current) {
       return null;
     }
@@ -97,7 +115,7 @@ export function useAiRequest<Body extends object, Reply extends AiReply>(
     setError(null);
     setIsPending(true);
     try {
-      return await postRequest(body, controller.signal);
+      return await postRequest(body, controller.signal, idStorage);
     } catch (requestError) {
       if (!controller.signal.aborted) {
         setError(requestError);

@@ -32,6 +32,10 @@ interface Props {
   initialChoices?: IngredientChoices;
   /** Rendered above the form, such as the scanned photo. */
   header?: ReactNode;
+  /** Rendered before the Save button. */
+  actions?: ReactNode;
+  /** Rendered below the form. */
+  children?: ReactNode;
   reminder?: string;
   onSaved(recipeId: string): void;
 }
@@ -43,6 +47,8 @@ export function RecipeReview({
   parentId,
   initialChoices,
   header,
+  actions,
+  children,
   reminder = 'Check the amounts and Pantry matches. The recipe joins your Library when you save.',
   onSaved,
 }: Props) {
@@ -75,12 +81,18 @@ export function RecipeReview({
     <FormProvider {...form}>
       <Screen
         title="Review recipe"
-        actions={<SaveButton save={save} onSaved={() => onSaved(recipe.id)} />}
+        actions={
+          <>
+            {actions}
+            <SaveButton save={save} onSaved={() => onSaved(recipe.id)} />
+          </>
+        }
         footer={<LiveFigures />}
       >
         {header}
         <Notice message={reminder} />
         <RecipeFields renderRowFooter={renderLineMatch} />
+        {children}
       </Screen>
     </FormProvider>
   );
