@@ -23,9 +23,11 @@ const CLEAR_CONFIRMATION = {
 
 export function AssistantScreen() {
   const history = useChatHistory();
-  const draft = useChatDraft(history.addReply);
+  const draft = useChatDraft(history);
   const isInputDisabled =
     useAiAvailability() !== 'available' || draft.isPending;
+  const showsHistoryError =
+    history.isEnabled && history.query.isError && !draft.requestError;
 
   async function confirmAndClear() {
     if (await askToConfirm(CLEAR_CONFIRMATION)) {
@@ -65,7 +67,7 @@ export function AssistantScreen() {
         </>
       }
     >
-      {history.isEnabled && history.query.isError && (
+      {showsHistoryError && (
         <View className="px-4 pb-2">
           <Notice
             accent="amber"

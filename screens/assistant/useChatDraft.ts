@@ -9,11 +9,12 @@ import {
   chatTextSchema,
 } from '../../shared/api/chat';
 import { dayOf } from '../../shared/bar/calendar';
+import type { ChatHistory } from './useChatHistory';
 
 const draftSchema = z.string();
 
 /** The message being written. It stays stored on the phone until it has been answered. */
-export function useChatDraft(onReply: (reply: ChatReply) => void) {
+export function useChatDraft(history: ChatHistory) {
   const { tag, decimalSeparator } = useDevice().locale;
   const [text = '', setText] = useNote('chatDraft', draftSchema);
   const { sendRequest, cancelRequest, isPending, error } = useAiRequest<
@@ -34,8 +35,11 @@ export function useChatDraft(onReply: (reply: ChatReply) => void) {
       locale: { tag, decimalSeparator },
     });
     if (reply) {
-      onReply(reply);
+      history.addReply(reply);
       setText(null);
+    } else {
+      // The server may have answered, and charged, just before a cancel or a lost connection.
+      history.query.refetch();
     }
   }
 

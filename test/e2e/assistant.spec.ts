@@ -110,8 +110,13 @@ test('a retry after a lost reply is charged once', async ({ phoneOf }) => {
   await sendMessage(page, PREP_REQUEST);
   await expect(button(page, '19 credits')).toBeVisible();
 
+  const retryResponse = page.waitForResponse(response =>
+    isChatPost(response.request()),
+  );
   await button(page, 'Try again').click();
 
+  expect(await (await retryResponse).json()).toMatchObject({ balance: 19 });
+  await expect(messageBox(page)).toBeEditable();
   await expect(replyReminder(page)).toHaveCount(1);
   await expect(messageBox(page)).toHaveValue('');
   await expect(button(page, '19 credits')).toBeVisible();
