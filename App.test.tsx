@@ -43,6 +43,7 @@ const VISITS = [
   ['MyLinks', undefined, 'Sign in to see your links'],
   ['SharedLink', SHARE_LINK, /This link is from bar.example/],
   ['ImportLink', SHARE_LINK, 'Couldn’t load this share'],
+  ['Scan', undefined, 'Take a photo'],
   ['ScanCode', undefined, 'Or paste a link'],
   ['Teams', undefined, 'Sign in to use teams'],
   ['Team', { teamId: 'unknown-team' }, 'This team is gone'],

@@ -10,6 +10,7 @@ import { prepRoutes } from '../screens/preps/routes';
 import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
 import { recipeRoutes } from '../screens/recipes/routes';
 import { reviewRoutes } from '../screens/review/routes';
+import { scanRoutes } from '../screens/scan/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { teamRoutes } from '../screens/teams/routes';
 import { variationRoutes } from '../screens/variations/routes';
@@ -30,6 +31,7 @@ export const SCREENS = {
   ...linkRoutes,
   ...variationRoutes,
   ...reviewRoutes,
+  ...scanRoutes,
   ...assistantRoutes,
   ...creditRoutes,
 };

@@ -14,6 +14,7 @@ import { SyncNotices } from '../../components/sync/SyncNotices';
 import { useResultList } from '../../hooks/useResultList';
 import { usePullToSync } from '../../hooks/useSync';
 import type { RecipeFilter } from '../../shared/bar/search';
+import { PendingScanNotice } from '../scan/PendingScanNotice';
 import { LibraryHeader } from './LibraryHeader';
 import { Shortcuts } from './Shortcuts';
 
@@ -75,6 +76,7 @@ export function LibraryPage<Item extends { id: string }>({
               <Shortcuts />
               <SyncNotices />
               <SetAsideNotice dismissible />
+              <PendingScanNotice />
               {!welcome && (
                 <>
                   <SearchField
