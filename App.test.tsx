@@ -25,6 +25,7 @@ const VISITS = [
   ['Pantry', undefined, 'Spirit'],
   ['Product', { productId: 'sample-gin' }, /Used in/],
   ['ProductEditor', { productId: 'sample-gin' }, 'Edit product'],
+  ['Research', { productId: 'sample-gin' }, 'Research for 1 credit'],
   ['List', { listId: 'sample-menu' }, /VAT, labour and overheads/],
   ['ArrangeList', { listId: 'sample-menu' }, 'Negroni'],
   ['Duplicates', undefined, 'Duplicates'],

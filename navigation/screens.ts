@@ -9,6 +9,7 @@ import { pantryRoutes } from '../screens/pantry/routes';
 import { prepRoutes } from '../screens/preps/routes';
 import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
 import { recipeRoutes } from '../screens/recipes/routes';
+import { researchRoutes } from '../screens/research/routes';
 import { reviewRoutes } from '../screens/review/routes';
 import { scanRoutes } from '../screens/scan/routes';
 import { settingsRoutes } from '../screens/settings/routes';
@@ -31,6 +32,7 @@ export const SCREENS = {
   ...linkRoutes,
   ...variationRoutes,
   ...reviewRoutes,
+  ...researchRoutes,
   ...scanRoutes,
   ...assistantRoutes,
   ...creditRoutes,

@@ -10,6 +10,8 @@ import { useCostingCurrency } from '../../hooks/useCosting';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../shared/documents/wording';
 import type { Product } from '../../shared/records/types';
+import { ProductSources } from '../research/ProductSources';
+import { ResearchButton } from '../research/ResearchButton';
 import { CategoryTile } from './CategoryTile';
 import { ProductFigures } from './ProductFigures';
 
@@ -19,7 +21,6 @@ function ProductPricing({ product }: { product: Product }) {
   const currency = useCostingCurrency(product.teamId);
   return (
     <>
-      {' '}
       <ProductFigures product={product} />
       {product.priceIsEstimate && (
         <Notice
@@ -40,7 +41,7 @@ function ProductPricing({ product }: { product: Product }) {
 /** Everything on a product's screen above the list of where it is used. */
 export function ProductSummary({ product }: { product: Product }) {
   const format = useFormat();
-  const { canSeeCosts } = useAccess(product.teamId);
+  const { canEdit, canSeeCosts } = useAccess(product.teamId);
   return (
     <View className="gap-4 py-1">
       <View className="flex-row items-center gap-4">
@@ -69,6 +70,10 @@ export function ProductSummary({ product }: { product: Product }) {
           detail={product.allergens.map(labelOf).join(', ') || 'None recorded'}
         />
         {!!product.barcode && <Row title="Barcode" detail={product.barcode} />}
+        {product.sources.length > 0 && (
+          <ProductSources urls={product.sources} />
+        )}
+        {canEdit && <ResearchButton product={product} />}
       </RowCard>
       <Text variant="heading" role="heading">
         Used in

@@ -1,0 +1,3 @@
+import { ResearchScreen } from './ResearchScreen';
+
+export const researchRoutes = { Research: ResearchScreen };
