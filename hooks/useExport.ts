@@ -24,6 +24,7 @@ export function useExport(teamId?: string | null) {
   const format = useFormat();
   const [exporting, setExporting] = useState(false);
 
+  /** Resolves to false if the export failed. */
   async function share(make: (context: PrintContext) => Promise<LocalFile>) {
     setExporting(true);
     try {
@@ -31,11 +32,13 @@ export function useExport(teamId?: string | null) {
       await afterNextFrame();
       const file = await make({ costing, format, printedOn: new Date() });
       await shareSheet.shareFile(file);
+      return true;
     } catch (error) {
       showToast({
         message: `The export failed. ${messageOf(error)}`,
         failed: true,
       });
+      return false;
     } finally {
       setExporting(false);
     }

@@ -7,7 +7,7 @@ import type { BarRecord } from './types';
 export interface Edit {
   before: BarRecord | null;
   after: BarRecord;
-  /** Replaces the commit's stamp. Only updates from a share link set it. */
+  /** Replaces the commit's stamp. Set for content that any user edit must win over. */
   stamp?: string;
 }
 
