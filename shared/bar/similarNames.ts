@@ -29,9 +29,9 @@ export function normaliseName(name: string): string {
 }
 
 /** Whether that many insertions, deletions and substitutions turn `a` from `i` on into `b` from `j` on. */
-function withinEdits(
-  a: number[],
-  b: number[],
+export function isWithinEdits<Letter>(
+  a: ArrayLike<Letter>,
+  b: ArrayLike<Letter>,
   edits: number,
   i = 0,
   j = 0,
@@ -48,9 +48,9 @@ function withinEdits(
   }
   return (
     edits > 0 &&
-    (withinEdits(a, b, edits - 1, i + 1, j + 1) ||
-      withinEdits(a, b, edits - 1, i + 1, j) ||
-      withinEdits(a, b, edits - 1, i, j + 1))
+    (isWithinEdits(a, b, edits - 1, i + 1, j + 1) ||
+      isWithinEdits(a, b, edits - 1, i + 1, j) ||
+      isWithinEdits(a, b, edits - 1, i, j + 1))
   );
 }
 
@@ -99,7 +99,7 @@ export function createNameIndex() {
       if (
         lacksAtMostTwo(alphabet, other.alphabet) &&
         lacksAtMostTwo(other.alphabet, alphabet) &&
-        withinEdits(letters, other.letters, MOST_EDITS)
+        isWithinEdits(letters, other.letters, MOST_EDITS)
       ) {
         close.add(other.name);
       }

@@ -32,12 +32,18 @@ const getIndex = memoByIdentity((product: Library['product']) =>
   ),
 );
 
+/** The live products and preps, keyed by each token and by generic kind. */
+export const getPantryIndex = (
+  library: Library,
+): ReadonlyMap<string, PantryEntry[]> =>
+  getIndex(library.product)(library.prep);
+
 /** The live products and preps that share a token or a generic kind with `profile`. */
 export function findPantryEntries(
   profile: IngredientProfile,
   library: Library,
 ): PantryEntry[] {
-  const index = getIndex(library.product)(library.prep);
+  const index = getPantryIndex(library);
   return [
     ...new Set(listIndexKeys(profile).flatMap(key => index.get(key) ?? [])),
   ];

@@ -3,8 +3,9 @@ import { type Ingredient, ingredientOf } from '../bar/ingredients';
 import type { Library, Recipe } from '../records/types';
 import { getAccess } from '../teams/access';
 import type { SourceIngredient } from './ingredientChoice';
-import { getSourceProfile } from './ingredientProfile';
+import { getSourceProfile, type IngredientProfile } from './ingredientProfile';
 import { MATCH_SCORE, scoreMatch } from './matchScore';
+import { listNearSpellings } from './nearSpellings';
 import { findPantryEntries, getUsageCounts } from './pantryIndex';
 
 export interface MatchResult {
@@ -50,6 +51,33 @@ function selectConfident([best, runnerUp]: Candidate[]): Ingredient | null {
   return isTied && best.score !== MATCH_SCORE.sameName ? null : best.record;
 }
 
+const scoreRecords = (profile: IngredientProfile, library: Library) =>
+  findPantryEntries(profile, library).map(entry => ({
+    record: entry.record,
+    score: scoreMatch(profile, entry),
+  }));
+
+/** Each record's best score. A near spelling scores below `equivalent`, so it is never preselected. */
+function getScoresByRecord(source: SourceIngredient, library: Library) {
+  const profile = getSourceProfile(source);
+  const scores = new Map(
+    scoreRecords(profile, library).map(({ record, score }) => [record, score]),
+  );
+  const nearMatches = listNearSpellings(profile, library)
+    .flatMap(name =>
+      scoreRecords(getSourceProfile({ ...source, name }), library),
+    )
+    .filter(({ score }) => score >= MATCH_SCORE.partialName);
+  for (const { record, score } of nearMatches) {
+    const cappedScore = Math.min(score, MATCH_SCORE.sameGeneric);
+    scores.set(
+      record,
+      Math.max(cappedScore, scores.get(record) ?? MATCH_SCORE.none),
+    );
+  }
+  return scores;
+}
+
 /** Cheap to call: the index is cached for each product and prep table. */
 export function createPantryMatcher(
   library: Library,
@@ -62,15 +90,14 @@ export function createPantryMatcher(
     parentRecords.has(record) || getAccess(record.teamId, teams).canEdit;
 
   return source => {
-    const profile = getSourceProfile(source);
     const usageCounts = getUsageCounts(library.recipe);
-    const ranked = findPantryEntries(profile, library)
-      .filter(({ record }) => isAccessible(record))
-      .map(entry => ({
-        record: entry.record,
-        score: scoreMatch(profile, entry),
-        isInParent: parentRecords.has(entry.record),
-        usageCount: usageCounts.get(entry.record.id) ?? 0,
+    const ranked = [...getScoresByRecord(source, library)]
+      .filter(([record]) => isAccessible(record))
+      .map(([record, score]) => ({
+        record,
+        score,
+        isInParent: parentRecords.has(record),
+        usageCount: usageCounts.get(record.id) ?? 0,
       }))
       .filter(({ score }) => score > MATCH_SCORE.none)
       .sort(compareCandidates);
