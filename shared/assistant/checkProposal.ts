@@ -3,6 +3,7 @@ import type { Team } from '../api/teams';
 import type { Costing } from '../bar/figures';
 import { type Edit, add, change } from '../records/edits';
 import type { BarRecord, Library } from '../records/types';
+import { makeStamp } from '../sync/clock';
 import { ProposalError, assertEditable } from './assertions';
 import {
   buildListAddition,
@@ -45,10 +46,15 @@ export interface InvalidProposal {
 export type ProposalCheck = ValidProposal | InvalidProposal;
 type ProposalInput = Pick<Proposal, 'id' | 'action'>;
 
+/** Older than any edit, so a late Apply on a second phone loses every merge against the first phone's edits. */
+const CREATION_STAMP = makeStamp(0, 0, 'assistant');
+
 /** A record from an earlier Apply is restored as it was, so the user's edits to it are kept. */
 function addOrRestore(record: BarRecord, library: Library): Edit {
   const existing = library[record.entity].get(record.id);
-  return existing ? change(existing, { deleted: false }) : add(record);
+  return existing
+    ? change(existing, { deleted: false })
+    : { ...add(record), stamp: CREATION_STAMP };
 }
 
 function planEdits(target: Edit, dependencies: Edit[] = []): ValidProposal {

@@ -11,16 +11,18 @@ export const getResultId = (proposalId: string) =>
 export const getMenuRecipeId = (proposalId: string, drinkIndex: number) =>
   derivedId(proposalId, `drink-${drinkIndex}`);
 
-/** The records in `library` that the proposal created, excluding deleted ones. */
-export function findCreatedRecords(
-  { id, action }: Proposal,
+export const listMenuRecipeIds = ({ id, action }: Proposal) =>
+  action.kind === 'menu'
+    ? action.drinks.flatMap((drink, index) =>
+        drink.newRecipe ? [getMenuRecipeId(id, index)] : [],
+      )
+    : [];
+
+/** The records in `library` that `proposal` created, main record first, excluding deleted ones. */
+export const findCreatedRecords = (
+  proposal: Proposal,
   library: Library,
-): BarRecord[] {
-  const recipeIds =
-    action.kind === 'menu'
-      ? action.drinks.map((_drink, index) => getMenuRecipeId(id, index))
-      : [];
-  return [getResultId(id), ...recipeIds]
+): BarRecord[] =>
+  [getResultId(proposal.id), ...listMenuRecipeIds(proposal)]
     .flatMap(recordId => findRecord(library, recordId) ?? [])
     .filter(record => !record.deleted);
-}
