@@ -7,7 +7,7 @@ import { openList, openTab, rowOf, swipeLeft } from './support/library';
 import { createTeam } from './support/teams';
 
 const COST_TEXT = /[€£]|cost|price|incomplete/i;
-const EDIT_CONTROLS = /^(Edit|Delete|Remove|Reorder|Add drinks)/;
+const EDIT_CONTROLS = /^(Edit|Delete|Remove|Reorder|Add drinks|Research)/;
 
 /** The team is in euros, and its members' Settings are in pounds. A Gimlet costs €2.42. */
 function createEuroTeam() {
