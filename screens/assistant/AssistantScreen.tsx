@@ -9,6 +9,7 @@ import { useAiAvailability } from '../../hooks/useAiAvailability';
 import { askToConfirm } from '../../stores/overlayStore';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
+import { useProposalStatusSync } from './proposals/useProposalStatusSync';
 import { QuickActions } from './quick-actions/QuickActions';
 import { useChatDraft } from './useChatDraft';
 import { useChatHistory } from './useChatHistory';
@@ -22,6 +23,7 @@ const CLEAR_CONFIRMATION = {
 };
 
 export function AssistantScreen() {
+  useProposalStatusSync();
   const history = useChatHistory();
   const draft = useChatDraft(history);
   const isInputDisabled =

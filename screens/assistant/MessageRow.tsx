@@ -4,6 +4,7 @@ import { ReviewReminder } from '../../components/ai/ReviewReminder';
 import { Text } from '../../components/Text';
 import type { ChatMessage } from '../../shared/api/chat';
 import { usePalette } from '../../theme/usePalette';
+import { ProposalCard } from './proposals/ProposalCard';
 
 function UserBubble({ text }: { text: string }) {
   return (
@@ -25,6 +26,9 @@ export const MessageRow = memo(({ message }: { message: ChatMessage }) => {
   return (
     <View className="gap-2.5 px-4 py-2">
       <Text selectable>{text}</Text>
+      {proposedActions.map(proposal => (
+        <ProposalCard key={proposal.id} proposal={proposal} />
+      ))}
       {proposedActions.length > 0 ? (
         <Text variant="caption">
           Nothing is saved until you apply it. Check it first.
