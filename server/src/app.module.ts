@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { LoggerModule } from 'nestjs-pino';
 import { AccountModule } from './account/account.module';
+import { AssistantModule } from './assistant/assistant.module';
 import { AuthModule } from './auth/auth.module';
 import { FailureFilter } from './common/filters/failure.filter';
 import { JsonBodyInterceptor } from './common/interceptors/json-body.interceptor';
@@ -36,6 +37,7 @@ export interface AppParts {
     SharesModule,
     VariationsModule,
     CreditsModule,
+    AssistantModule,
     ResearchModule,
     ScanModule,
     HealthModule,

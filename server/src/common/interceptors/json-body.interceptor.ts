@@ -19,6 +19,7 @@ const LARGER_BODIES = new Map([
   ['/ai/scan', SCAN_LIMITS.imageLength + FORM_BYTES],
   ['/sync', SYNC_LIMITS.bodyBytes],
   ['/teams/:id/records', 512 * 1024],
+  ['/ai/chat', 16 * 1024],
 ]);
 const NOT_AN_OBJECT = 'The request’s body must be a JSON object.';
 

@@ -4,6 +4,7 @@ import { CreateTeams1767225800000 } from './1767225800000-CreateTeams';
 import { CreateShareLinks1767225900000 } from './1767225900000-CreateShareLinks';
 import { CreatePublishedSpecs1767226000000 } from './1767226000000-CreatePublishedSpecs';
 import { CreateCredits1767226100000 } from './1767226100000-CreateCredits';
+import { CreateChatMessages1767226200000 } from './1767226200000-CreateChatMessages';
 
 export const migrations = [
   CreateAccounts1767225600000,
@@ -12,4 +13,5 @@ export const migrations = [
   CreateShareLinks1767225900000,
   CreatePublishedSpecs1767226000000,
   CreateCredits1767226100000,
+  CreateChatMessages1767226200000,
 ];
