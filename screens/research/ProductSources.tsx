@@ -1,13 +1,14 @@
 import { Row } from '../../components/Row';
 import { WebLink } from '../../components/WebLink';
-import { getSiteName } from '../../shared/research/getSiteName';
+
+const URL_PREFIX = /^https?:\/\/(www\.)?/i;
 
 export function ProductSources({ urls }: { urls: string[] }) {
   return (
     <Row
       title="Sources"
       detail={urls.map(url => (
-        <WebLink key={url} url={url} label={getSiteName(url)} />
+        <WebLink key={url} url={url} label={url.replace(URL_PREFIX, '')} />
       ))}
     />
   );
