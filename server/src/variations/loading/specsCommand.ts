@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DataSource } from 'typeorm';
-import { migrate } from '../../database/migrate';
-import { migrations } from '../../database/migrations';
+import type { DataSource } from 'typeorm';
+import { withCommandDatabase } from '../../database/withCommandDatabase';
 import { PublishedSpecRow } from '../entities/published-spec.entity';
 import { SpecCollection } from '../entities/spec-collection.entity';
 import { parseSpecFile } from './parseSpecFile';
@@ -55,27 +54,11 @@ export async function runSpecsCommand(
   if (!subcommand || !filePath || extraArgs.length > 0) {
     throw new Error(USAGE);
   }
-  if (!env.DATABASE_URL) {
-    throw new Error(
-      'DATABASE_URL is missing. Use the same value as the server',
-    );
-  }
-  const dataSource = await new DataSource({
-    type: 'postgres',
-    url: env.DATABASE_URL,
-    connectTimeoutMS: 10_000,
-    installExtensions: false,
-    entities: [SpecCollection, PublishedSpecRow],
-    migrations,
-  }).initialize();
-  try {
-    await migrate(dataSource);
-    // npm runs a workspace script in the workspace; INIT_CWD is the caller's directory.
-    return await subcommand(
-      dataSource,
-      path.resolve(env.INIT_CWD ?? '', filePath),
-    );
-  } finally {
-    await dataSource.destroy();
-  }
+  // npm runs a workspace script in the workspace; INIT_CWD is the caller's directory.
+  const absolutePath = path.resolve(env.INIT_CWD ?? '', filePath);
+  return withCommandDatabase(
+    env,
+    [SpecCollection, PublishedSpecRow],
+    dataSource => subcommand(dataSource, absolutePath),
+  );
 }
