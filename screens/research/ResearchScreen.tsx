@@ -52,8 +52,8 @@ function ProductResearch({ product }: { product: Product }) {
         actions={<BalancePill />}
         footer={
           <>
-            <Button busy label="Searching" onPress={startResearch} />
             <Button look="secondary" label="Cancel" onPress={cancelRequest} />
+            <Button busy label="Searching" onPress={startResearch} />
           </>
         }
       >
