@@ -27,7 +27,7 @@ export function LineMatch({ source, index, line, setSource }: Props) {
         <Text variant="caption" tone="amber">
           {source.amountText
             ? `The source says “${source.amountText}”. How much do you use?`
-            : 'The source gives no amount. How much do you use?'}
+            : 'The source gives no clear amount. How much do you use?'}
         </Text>
       )}
       {source.isOptional && (

@@ -57,7 +57,7 @@ export function PickPhotoStep({ onPick }: { onPick(photo: Photo): void }) {
       <BlankSlate
         icon={ScanText}
         title="Turn a photo into a spec"
-        message={`Use a book, a card or a screenshot, with one recipe filling the frame. A scan costs ${AI_COSTS.scan} credits.`}
+        message={`Use a book, a card or a screenshot, with one recipe filling the frame. Each scan costs ${AI_COSTS.scan} credits.`}
       >
         <Button
           label="Take a photo"

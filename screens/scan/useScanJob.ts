@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { useCommit } from '../../hooks/useCommit';
 import { useNote } from '../../hooks/useNote';
 import type { Photo } from '../../services/device/types';
-import { scanResultSchema } from '../../shared/api/scan';
+import {
+  IMAGE_TOO_LARGE_MESSAGE,
+  SCAN_LIMITS,
+  scanResultSchema,
+} from '../../shared/api/scan';
 
 const JOB_NOTE = 'scanJob';
 /** Separate from the job, so that a change of status does not rewrite the image. */
@@ -26,6 +30,12 @@ const jobSchema = z.discriminatedUnion('status', [
 
 export type ScanJob = z.infer<typeof jobSchema>;
 
+/** The picker keeps a PNG lossless, so even a reduced one can exceed the limit. */
+const getInitialJob = ({ base64 }: Photo): ScanJob =>
+  base64.length > SCAN_LIMITS.imageLength
+    ? { status: 'failed', error: IMAGE_TOO_LARGE_MESSAGE }
+    : { status: 'unsent' };
+
 /** The account's one unsaved scan on this phone, which survives a restart. */
 export function useScanJob() {
   const commit = useCommit();
@@ -37,7 +47,8 @@ export function useScanJob() {
     job,
     photo,
     saveJob,
-    createJob: (newPhoto: Photo) => saveNotes({ status: 'unsent' }, newPhoto),
+    createJob: (newPhoto: Photo) =>
+      saveNotes(getInitialJob(newPhoto), newPhoto),
     deleteJob: () => saveNotes(null, null),
   };
 }

@@ -40,6 +40,7 @@ test.each([
   ['2', 'parts', '2 parts', 'ml'],
   ['2', null, '2', 'ml'],
   ['1.500', 'ml', '1.500 ml', 'ml'],
+  ['11/2', 'oz', '11/2 oz', 'oz'],
   ['0', 'ml', '0 ml', 'ml'],
 ])(
   '%s %s is quoted, with no amount',

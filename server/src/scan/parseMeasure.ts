@@ -5,6 +5,9 @@ import type { TranscribedLine } from './transcriptionTool';
 
 type Measure = Pick<DraftLine, 'amount' | 'unit' | 'amountText'>;
 
+/** "11/2" is probably "1 1/2" without its space, not 5.5. */
+const UNSPACED_MIXED_FRACTION = /\d\d\s?[/⁄]\s?\d(?!\d)/;
+
 /** The source's locale is unknown, so text that depends on it, such as "1.500", returns null. */
 function parseUnambiguousQuantity(text: string) {
   const withPoint = parseQuantity(text, '.', 'piece');
@@ -35,7 +38,7 @@ export function parseMeasure(
   );
   // "2 gin" could be ounces, centilitres or parts.
   const isUnitMissing = quantity?.unit === 'piece' && fallbackUnit !== 'piece';
-  return quantity && !isUnitMissing
+  return quantity && !isUnitMissing && !UNSPACED_MIXED_FRACTION.test(amount)
     ? quantity
     : { amount: null, unit: fallbackUnit, amountText };
 }
