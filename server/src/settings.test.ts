@@ -47,3 +47,13 @@ test('origins are read as a browser sends them', () => {
     'http://localhost:5173',
   ]);
 });
+
+test('there is no default model', () => {
+  expect(readSettings(needed).model).toBeNull();
+});
+
+test('a partly configured model names what is missing', () => {
+  expect(() =>
+    readSettings({ ...needed, MODEL_KEY: 'key', MODEL_NAME: 'name' }),
+  ).toThrow(/^MODEL_URL is missing/);
+});
