@@ -2,8 +2,6 @@ import { Text } from '../Text';
 
 export function ReviewReminder() {
   return (
-    <Text variant="caption">
-      AI can make mistakes. Review the result before you use it.
-    </Text>
+    <Text variant="caption">AI can make mistakes. Review the result.</Text>
   );
 }

@@ -1,6 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Square from 'lucide-react-native/icons/square';
 import { TextInput, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { FieldError } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { useFormat } from '../../hooks/useFormat';
@@ -16,6 +16,7 @@ interface Props {
 export function Composer({ draft, disabled }: Props) {
   const palette = usePalette();
   const format = useFormat();
+  const placeholder = `Ask about your bar · ${format.count(AI_COSTS.chat, 'credit')}`;
   return (
     <View className="gap-1">
       <FieldError message={draft.validationError} />
@@ -28,14 +29,15 @@ export function Composer({ draft, disabled }: Props) {
           // While it is pending, the text shows in the conversation.
           value={draft.isPending ? '' : draft.text}
           onChangeText={draft.setText}
-          placeholder={`Ask about your bar · ${format.count(AI_COSTS.chat, 'credit')}`}
+          placeholder={draft.isPending ? undefined : placeholder}
           placeholderTextColor={palette.smoke}
           cursorColor={palette.bitters}
           className={`max-h-32 min-h-11 w-0 flex-1 rounded-[22px] border border-rim px-4 py-2.5 font-sans text-[16px] text-stout focus:border-stout web:outline-none ${disabled ? 'bg-well' : 'bg-card'}`}
         />
         {draft.isPending ? (
-          <IconButton
-            icon={Square}
+          <Button
+            compact
+            look="secondary"
             label="Cancel"
             onPress={draft.cancelRequest}
           />

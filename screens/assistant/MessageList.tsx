@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { Button } from '../../components/Button';
 import type { ChatMessage } from '../../shared/api/chat';
 import { MessageRow, PendingExchange } from './MessageRow';
@@ -22,6 +23,7 @@ const renderMessage = ({ item }: { item: ChatMessage }) => (
 export const MessageList = memo(
   ({ messages, pendingText, isLoadingEarlier, onLoadEarlier }: Props) => {
     const listRef = useRef<FlashListRef<ChatMessage>>(null);
+    const viewportHeight = useRef(0);
     const newestId = messages.at(-1)?.id;
     const previousNewestId = useRef(newestId);
     const lastQuestionIndex = Math.max(0, messages.length - 2);
@@ -34,35 +36,50 @@ export const MessageList = memo(
       }
     }, [newestId, lastQuestionIndex]);
 
+    /** Keeps the lowest visible line in view when the keyboard or the input takes more height. */
+    function handleViewportLayout({ nativeEvent }: LayoutChangeEvent) {
+      const list = listRef.current;
+      const lostHeight = viewportHeight.current - nativeEvent.layout.height;
+      viewportHeight.current = nativeEvent.layout.height;
+      if (list && lostHeight > 0) {
+        list.scrollToOffset({
+          offset: list.getAbsoluteLastScrollOffset() + lostHeight,
+          animated: false,
+        });
+      }
+    }
+
     return (
-      <FlashList
-        ref={listRef}
-        data={messages}
-        keyExtractor={message => message.id}
-        getItemType={message => message.role}
-        renderItem={renderMessage}
-        maintainVisibleContentPosition={START_AT_BOTTOM}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          onLoadEarlier && (
-            <Button
-              compact
-              look="quiet"
-              label="Show earlier messages"
-              busy={isLoadingEarlier}
-              onPress={onLoadEarlier}
-            />
-          )
-        }
-        ListFooterComponent={
-          pendingText === null ? null : (
-            <PendingExchange
-              text={pendingText}
-              onLayout={() => listRef.current?.scrollToEnd()}
-            />
-          )
-        }
-      />
+      <View className="flex-1" onLayout={handleViewportLayout}>
+        <FlashList
+          ref={listRef}
+          data={messages}
+          keyExtractor={message => message.id}
+          getItemType={message => message.role}
+          renderItem={renderMessage}
+          maintainVisibleContentPosition={START_AT_BOTTOM}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={
+            onLoadEarlier && (
+              <Button
+                compact
+                look="quiet"
+                label="Show earlier messages"
+                busy={isLoadingEarlier}
+                onPress={onLoadEarlier}
+              />
+            )
+          }
+          ListFooterComponent={
+            pendingText === null ? null : (
+              <PendingExchange
+                text={pendingText}
+                onLayout={() => listRef.current?.scrollToEnd()}
+              />
+            )
+          }
+        />
+      </View>
     );
   },
 );

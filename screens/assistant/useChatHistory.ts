@@ -55,6 +55,9 @@ export function useChatHistory() {
   );
 
   function addReply(reply: ChatReply) {
+    const state = queryClient.getQueryState(CHAT_HISTORY_KEY);
+    const isLoaded =
+      state?.status === 'success' && state.fetchStatus === 'idle';
     queryClient.setQueryData<History>(
       CHAT_HISTORY_KEY,
       history =>
@@ -65,7 +68,9 @@ export function useChatHistory() {
           ),
         },
     );
-    queryClient.invalidateQueries({ queryKey: CHAT_HISTORY_KEY });
+    if (!isLoaded) {
+      queryClient.invalidateQueries({ queryKey: CHAT_HISTORY_KEY });
+    }
   }
 
   const { mutate: clearHistory } = useMutation({
