@@ -66,7 +66,7 @@ export function* proposeEvent(prompt: Prompt): Script {
   });
   return joinParagraphs(
     `At ${event.drinksPerGuest} each, that’s ${plan.drinkCount} drinks:\n${formatBullets(plan.drinks.items.map(drink => `${drink.count} × ${drink.name}`))}`,
-    `The shopping comes to ${plan.costs.toBuy}. I’ve dated it two weeks from today, and priced any drink without a menu price for a ${USUAL_TARGET_PCT}% pour cost.`,
+    `Shopping: ${plan.costs.toBuy}. I’ve dated it two weeks from today, and priced any drink without a menu price for a ${USUAL_TARGET_PCT}% pour cost.`,
     formatMissingData(plan.costs.missingData),
   );
 }

@@ -1,3 +1,4 @@
+import { describeBatch } from './batchScripts';
 import { proposeMenu, proposePrep, proposeRecipe } from './creationScripts';
 import {
   createExportScript,
@@ -6,12 +7,8 @@ import {
   proposeRecipeChange,
 } from './editScripts';
 import { proposeEvent } from './eventScript';
-import {
-  describeBatch,
-  describeRecord,
-  describeVariations,
-  suggestPrices,
-} from './figureScripts';
+import { suggestPrices } from './priceScripts';
+import { describeRecord, describeVariations } from './readScripts';
 import type { Prompt, Script } from './script';
 
 interface Intent {

@@ -21,9 +21,9 @@ export function findNumber(
   return parsed.ok ? toStored(parsed.value) : undefined;
 }
 
-/** "20 serves", "100 guests", or a number that ends the message. */
+/** "20 serves", "100 guests", or a number that ends a clause. */
 export const findCount = (prompt: Prompt) =>
-  findNumber(prompt, `${COUNT_UNIT}|$`);
+  findNumber(prompt, `${COUNT_UNIT}|at |with |$`);
 
 export function findVolumeMl({ message, decimalSeparator }: Prompt) {
   const [volume = ''] =
