@@ -32,7 +32,10 @@ export function useProposalState(proposal: Proposal) {
     getAppliedEditNoteName(proposal.id),
     appliedEditSchema,
   );
-  const recordedStatus = queue?.[proposal.id] ?? proposal.status;
+  // An edit made on this phone stays undoable even if another phone reports a dismissal.
+  const recordedStatus = appliedEdit
+    ? 'applied'
+    : (queue?.[proposal.id] ?? proposal.status);
 
   return useMemo(() => {
     const { library, currency } = costing;
