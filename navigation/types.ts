@@ -50,6 +50,10 @@ export type RootRoutes = {
   MyLinks: undefined;
   Assistant: undefined;
   Credits: undefined;
+  ImportPrices: undefined;
+  PasteRecipe: undefined;
+  ImportRecipes: undefined;
+  Backup: undefined;
   Scan: undefined;
   Research: { productId: string };
   ScanCode: undefined;
