@@ -6,6 +6,7 @@ import { name, serverUrl } from './app.json';
 import { browser } from './services/device/browser';
 import { clipboard } from './services/device/clipboard';
 import { DatePicker } from './services/device/DatePicker';
+import { filePicker } from './services/device/filePicker';
 import { files } from './services/device/files';
 import { incomingLinks } from './services/device/incomingLinks';
 import { readLocale } from './services/device/locale';
@@ -27,6 +28,7 @@ const services = {
   network,
   pdf,
   files,
+  filePicker,
   DatePicker,
   shareSheet,
   clipboard,

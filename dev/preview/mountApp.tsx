@@ -4,6 +4,7 @@ import type { DeviceStorage } from '../../services/device/types';
 import { browser } from './device/browser';
 import { clipboard } from './device/clipboard';
 import { DatePicker } from './device/DatePicker';
+import { filePicker } from './device/filePicker';
 import { files } from './device/files';
 import { incomingLinks } from './device/incomingLinks';
 import { locale } from './device/locale';
@@ -25,6 +26,7 @@ export function mountApp(storage: DeviceStorage) {
     network,
     pdf,
     files,
+    filePicker,
     DatePicker,
     shareSheet,
     clipboard,

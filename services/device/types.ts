@@ -102,6 +102,20 @@ export interface PhotoPicker {
   pickPhoto(source: PhotoSource, maxSide: number): Promise<PhotoResult>;
 }
 
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export type PickFileResult =
+  | { status: 'picked'; file: PickedFile }
+  | { status: 'cancelled' | 'empty' | 'too-large' | 'unreadable' };
+
+export interface FilePicker {
+  /** Offers files of every type. A file over `maxBytes` is not read. */
+  pickFile(maxBytes: number): Promise<PickFileResult>;
+}
+
 export interface SystemSettings {
   /** Opens the app's page in the system settings. */
   open(): Promise<void>;
@@ -135,6 +149,7 @@ export interface DeviceServices {
   network: NetworkState;
   pdf: PdfMaker;
   files: FileWriter;
+  filePicker: FilePicker;
   DatePicker: ComponentType<DatePickerProps>;
   shareSheet: ShareSheet;
   clipboard: DeviceClipboard;

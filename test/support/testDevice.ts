@@ -35,6 +35,9 @@ export const testDevice = (
       mimeType,
     })),
   },
+  filePicker: {
+    pickFile: jest.fn(async () => ({ status: 'cancelled' as const })),
+  },
   DatePicker: ({ children }) => children,
   shareSheet: {
     shareFile: jest.fn(async () => {}),

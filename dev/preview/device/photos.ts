@@ -1,16 +1,9 @@
 import type { Photo, PhotoPicker } from '../../../services/device/types';
 import { element } from '../dom';
 import { isOn } from '../switches';
+import { chooseFile } from './chooseFile';
 
 const MIME_TYPE = 'image/jpeg';
-
-const chooseFile = () =>
-  new Promise<File | undefined>(resolve => {
-    const input = element('input', { type: 'file', accept: 'image/*' });
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
-    input.click();
-  });
 
 async function reduceImage(file: File, maxSide: number): Promise<Photo> {
   const bitmap = await createImageBitmap(file);
@@ -29,7 +22,7 @@ export const photos: PhotoPicker = {
     if (isOn('deny-permissions')) {
       return { status: 'permission-denied' };
     }
-    const file = await chooseFile();
+    const file = await chooseFile('image/*');
     if (!file) {
       return { status: 'cancelled' };
     }
