@@ -57,13 +57,24 @@ export function suggestedPrice(costPerServe: Cost, targetPct: Numeric): Cost {
   return { ...exact, amount: roundMenuPrice(exact.amount, exact.currency) };
 }
 
-const pourCost = (cost: Cost, price: Decimal | null) =>
+export const getPourCostPct = (cost: Cost, price: Decimal | null) =>
   price?.gt(0) ? cost.amount.times(100).div(price) : null;
 
 const exceeds = (cost: Cost, price: Decimal | null, targetPct: string | null) =>
   price !== null &&
   targetPct !== null &&
   settle(cost.amount).gt(settle(percentOf(price, targetPct)));
+
+/** A suggested price that was rounded down is slightly over `targetPct`, and still counts as meeting it. */
+export const isOverTarget = (
+  cost: Cost,
+  price: Decimal | null,
+  targetPct: string | null,
+) =>
+  price !== null &&
+  targetPct !== null &&
+  exceeds(cost, price, targetPct) &&
+  price.lt(suggestedPrice(cost, targetPct).amount);
 
 function priceDrink(
   listed: ListedDrink,
@@ -74,8 +85,6 @@ function priceDrink(
   const price =
     listed.entry.price === undefined ? null : decimal(listed.entry.price);
   const suggested = targetPct === null ? null : suggestedPrice(cost, targetPct);
-  // A suggestion that was rounded down misses the target by a hair, and still counts as meeting it.
-  const underSuggested = !!suggested && !!price?.lt(suggested.amount);
   return {
     ...listed,
     figures,
@@ -83,8 +92,8 @@ function priceDrink(
     targetPct,
     suggested,
     price,
-    pourCostPct: pourCost(cost, price),
-    overTarget: underSuggested && exceeds(cost, price, targetPct),
+    pourCostPct: getPourCostPct(cost, price),
+    overTarget: isOverTarget(cost, price, targetPct),
   };
 }
 
@@ -127,7 +136,7 @@ export function menuFigures(menu: Menu, library: Library): MenuFigures {
     cost: costOf(drinks),
     pricedCost,
     price,
-    pourCostPct: pourCost(pricedCost, price),
+    pourCostPct: getPourCostPct(pricedCost, price),
     overTarget:
       overTargetCount > 0 && exceeds(pricedCost, price, menu.targetPourCostPct),
     overTargetCount,

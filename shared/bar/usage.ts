@@ -30,14 +30,40 @@ const withLine = (
 export const usedIn = (ingredient: Ingredient, library: Library): Usage =>
   withLine(library, line => namesIngredient(line, ingredient, library));
 
+/** The ids of `preps` and of every live prep that contains one of them, at any depth. */
+function collectContainingPrepIds(preps: readonly Prep[], library: Library) {
+  const getLiveHolders = (prep: Prep) =>
+    holdersIn(library.prep)(prep).filter(holder => !holder.deleted);
+  return new Set(deepestFirst(preps, getLiveHolders).map(prep => prep.id));
+}
+
 /** The recipes and preps that get it by way of a prep, at any depth. */
 export function usedThroughPreps(
   ingredient: Ingredient,
   library: Library,
 ): Usage {
-  const liveHolders = (prep: Prep) =>
-    holdersIn(library.prep)(prep).filter(holder => !holder.deleted);
-  const carriers = deepestFirst(usedIn(ingredient, library).preps, liveHolders);
-  const ids = new Set(carriers.map(prep => prep.id));
+  const ids = collectContainingPrepIds(
+    usedIn(ingredient, library).preps,
+    library,
+  );
   return withLine(library, line => !!line.prepId && ids.has(line.prepId));
+}
+
+/** Returns a predicate for whether a recipe uses any of `productIds`, directly or through preps. */
+export function createUsageFilter(
+  productIds: ReadonlySet<string>,
+  library: Library,
+) {
+  function referencesProduct(line: Line) {
+    const ingredient = ingredientOf(line, library);
+    return !!ingredient && productIds.has(ingredient.id);
+  }
+  const prepIds = collectContainingPrepIds(
+    liveByName(library.prep).filter(prep => prep.lines.some(referencesProduct)),
+    library,
+  );
+  return (recipe: Recipe) =>
+    recipe.lines.some(line =>
+      line.prepId ? prepIds.has(line.prepId) : referencesProduct(line),
+    );
 }
