@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '../services/device/types';
+import { recordPriceHistory } from '../shared/bar/priceHistory';
 import type { Edit } from '../shared/records/edits';
 import type { Settings } from '../shared/records/settings';
 import { reverseEdit } from '../shared/sync/reverseEdit';
@@ -55,10 +56,12 @@ export function openLibraryStore(
 
       commit(edits, extras) {
         assertEditable(get(), edits);
+        const { library, clock } = get();
+        const timestamp = now() + clock.offsetMs;
         const { delta, saved } = stampEdits(
           get(),
-          edits,
-          now() + get().clock.offsetMs,
+          recordPriceHistory(edits, library, timestamp),
+          timestamp,
         );
         write({ ...delta, ...extras });
         return saved;

@@ -9,6 +9,8 @@ export interface Edit {
   after: BarRecord;
   /** Replaces the commit's stamp. Set for content that any user edit must win over. */
   stamp?: string;
+  /** Set when `after` is an earlier state (an undo or a backup), so its price history is stored as given. */
+  keepsPriceHistory?: boolean;
 }
 
 export const add = (record: BarRecord): Edit => ({

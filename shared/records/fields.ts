@@ -41,6 +41,8 @@ export const count = z
 
 export const order = z.int().min(0);
 
+export const date = z.iso.date('Pick a date').regex(/^[12]/, 'Pick a date');
+
 export const currency = z.string().regex(/^[A-Z]{3}$/, 'Pick a currency');
 
 export const webAddress = text(LIMITS.url).regex(

@@ -65,6 +65,15 @@ export const lineSchema = z
     'Pick one ingredient for each line',
   );
 
+const previousPriceSchema = z.object({
+  price: field.decimal,
+  currency: field.currency,
+  size: field.positiveDecimal.nullable(),
+  sizeUnit: z.enum(SIZE_UNITS),
+  packCount: field.count,
+  priceIsEstimate: z.boolean(),
+});
+
 export const productSchema = z.object({
   ...common,
   entity: z.literal('product'),
@@ -78,6 +87,9 @@ export const productSchema = z.object({
   price: field.decimal.nullable(),
   currency: field.currency,
   priceIsEstimate: z.boolean(),
+  /** A commit maintains this and `previousPrice`. See shared/bar/priceHistory.ts. */
+  priceSetOn: field.date.optional(),
+  previousPrice: previousPriceSchema.optional(),
   barcode: field.text(LIMITS.barcode).nullable(),
   sources: z.array(field.webAddress).max(LIMITS.sources),
   allergens: field.allergens,
@@ -162,7 +174,7 @@ const stockSchema = z.object({
 export const eventSchema = z.object({
   ...common,
   entity: z.literal('event'),
-  date: z.iso.date('Pick a date').regex(/^[12]/, 'Pick a date'),
+  date: field.date,
   currency: field.currency,
   guests: field.count,
   drinksPerGuest: field.positiveDecimal,

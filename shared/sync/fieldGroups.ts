@@ -42,6 +42,8 @@ export const LAYOUTS: Record<Entity, Layout> = {
         'sizeUnit',
         'packCount',
         'priceIsEstimate',
+        'priceSetOn',
+        'previousPrice',
       ],
     },
     tables: {},

@@ -17,5 +17,9 @@ export function reverseEdit(current: BarRecord, saved: Edit): Edit {
       cells.set(path, { ...written, value });
     }
   }
-  return { before: current, after: fromCells(current, cells) };
+  return {
+    before: current,
+    after: fromCells(current, cells),
+    keepsPriceHistory: true,
+  };
 }

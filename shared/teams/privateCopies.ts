@@ -5,7 +5,7 @@ import { add, type Edit } from '../records/edits';
 import { recordsIn } from '../records/library';
 import type { BarRecord, Library } from '../records/types';
 import { cellsOf, fromCells } from '../sync/cells';
-import { redactPrices } from './redaction';
+import { redactPriceHistory, redactPrices } from './redaction';
 
 interface AccessLoss {
   teamId: string;
@@ -44,7 +44,9 @@ export function planPrivateCopies(
   const copies = sources
     .map(source =>
       createCopy(
-        isContributed(source) ? source : redactPrices(source),
+        isContributed(source)
+          ? redactPriceHistory(source)
+          : redactPrices(source),
         copyIds,
       ),
     )

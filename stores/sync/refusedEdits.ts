@@ -5,7 +5,7 @@ import { add } from '../../shared/records/edits';
 import { recordsIn } from '../../shared/records/library';
 import type { BarRecord } from '../../shared/records/types';
 import { WHOLE_RECORD } from '../../shared/sync/applyEdit';
-import { redactPrices } from '../../shared/teams/redaction';
+import { redactPriceHistory, redactPrices } from '../../shared/teams/redaction';
 import {
   type Contents,
   type Delta,
@@ -33,7 +33,7 @@ function prepareCopySource(
     'price' in paths ||
     WHOLE_RECORD in paths;
   return {
-    ...(keepsPrice ? record : redactPrices(record)),
+    ...(keepsPrice ? redactPriceHistory(record) : redactPrices(record)),
     name: nameForCopy(record, library),
   };
 }

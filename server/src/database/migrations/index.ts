@@ -5,6 +5,7 @@ import { CreateShareLinks1767225900000 } from './1767225900000-CreateShareLinks'
 import { CreatePublishedSpecs1767226000000 } from './1767226000000-CreatePublishedSpecs';
 import { CreateCredits1767226100000 } from './1767226100000-CreateCredits';
 import { CreateChatMessages1767226200000 } from './1767226200000-CreateChatMessages';
+import { AddPriceHistory1767226300000 } from './1767226300000-AddPriceHistory';
 
 export const migrations = [
   CreateAccounts1767225600000,
@@ -14,4 +15,5 @@ export const migrations = [
   CreatePublishedSpecs1767226000000,
   CreateCredits1767226100000,
   CreateChatMessages1767226200000,
+  AddPriceHistory1767226300000,
 ];

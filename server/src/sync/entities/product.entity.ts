@@ -1,5 +1,6 @@
 import { Check, Column, Entity } from 'typeorm';
 import { CATEGORIES } from '../../../../shared/records/enums';
+import type { Product } from '../../../../shared/records/types';
 import { DecimalColumn, oneOf } from './columns';
 import { RecordEntity } from './record.entity';
 
@@ -31,6 +32,12 @@ export class ProductEntity extends RecordEntity {
 
   @Column('boolean', { name: 'price_is_estimate' })
   priceIsEstimate!: boolean;
+
+  @Column('date', { name: 'price_set_on', nullable: true })
+  priceSetOn!: string | null;
+
+  @Column('json', { name: 'previous_price', nullable: true })
+  previousPrice!: NonNullable<Product['previousPrice']> | null;
 
   @Column('text', { nullable: true })
   barcode!: string | null;
