@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useLibraryStore } from '../contexts/LibraryContext';
-import { add } from '../shared/records/edits';
+import { type Edit, add } from '../shared/records/edits';
 import { addOrChange } from '../shared/records/saving';
 import type { BarRecord } from '../shared/records/types';
 import {
@@ -11,6 +11,12 @@ import { showToast } from '../stores/overlayStore';
 import { useAccess } from './useAccess';
 import { useCommit } from './useCommit';
 import { useStored } from './useLibrary';
+
+interface SaveOptions {
+  /** Committed together with the record, but not with a private copy of it. */
+  relatedEdits?: readonly Edit[];
+  undoable?: string;
+}
 
 /** A sync can move `record` into or out of a team while an editor holds an older version. */
 export const useCurrentTeamId = (record: BarRecord) =>
@@ -28,9 +34,14 @@ export function useSaveRecord<R extends EditableRecord>(record: R) {
   const { canEdit } = useAccess(useCurrentTeamId(record));
   const [initialLibrary] = useState(() => store.getState().library);
 
-  return (fields: Partial<R>): R | undefined => {
+  return (
+    fields: Partial<R>,
+    { relatedEdits = [], undoable }: SaveOptions = {},
+  ): R | undefined => {
     if (canEdit) {
-      return commit([addOrChange(record, fields)])
+      return commit([addOrChange(record, fields), ...relatedEdits], {
+        undoable,
+      })
         ? { ...record, ...fields }
         : undefined;
     }

@@ -18,7 +18,7 @@ interface Props extends ProductOpening {
 
 /** The product form, over whatever the user is doing. Mount it to open it. */
 export function ProductSheet({ product, focus, onDone }: Props) {
-  const { form, save } = useProductForm(product);
+  const { form, save, reviewSheet } = useProductForm(product);
   const { sheet, finish } = useSheetResult(onDone, form.formState.isDirty);
   const { team, canEdit } = useAccess(useCurrentTeamId(product));
   const saveProduct = () => save(finish);
@@ -40,6 +40,7 @@ export function ProductSheet({ product, focus, onDone }: Props) {
           <ProductFields focus={focus} />
         </Fieldset>
       </FormProvider>
+      {reviewSheet}
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ function ProductEditor({
   product: Product;
   onSaved(): void;
 }) {
-  const { form, save } = useProductForm(product);
+  const { form, save, reviewSheet } = useProductForm(product);
   const isNew = isDraft(product);
 
   function leave() {
@@ -56,6 +56,7 @@ function ProductEditor({
       >
         <ProductFields focus={isNew ? 'name' : undefined} />
       </RecordEditorScreen>
+      {reviewSheet}
     </FormProvider>
   );
 }

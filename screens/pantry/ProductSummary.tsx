@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { PriceHistory } from '../../components/price-change/PriceHistory';
 import { labelOf, productStrength } from '../../components/products/labels';
 import { Row } from '../../components/Row';
 import { TeamBadge } from '../../components/TeamBadge';
@@ -34,6 +35,7 @@ function ProductPricing({ product }: { product: Product }) {
           message={`Priced in ${product.currency}, so it is left out of costs in ${currency}.`}
         />
       )}
+      <PriceHistory product={product} />
     </>
   );
 }

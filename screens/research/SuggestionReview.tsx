@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { BalancePill } from '../../components/ai/BalancePill';
 import { ReviewReminder } from '../../components/ai/ReviewReminder';
 import { Button } from '../../components/Button';
+import { usePriceReview } from '../../components/price-change/usePriceReview';
 import { Screen } from '../../components/Screen';
 import { useCommit } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
@@ -33,6 +34,7 @@ export function SuggestionReview({
   const navigation = useNavigation();
   const commit = useCommit();
   const format = useFormat();
+  const { reviewPrices, reviewSheet } = usePriceReview('overTarget');
   const [selection, setSelection] = useState<Selection>({});
   const selectedSuggestions = suggestions.filter(
     ({ field }) => selection[field] ?? isSelectedByDefault(field, product),
@@ -43,9 +45,13 @@ export function SuggestionReview({
   );
   const changeCountText = format.count(selectedSuggestions.length, 'change');
 
-  function applySelection() {
+  async function applySelection() {
     const edit = applySuggestions(product, selectedSuggestions);
-    if (commit([edit], { undoable: `Applied ${changeCountText}` })) {
+    const menuEdits = await reviewPrices([edit]);
+    if (
+      menuEdits &&
+      commit([edit, ...menuEdits], { undoable: `Applied ${changeCountText}` })
+    ) {
       navigation.goBack();
     }
   }
@@ -79,6 +85,7 @@ export function SuggestionReview({
         />
       ))}
       {children}
+      {reviewSheet}
     </Screen>
   );
 }
