@@ -39,7 +39,7 @@ function latinDigit(digit: string): string {
 }
 
 /** Text from any keyboard or clipboard, in plain digits, slashes, hyphens and single spaces. */
-const tidy = (text: string) =>
+export const normalizeText = (text: string) =>
   text
     .replace(RAISED_FRACTION, ' $&')
     .normalize('NFKC')
@@ -59,7 +59,7 @@ export function readTidied<Value>(
   const text = typed.trim();
   return text.length > LONGEST_TEXT
     ? refuse('Enter a shorter number')
-    : read(tidy(text));
+    : read(normalizeText(text));
 }
 
 function wholeDigits(text: string): string | null {

@@ -9,7 +9,7 @@ import { LIMITS } from '../../../../shared/records/limits';
 import { fold } from '../../../../shared/records/names';
 import { digest } from '../../common/digest';
 import type { CatalogEntry } from '../catalogEntry';
-import { estimateDilution } from './estimateDilution';
+import { estimateDilution } from '../../../../shared/review/estimateDilution';
 import { parseSpecLine } from './parseSpecLine';
 
 const ID_LENGTH = 16;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { draftLineSchema } from '../../../shared/review/recipeDraft';
+import { draftLineSchema } from '../../review/recipeDraft';
 import { parseMeasure } from './parseMeasure';
 
 test.each([

@@ -1,12 +1,31 @@
-import { parseQuantity } from '../../../shared/parsing/quantities';
-import { positiveDecimal } from '../../../shared/records/fields';
-import type { DraftLine } from '../../../shared/review/recipeDraft';
-import type { TranscribedLine } from './transcriptionTool';
+import { parseQuantity } from '../quantities';
+import { positiveDecimal } from '../../records/fields';
+import type { DraftLine } from '../../review/recipeDraft';
+
+interface PrintedMeasure {
+  amount?: string | null;
+  unit?: string | null;
+  /** True if `amount` counts items, such as mint leaves. */
+  isCount?: boolean | null;
+}
 
 type Measure = Pick<DraftLine, 'amount' | 'unit' | 'amountText'>;
 
-/** "11/2" is probably "1 1/2" without its space, not 5.5. */
-const UNSPACED_MIXED_FRACTION = /\d\d\s?[/⁄]\s?\d(?!\d)/;
+const FRACTION = /(\d+)\s?[/⁄]\s?(\d+)/;
+const COMMON_FRACTION = /^(2\/3|3\/4|[357]\/8|\d\/10)$/;
+const INDIVISIBLE_UNITS: DraftLine['unit'][] = ['piece', 'dash', 'drop'];
+
+/** "11/2" is probably "1 1/2" without its space, and "6/8 leaves" or "2/3 dashes" a range. */
+function isAmbiguousFraction(amount: string, unit: DraftLine['unit']) {
+  const [, numerator, denominator] = FRACTION.exec(amount) ?? [];
+  if (!numerator || numerator === '1') {
+    return false;
+  }
+  return (
+    INDIVISIBLE_UNITS.includes(unit) ||
+    !COMMON_FRACTION.test(`${numerator}/${denominator}`)
+  );
+}
 
 /** The source's locale is unknown, so text that depends on it, such as "1.500", returns null. */
 function parseUnambiguousQuantity(text: string) {
@@ -21,9 +40,7 @@ function parseUnambiguousQuantity(text: string) {
 }
 
 /** Converts a printed measure to a stored one. The amount is null unless the text states exactly one quantity. */
-export function parseMeasure(
-  line: Pick<TranscribedLine, 'amount' | 'unit' | 'isCount'>,
-): Measure {
+export function parseMeasure(line: PrintedMeasure): Measure {
   const amount = line.amount?.trim();
   const unit = line.unit?.trim() ?? '';
   const knownUnit = unit ? parseUnambiguousQuantity(`1 ${unit}`)?.unit : null;
@@ -38,7 +55,9 @@ export function parseMeasure(
   );
   // "2 gin" could be ounces, centilitres or parts.
   const isUnitMissing = quantity?.unit === 'piece' && fallbackUnit !== 'piece';
-  return quantity && !isUnitMissing && !UNSPACED_MIXED_FRACTION.test(amount)
+  return quantity &&
+    !isUnitMissing &&
+    !isAmbiguousFraction(amount, quantity.unit)
     ? quantity
     : { amount: null, unit: fallbackUnit, amountText };
 }

@@ -1,10 +1,7 @@
-import type {
-  PublishedLine,
-  Technique,
-} from '../../../../shared/api/variations';
-import { suggestDilutions } from '../../../../shared/bar/dilution';
-import { ML_PER } from '../../../../shared/bar/units';
-import { identifyIngredient } from '../../../../shared/ingredients/identify';
+import type { PublishedLine, Technique } from '../api/variations';
+import { suggestDilutions } from '../bar/dilution';
+import { ML_PER } from '../bar/units';
+import { identifyIngredient } from '../ingredients/identify';
 
 const ASSUMED_TOP_ML = 60;
 
