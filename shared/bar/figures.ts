@@ -88,7 +88,7 @@ function contentsOf(
 
 /** The same spec gives the same object until a record that it uses changes. */
 function cachedFigures<Spec extends HasLines, Figures>(
-  finish: (spec: Spec, blend: Blend, contents: Contents) => Figures,
+  compute: (spec: Spec, blend: Blend, costing: Costing) => Figures,
 ) {
   const cacheFor = memoByValue<string, WeakMap<Blend, Figures>>(
     () => new WeakMap(),
@@ -96,15 +96,21 @@ function cachedFigures<Spec extends HasLines, Figures>(
   return (spec: Spec, costing: Costing): Figures => {
     const blend = blendOf(spec, costing.library);
     const cache = cacheFor(costing.currency);
-    const figures =
-      cache.get(blend) ?? finish(spec, blend, contentsOf(spec, blend, costing));
+    const figures = cache.get(blend) ?? compute(spec, blend, costing);
     cache.set(blend, figures);
     return figures;
   };
 }
 
+/** Much cheaper than `recipeFigures`, for callers that cost many recipes. */
+export const getCostPerServe = cachedFigures(
+  (recipe: RecipeSpec, blend, { currency }) =>
+    shareOfCost(costBlend(blend, currency).cost, 1, recipe.serves),
+);
+
 export const recipeFigures = cachedFigures(
-  (recipe: RecipeSpec, blend, contents): RecipeFigures => {
+  (recipe: RecipeSpec, blend, costing): RecipeFigures => {
+    const contents = contentsOf(recipe, blend, costing);
     const waterMl = percentOf(contents.ml, recipe.dilutionPct);
     return {
       ...contents,
@@ -112,17 +118,20 @@ export const recipeFigures = cachedFigures(
       dilutedMl: contents.ml.plus(waterMl),
       strength: drinkStrength(blend, recipe.dilutionPct),
       undilutedAbv: drinkStrength(blend, '0').abv,
-      costPerServe: shareOfCost(contents.cost, 1, recipe.serves),
+      costPerServe: getCostPerServe(recipe, costing),
     };
   },
 );
 
 export const prepFigures = cachedFigures(
-  (prep: PrepSpec, blend, contents): PrepFigures => ({
-    ...contents,
-    strength: prepStrength(prep, blend),
-    costPerLitre: shareOfCost(contents.cost, 1000, prep.yieldMl),
-  }),
+  (prep: PrepSpec, blend, costing): PrepFigures => {
+    const contents = contentsOf(prep, blend, costing);
+    return {
+      ...contents,
+      strength: prepStrength(prep, blend),
+      costPerLitre: shareOfCost(contents.cost, 1000, prep.yieldMl),
+    };
+  },
 );
 
 const alcoholFreeBlends = new WeakMap<Blend, boolean>();

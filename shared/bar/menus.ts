@@ -7,7 +7,8 @@ import {
   settle,
   sum,
 } from './decimal';
-import { type RecipeFigures, recipeFigures } from './figures';
+import { type RecipeFigures, getCostPerServe, recipeFigures } from './figures';
+import { memoByIdentity } from './memo';
 import { type Cost, roundMenuPrice, shareOfCost, totalCost } from './money';
 
 type Menu = Pick<DrinkList, 'entries' | 'currency' | 'targetPourCostPct'>;
@@ -29,16 +30,19 @@ export interface MenuDrink extends ListedDrink {
   readonly overTarget: boolean;
 }
 
-export interface MenuFigures {
-  readonly drinks: readonly MenuDrink[];
-  /** One of each drink. */
-  readonly cost: Cost;
+interface MenuPourCost {
   /** One of each priced drink: the pour cost is this over `price`, and has its marks. */
   readonly pricedCost: Cost;
   readonly price: Decimal | null;
   readonly pourCostPct: Decimal | null;
   readonly overTarget: boolean;
   readonly overTargetCount: number;
+}
+
+export interface MenuFigures extends MenuPourCost {
+  readonly drinks: readonly MenuDrink[];
+  /** One of each drink. */
+  readonly cost: Cost;
   readonly unpricedCount: number;
 }
 
@@ -118,28 +122,60 @@ function menuDrink(
   return drink;
 }
 
-export function menuFigures(menu: Menu, library: Library): MenuFigures {
-  const drinks = listedDrinks(menu, library).map(listed =>
-    menuDrink(listed, menu, library),
-  );
-  const costOf = (some: MenuDrink[]) =>
-    totalCost(
-      some.map(drink => drink.cost),
-      menu.currency,
-    );
+function summarizePourCost(
+  drinks: readonly Pick<MenuDrink, 'cost' | 'price' | 'overTarget'>[],
+  menu: Menu,
+): MenuPourCost {
   const prices = drinks.flatMap(drink => drink.price ?? []);
   const price = prices.length > 0 ? sum(prices) : null;
-  const pricedCost = costOf(drinks.filter(drink => drink.price));
+  const pricedCost = totalCost(
+    drinks.filter(drink => drink.price).map(drink => drink.cost),
+    menu.currency,
+  );
   const overTargetCount = drinks.filter(drink => drink.overTarget).length;
   return {
-    drinks,
-    cost: costOf(drinks),
     pricedCost,
     price,
     pourCostPct: getPourCostPct(pricedCost, price),
     overTarget:
       overTargetCount > 0 && exceeds(pricedCost, price, menu.targetPourCostPct),
     overTargetCount,
-    unpricedCount: drinks.length - prices.length,
   };
 }
+
+export function menuFigures(menu: Menu, library: Library): MenuFigures {
+  const drinks = listedDrinks(menu, library).map(listed =>
+    menuDrink(listed, menu, library),
+  );
+  return {
+    ...summarizePourCost(drinks, menu),
+    drinks,
+    cost: totalCost(
+      drinks.map(drink => drink.cost),
+      menu.currency,
+    ),
+    unpricedCount: drinks.filter(drink => !drink.price).length,
+  };
+}
+
+const getPourCostCache = memoByIdentity((library: Library) =>
+  memoByIdentity((menu: Menu) => {
+    const drinks = listedDrinks(menu, library).flatMap(({ entry, recipe }) => {
+      if (entry.price === undefined) {
+        return [];
+      }
+      const cost = getCostPerServe(recipe, {
+        library,
+        currency: menu.currency,
+      });
+      const price = decimal(entry.price);
+      const overTarget = isOverTarget(cost, price, menu.targetPourCostPct);
+      return [{ cost, price, overTarget }];
+    });
+    return summarizePourCost(drinks, menu);
+  }),
+);
+
+/** The pour cost part of `menuFigures`, without computing any drink's other figures. */
+export const getMenuPourCost = (menu: Menu, library: Library) =>
+  getPourCostCache(library)(menu);

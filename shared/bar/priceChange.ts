@@ -6,10 +6,7 @@ import type { Library, Recipe } from '../records/types';
 import { applyEdit } from '../sync/applyEdit';
 import { getAccess } from '../teams/access';
 import { COST_TOLERANCE, createCostApproximator } from './approximateCost';
-import { blendOf } from './blend';
-import { costBlend } from './cost';
-import { memoByIdentity, memoByValue } from './memo';
-import { type Cost, shareOfCost } from './money';
+import { getCostPerServe } from './figures';
 import { createUsageFilter } from './usage';
 
 export interface PricingContext {
@@ -24,20 +21,11 @@ export interface ChangedDrink {
   currency: string;
 }
 
-function createCostCalculator(library: Library) {
-  const getCostCache = memoByValue((currency: string) =>
-    memoByIdentity((recipe: Recipe) => {
-      const { cost } = costBlend(blendOf(recipe, library), currency);
-      return shareOfCost(cost, 1, recipe.serves);
-    }),
-  );
-  return {
-    /** The exact cost per serve. */
-    getCost: (recipe: Recipe, currency: string): Cost =>
-      getCostCache(currency)(recipe),
-    approximateCost: createCostApproximator(library),
-  };
-}
+const createCostCalculator = (library: Library) => ({
+  getCost: (recipe: Recipe, currency: string) =>
+    getCostPerServe(recipe, { library, currency }),
+  approximateCost: createCostApproximator(library),
+});
 
 /** The products as a commit of `edits` would store them. */
 const getEditedProducts = (edits: readonly Edit[], library: Library) =>
