@@ -23,16 +23,23 @@ interface Place {
   line: LineValues['line'];
 }
 
-interface FlagActions {
+interface FlagProps {
+  /** True when the row's footer already says that the line is not in the Pantry. */
+  hideFreeTextFlag: boolean;
   onFlag(flag: Flag): void;
   onNoAlcohol(): void;
 }
 
-interface Props extends Place, FlagActions {
+interface Props extends Place, FlagProps {
   onPressName(): void;
 }
 
-export function IngredientRow({ index, line, onPressName, ...actions }: Props) {
+export function IngredientRow({
+  index,
+  line,
+  onPressName,
+  ...flagProps
+}: Props) {
   const { getValues, trigger } = useFormContext<HasLineValues>();
   // A new row takes the cursor at once, and a late select-all would swallow the first digit.
   const [isNew] = useState(() => !getValues(`lines.${index}.quantity.amount`));
@@ -62,7 +69,7 @@ export function IngredientRow({ index, line, onPressName, ...actions }: Props) {
           className="w-[66px]"
         />
       </View>
-      <LineProblems index={index} line={line} {...actions} />
+      <LineProblems index={index} line={line} {...flagProps} />
     </View>
   );
 }
@@ -101,14 +108,22 @@ function LineFacts(place: Place) {
   return facts ? <Text variant="caption">{facts}</Text> : null;
 }
 
-function LineProblems({ onFlag, onNoAlcohol, ...place }: Place & FlagActions) {
+function LineProblems({
+  hideFreeTextFlag,
+  onFlag,
+  onNoAlcohol,
+  ...place
+}: Place & FlagProps) {
   const { index, line } = place;
   const { errors } = useFormState<HasLineValues>({
     name: `lines.${index}.quantity.amount`,
   });
   const { figures } = useLineFigures(place);
   const { canEdit } = useAccess(useEditedTeamId());
-  const flags = canEdit && figures ? figures.flags : [];
+  const isHidden = (flag: Flag) =>
+    hideFreeTextFlag && flag.kind === 'freeText' && !flag.inPrep;
+  const flags =
+    canEdit && figures ? figures.flags.filter(flag => !isHidden(flag)) : [];
   return (
     <>
       <FieldError message={errors.lines?.[index]?.quantity?.amount?.message} />

@@ -92,22 +92,28 @@ export function IngredientRows({ prepId, renderRowFooter }: Props) {
         nameOf={nameOf}
         onMove={move}
         actionsFor={actionsFor}
-        renderItem={(row, index) => (
-          <>
-            <IngredientRow
-              index={index}
-              line={row.line}
-              onPressName={() => showMenu(nameOf(row), actionsFor(row, index))}
-              onFlag={flag => fix(flag, index)}
-              onNoAlcohol={() => put(index, { ...row.line, abv: '0' })}
-            />
-            {renderRowFooter?.({
-              index,
-              line: row.line,
-              setSource: source => put(index, source),
-            })}
-          </>
-        )}
+        renderItem={(row, index) => {
+          const footer = renderRowFooter?.({
+            index,
+            line: row.line,
+            setSource: source => put(index, source),
+          });
+          return (
+            <>
+              <IngredientRow
+                index={index}
+                line={row.line}
+                hideFreeTextFlag={!!footer}
+                onPressName={() =>
+                  showMenu(nameOf(row), actionsFor(row, index))
+                }
+                onFlag={flag => fix(flag, index)}
+                onNoAlcohol={() => put(index, { ...row.line, abv: '0' })}
+              />
+              {footer}
+            </>
+          );
+        }}
       />
       <View className="px-4">
         {rows.length > 0 && <Hairline />}
