@@ -45,6 +45,8 @@ const VISITS = [
   ['SharedLink', SHARE_LINK, /This link is from bar.example/],
   ['ImportLink', SHARE_LINK, 'Couldn’t load this share'],
   ['Scan', undefined, 'Take a photo'],
+  ['PasteRecipe', undefined, 'Recipe text'],
+  ['ReviewPaste', undefined, 'This recipe is gone'],
   ['ScanCode', undefined, 'Or paste a link'],
   ['Teams', undefined, 'Sign in to use teams'],
   ['Team', { teamId: 'unknown-team' }, 'This team is gone'],

@@ -11,6 +11,7 @@ import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
 import { recipeRoutes } from '../screens/recipes/routes';
 import { researchRoutes } from '../screens/research/routes';
 import { reviewRoutes } from '../screens/review/routes';
+import { pasteRoutes } from '../screens/paste/routes';
 import { scanRoutes } from '../screens/scan/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { teamRoutes } from '../screens/teams/routes';
@@ -34,6 +35,7 @@ export const SCREENS = {
   ...reviewRoutes,
   ...researchRoutes,
   ...scanRoutes,
+  ...pasteRoutes,
   ...assistantRoutes,
   ...creditRoutes,
 };

@@ -55,6 +55,8 @@ export type RootRoutes = {
   ImportRecipes: undefined;
   Backup: undefined;
   Scan: undefined;
+  PasteRecipe: undefined;
+  ReviewPaste: undefined;
   Research: { productId: string };
   ScanCode: undefined;
   /** Without `recipeId`, searches the published specs. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Martini from 'lucide-react-native/icons/martini';
 import Plus from 'lucide-react-native/icons/plus';
@@ -28,6 +29,11 @@ export const LibraryHeader = memo(({ title }: { title: string }) => {
         onPress: () => navigate('RecipeEditor'),
       },
       { label: 'Scan a recipe', icon: Camera, onPress: () => navigate('Scan') },
+      {
+        label: 'Paste a recipe',
+        icon: ClipboardPaste,
+        onPress: () => navigate('PasteRecipe'),
+      },
       {
         label: 'Ask assistant',
         icon: Sparkles,

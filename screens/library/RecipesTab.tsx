@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Martini from 'lucide-react-native/icons/martini';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -84,6 +85,12 @@ export function RecipesTab() {
               look="secondary"
               icon={Camera}
               onPress={() => navigate('Scan')}
+            />
+            <Button
+              label="Paste a recipe"
+              look="secondary"
+              icon={ClipboardPaste}
+              onPress={() => navigate('PasteRecipe')}
             />
             <Button
               label="Ask assistant"

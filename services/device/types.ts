@@ -68,6 +68,8 @@ export interface ShareSheet {
 }
 
 export interface DeviceClipboard {
+  /** Empty if the clipboard holds no text, or the user refuses access. */
+  readText(): Promise<string>;
   writeText(text: string): Promise<void>;
 }
 

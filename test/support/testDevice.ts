@@ -43,7 +43,10 @@ export const testDevice = (
     shareFile: jest.fn(async () => {}),
     shareLink: jest.fn(async () => {}),
   },
-  clipboard: { writeText: jest.fn(async () => {}) },
+  clipboard: {
+    readText: jest.fn(async () => ''),
+    writeText: jest.fn(async () => {}),
+  },
   QrScanner: () => null,
   photos: {
     pickPhoto: jest.fn(async () => ({ status: 'cancelled' as const })),

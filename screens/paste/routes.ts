@@ -1,0 +1,7 @@
+import { PasteRecipeScreen } from './PasteRecipeScreen';
+import { ReviewPasteScreen } from './ReviewPasteScreen';
+
+export const pasteRoutes = {
+  PasteRecipe: PasteRecipeScreen,
+  ReviewPaste: ReviewPasteScreen,
+};

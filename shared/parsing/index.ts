@@ -1,0 +1,1 @@
+export { parseIngredientLine } from './recipeText/parseIngredientLine';
