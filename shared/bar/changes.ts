@@ -67,6 +67,11 @@ export function deleteIngredient(
 const COPY_SUFFIX = / \(copy(?: \d+)?\)$/;
 const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
 
+/** Truncates `name` so that the result fits `LIMITS.name`. */
+export const appendNameSuffix = (name: string, suffix: string) =>
+  name.slice(0, LIMITS.name - suffix.length).replace(HALF_A_CHARACTER, '') +
+  suffix;
+
 export function nameForCopy(
   { name, entity }: BarRecord,
   library: Library,
@@ -75,9 +80,7 @@ export function nameForCopy(
   const stem = name.replace(COPY_SUFFIX, '');
   for (let number = 1; ; number++) {
     const suffix = number === 1 ? ' (copy)' : ` (copy ${number})`;
-    const candidate =
-      stem.slice(0, LIMITS.name - suffix.length).replace(HALF_A_CHARACTER, '') +
-      suffix;
+    const candidate = appendNameSuffix(stem, suffix);
     if (!taken.has(fold(candidate))) {
       return candidate;
     }
