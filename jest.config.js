@@ -3,6 +3,7 @@ const ignored = ['/node_modules/', '<rootDir>/test/e2e/'];
 /** Packages that ship untranspiled source or ES modules alone. */
 const untranspiled = [
   '(jest-)?react-native[^/]*',
+  '@exodus/bytes',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
@@ -39,7 +40,7 @@ module.exports = {
         '/server/.+\\.ts$': ['@swc/jest', { jsc: withDecorators }],
         '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }],
       },
-      transformIgnorePatterns: ['/node_modules/(?!nanoid/)'],
+      transformIgnorePatterns: ['/node_modules/(?!(nanoid|@exodus/bytes)/)'],
       setupFiles: ['<rootDir>/test/setup/seed.ts'],
     },
     {
