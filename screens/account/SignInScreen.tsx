@@ -30,9 +30,9 @@ export function SignInScreen({ navigation, route }: RouteProps<'SignIn'>) {
     },
     ({ server, ...credentials }) => enter('login', server, credentials),
   );
-  const continueTo = (route: 'Register' | 'ResetPassword') => {
+  const continueTo = (routeName: 'Register' | 'ResetPassword') => {
     const { email, server } = form.getValues();
-    navigation.navigate(route, { email, server });
+    navigation.navigate(routeName, { email, server });
   };
 
   return (
