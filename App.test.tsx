@@ -68,6 +68,7 @@ const VISITS = [
   ],
   ['Assistant', undefined, 'Sign in to use Assistant.'],
   ['Credits', undefined, 'Sign in to see your credits'],
+  ['ImportRecipes', undefined, 'From Bar Assistant'],
   ['Settings', undefined, 'Currency'],
 ];
 

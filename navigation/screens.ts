@@ -8,6 +8,7 @@ import { listRoutes } from '../screens/lists/routes';
 import { pantryRoutes } from '../screens/pantry/routes';
 import { prepRoutes } from '../screens/preps/routes';
 import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
+import { recipeImportRoutes } from '../screens/recipe-import/routes';
 import { recipeRoutes } from '../screens/recipes/routes';
 import { researchRoutes } from '../screens/research/routes';
 import { reviewRoutes } from '../screens/review/routes';
@@ -22,6 +23,7 @@ export const SCREENS = {
   Library: LibraryTabsScreen,
   ...recipeRoutes,
   ...recipeEditorRoutes,
+  ...recipeImportRoutes,
   ...listRoutes,
   ...pantryRoutes,
   ...duplicateRoutes,

@@ -7,6 +7,7 @@ import { SetAsideNotice } from '../../components/SetAsideNotice';
 import { Text } from '../../components/Text';
 import { useCommit } from '../../hooks/useCommit';
 import { useSettings } from '../../hooks/useLibrary';
+import { ImportRecipesSection } from '../recipe-import/ImportRecipesSection';
 import { AccountSection } from './AccountSection';
 import { LeaveAccount } from './LeaveAccount';
 import { LibraryBook } from './LibraryBook';
@@ -49,6 +50,7 @@ export function SettingsScreen() {
           </Text>
         </Card>
       </Section>
+      <ImportRecipesSection />
       <LibraryBook />
       <LeaveAccount />
     </Screen>

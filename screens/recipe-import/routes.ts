@@ -1,0 +1,3 @@
+import { ImportRecipesScreen } from './ImportRecipesScreen';
+
+export const recipeImportRoutes = { ImportRecipes: ImportRecipesScreen };
