@@ -1,1 +1,2 @@
 export { parseIngredientLine } from './recipeText/parseIngredientLine';
+export { readPriceList } from './priceList';

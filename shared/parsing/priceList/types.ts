@@ -7,6 +7,8 @@ export type Row = readonly Cell[];
 export interface Sheet {
   name: string;
   rows: readonly Row[];
+  /** Set for CSV whose lines differ in field count, as an unquoted comma causes. */
+  hasUnevenCommas?: boolean;
 }
 
 export const COLUMN_FIELDS = [
@@ -33,6 +35,8 @@ export interface Mapping {
   columns: ColumnIndexes;
   /** What the price column pays for. */
   priceBasis: 'bottle' | 'pack';
+  /** The column of pack prices that is read where a row has no bottle price. */
+  fallbackPriceColumn: number | null;
   /** The unit of a size that states none. */
   sizeUnit: ListUnit;
   /** With `fraction`, 0.4 is 40%. */
@@ -50,6 +54,7 @@ export interface TableColumn {
   index: number;
   /** `''` if the column has none. */
   heading: string;
+  normalizedHeading: string;
   /** The heading, or "Column C". */
   label: string;
   /** Non-empty cells, sampled evenly from the whole table. */
@@ -125,6 +130,3 @@ export interface Conversion {
   products: PriceListProduct[];
   skippedRows: SkippedRow[];
 }
-
-/** Yields its progress, from 0 to 1, after each slice of work. */
-export type Task<Result> = Generator<number, Result, void>;

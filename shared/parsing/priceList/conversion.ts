@@ -1,0 +1,91 @@
+import type { Task } from '../task';
+import { parseCategory } from './categories';
+import { SLICE_ROW_COUNT, isFilled, truncateText } from './cells';
+import { createProductReader } from './product';
+import {
+  SKIP_REASONS,
+  findSkipReason,
+  hasSameLayout,
+  isHeaderRow,
+  isSectionRow,
+} from './rowKinds';
+import { getColumn } from './table';
+import type {
+  Conversion,
+  Mapping,
+  PriceListProduct,
+  Row,
+  Table,
+} from './types';
+
+const MAX_SKIPPED_TEXT_LENGTH = 120;
+
+type RowResult = { product: PriceListProduct } | { skipReason: string };
+
+/** The returned function tracks the current section, so it must get rows in order. */
+function createRowConverter(table: Table, mapping: Mapping) {
+  const { columns } = mapping;
+  const headerRowIndex = table.headerRowIndex ?? -1;
+  const headerLength = table.rows[headerRowIndex]?.length ?? Infinity;
+  const readProduct = createProductReader(table, mapping);
+  let section = `${table.name} ${getColumn(table, columns.name)?.heading ?? ''}`;
+  let isLayoutKnown = true;
+
+  return (row: Row, rowIndex: number): RowResult => {
+    if (rowIndex < headerRowIndex) {
+      return { skipReason: SKIP_REASONS.title };
+    }
+    const product = readProduct(row, rowIndex + 1, section);
+    const skipReason = findSkipReason(row, product, columns);
+    if (skipReason !== SKIP_REASONS.total && isSectionRow(row, columns)) {
+      section = row.join(' ');
+      return { skipReason: SKIP_REASONS.section };
+    }
+    if (product.price === null && isHeaderRow(row, table)) {
+      isLayoutKnown = hasSameLayout(row, table, columns);
+      // A header such as "Rum, Size, Price" also names its section.
+      section = parseCategory(product.name) ? product.name : section;
+      return { skipReason: SKIP_REASONS.header };
+    }
+    if (!isLayoutKnown) {
+      return { skipReason: SKIP_REASONS.otherLayout };
+    }
+    if (table.hasUnevenCommas && row.slice(headerLength).some(isFilled)) {
+      return { skipReason: SKIP_REASONS.extraCells };
+    }
+    return skipReason ? { skipReason } : { product };
+  };
+}
+
+/** Every non-empty row but the header becomes a product or a skipped row. */
+export function* convertRows(
+  table: Table,
+  mapping: Mapping,
+  maxProductCount = Infinity,
+): Task<Conversion> {
+  const convertRow = createRowConverter(table, mapping);
+  const conversion: Conversion = { products: [], skippedRows: [] };
+  for (const [rowIndex, row] of table.rows.entries()) {
+    if (conversion.products.length >= maxProductCount) {
+      break;
+    }
+    if ((rowIndex + 1) % SLICE_ROW_COUNT === 0) {
+      yield rowIndex / table.rows.length;
+    }
+    if (rowIndex === table.headerRowIndex || !row.some(isFilled)) {
+      continue;
+    }
+    const result = convertRow(row, rowIndex);
+    if ('product' in result) {
+      conversion.products.push(result.product);
+    } else {
+      const text = row.filter(isFilled).join(' · ');
+      conversion.skippedRows.push({
+        rowNumber: rowIndex + 1,
+        text: truncateText(text, MAX_SKIPPED_TEXT_LENGTH),
+        reason: result.skipReason,
+      });
+    }
+  }
+  return conversion;
+}

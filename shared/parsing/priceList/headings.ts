@@ -1,0 +1,70 @@
+import { fold } from '../../records/names';
+import { TERMS } from './headingTerms';
+import { parseUnit } from './units';
+import type { Cell, ListUnit } from './types';
+
+const MAX_HEADING_LENGTH = 80;
+/** "incl. 19% VAT" and "excl. deposit" qualify a price, and do not head a rate or a deposit. */
+const PRICE_QUALIFIER =
+  /\b(inc|incl|inkl|ex|excl|exkl|zzgl|ohne|after|before) (\d+ %|deposit|pfand|pant|statiegeld|discount)/;
+
+/** Folded words separated by single spaces: "BottlePrice(£)" gives "bottle price £". */
+export const normalizeHeading = (cell: Cell) =>
+  fold(
+    String(cell)
+      .slice(0, MAX_HEADING_LENGTH)
+      .replace(/([a-z]{2})([A-Z])/g, '$1 $2'),
+  )
+    .replace(/[%°$£€]|\d+/g, ' $& ')
+    .replace(/[\s!-#&-/:-@[-`{-~–—]+/g, ' ')
+    .trim();
+
+export const isExcludedFromPrice = (heading: string) =>
+  TERMS.notPrice.test(heading.replace(PRICE_QUALIFIER, '$1')) ||
+  TERMS.identifier.test(heading) ||
+  TERMS.category.test(heading);
+
+export const isPriceHeading = (heading: string) =>
+  (TERMS.price.test(heading) || TERMS.priceHint.test(heading)) &&
+  !isExcludedFromPrice(heading);
+
+export const findHeadingUnit = (heading: string): ListUnit | null =>
+  heading
+    .split(' ')
+    .map(parseUnit)
+    .find(unit => unit !== null && unit !== 'piece') ?? null;
+
+/** What a price heading or a selling unit says is priced. `each` may be a bottle or a multipack. */
+export function findStatedBasis(heading: string) {
+  // In "Case price per bottle" the last phrase decides.
+  const phrase = heading.replace(/.* (?:per|pro|par|por|je) /, '');
+  const bases = ['pack', 'bottle', 'each'] as const;
+  return (
+    bases.find(basis => TERMS[basis].test(phrase)) ??
+    bases.find(basis => TERMS[basis].test(heading)) ??
+    null
+  );
+}
+
+const HEADING_KINDS = [
+  'price',
+  'barcode',
+  'identifier',
+  'category',
+  'strength',
+  'size',
+  'name',
+  'item',
+  'description',
+  'brand',
+  'pack',
+  'packCount',
+  'priceHint',
+  'unit',
+  'drink',
+  'bottle',
+] as const;
+
+export const classifyHeading = (heading: string) =>
+  HEADING_KINDS.find(kind => TERMS[kind].test(heading)) ??
+  (findHeadingUnit(heading) ? 'size' : null);

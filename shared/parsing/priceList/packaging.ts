@@ -1,0 +1,73 @@
+import { memoByValue } from '../../bar/memo';
+import { getCell } from './cells';
+import { findStatedBasis, normalizeHeading } from './headings';
+import { findSizeInName, parsePackCount, parseSizeCell } from './sizes';
+import type { ColumnIndexes, ListUnit, Mapping, Row } from './types';
+import { type Size, convertSize, parseUnit } from './units';
+
+export interface Packaging {
+  size: Size | null;
+  packCount: number | null;
+  /** What the unit column says that the row is sold by. */
+  soldBy: Mapping['priceBasis'] | null;
+}
+
+const PLAIN_FIGURE = /^\d{1,9}(?:[.,]\d+)?$/;
+
+/** A sheet with a column for everything, such as the Pantry's export, is read without inference. */
+export const isFullyMapped = (columns: ColumnIndexes) =>
+  [columns.size, columns.unit, columns.packCount, columns.currency].every(
+    columnIndex => columnIndex !== null,
+  );
+
+function parseUnitCell(text: string) {
+  const basis = findStatedBasis(normalizeHeading(text));
+  return {
+    unit: parseUnit(text),
+    size: parseSizeCell(text, null),
+    soldBy: basis === 'each' ? 'bottle' : basis,
+    packCount: basis === 'pack' ? parsePackCount(text) : null,
+  };
+}
+
+/** Returns a function that reads a row's size and pack count from its columns, then its name. */
+export function createPackagingReader(
+  columns: ColumnIndexes,
+  columnUnit: ListUnit,
+) {
+  const readsNames = !isFullyMapped(columns);
+  const readUnit = memoByValue(parseUnitCell);
+  const readPackCount = memoByValue(parsePackCount);
+  const readSize = memoByValue((text: string) =>
+    parseSizeCell(text, columnUnit),
+  );
+
+  return (row: Row, name: string): Packaging => {
+    const sizeText = String(getCell(row, columns.size));
+    const unitCell = readUnit(String(getCell(row, columns.unit)));
+    const cellSize = readSize(sizeText);
+    // A "piece" beside 0.7 in a supplier's list is the bottle, and not the size's unit.
+    const rowUnit =
+      readsNames && unitCell.unit === 'piece' && !/^1$/.test(sizeText)
+        ? null
+        : unitCell.unit;
+    const columnSize =
+      rowUnit && PLAIN_FIGURE.test(sizeText)
+        ? convertSize(sizeText, rowUnit)
+        : cellSize;
+    const columnCount =
+      cellSize?.packCount ??
+      readPackCount(String(getCell(row, columns.packCount))) ??
+      unitCell.packCount;
+
+    const needsName = readsNames && !(columnSize && columnCount);
+    const nameSize = needsName ? findSizeInName(name) : null;
+    const size = columnSize ?? nameSize ?? unitCell.size;
+    const nameCount =
+      nameSize?.amount === size?.amount ? nameSize?.packCount : null;
+    // A pack column of 1 beside "24x200ml" counts cases.
+    const packCount =
+      columnCount === 1 ? (nameCount ?? 1) : (columnCount ?? nameCount ?? null);
+    return { size, packCount, soldBy: unitCell.soldBy };
+  };
+}

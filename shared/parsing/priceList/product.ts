@@ -1,0 +1,79 @@
+import { memoByValue } from '../../bar/memo';
+import { parseBarcode } from './barcodes';
+import { parseCategory } from './categories';
+import { describeUnreadCell, getCell, isFilled } from './cells';
+import { includesBrand } from './columns';
+import { createPackagingReader, isFullyMapped } from './packaging';
+import { createPricingReader } from './pricing';
+import { findStrengthInName, parseStrengthCell } from './strengths';
+import type {
+  ColumnIndexes,
+  Mapping,
+  PriceListProduct,
+  Row,
+  Table,
+} from './types';
+import { convertSize, parseUnit } from './units';
+
+function readName(row: Row, columns: ColumnIndexes): string {
+  const name = String(getCell(row, columns.name));
+  const brand = String(getCell(row, columns.brand));
+  return !brand || includesBrand(name, brand)
+    ? name
+    : `${brand} ${name}`.trim();
+}
+
+/** The unit that a row without a size would be measured in. */
+function readSizeUnit(row: Row, columns: ColumnIndexes) {
+  const unit = parseUnit(String(getCell(row, columns.unit)));
+  return (unit && convertSize('1', unit)?.unit) ?? null;
+}
+
+/** Returns a function that reads a row as a product. `section` is the heading above the row. */
+export function createProductReader(table: Table, mapping: Mapping) {
+  const { columns, sizeUnit, strengthScale } = mapping;
+  const readsNames = !isFullyMapped(columns);
+  const readPackaging = createPackagingReader(columns, sizeUnit);
+  const readPricing = createPricingReader(table, mapping);
+  const readCategory = memoByValue(parseCategory);
+  const readStrength = memoByValue((text: string) =>
+    parseStrengthCell(text, strengthScale),
+  );
+
+  return (row: Row, rowNumber: number, section: string): PriceListProduct => {
+    const name = readName(row, columns);
+    const packaging = readPackaging(row, name);
+    const { size, packCount } = packaging;
+    const { price, packPrice, currency, warning } = readPricing(row, packaging);
+    const sizeCell = getCell(row, columns.size);
+    const strengthCell = getCell(row, columns.abv);
+    const abv =
+      readStrength(String(strengthCell)) ??
+      (readsNames ? findStrengthInName(name) : null);
+
+    const warnings = warning ? [warning] : [];
+    if (size === null && isFilled(sizeCell)) {
+      warnings.push(describeUnreadCell(sizeCell, 'size'));
+    }
+    if (abv === null && isFilled(strengthCell)) {
+      warnings.push(describeUnreadCell(strengthCell, 'strength'));
+    }
+    return {
+      rowNumber,
+      name,
+      bottleMl: size?.unit === 'ml' ? size.amount : null,
+      size: size?.amount ?? null,
+      sizeUnit: size?.unit ?? readSizeUnit(row, columns),
+      price,
+      packCount,
+      packPrice,
+      currency,
+      abv,
+      category:
+        readCategory(String(getCell(row, columns.category))) ??
+        readCategory(section),
+      barcode: parseBarcode(getCell(row, columns.barcode)),
+      warnings,
+    };
+  };
+}

@@ -1,0 +1,68 @@
+import { decimal, toStored } from '../../bar/decimal';
+import type { Mapping } from './types';
+
+type StrengthScale = Mapping['strengthScale'];
+
+const ABV_FACTORS: Record<StrengthScale, number> = {
+  abv: 1,
+  proof: 0.5,
+  fraction: 100,
+};
+const MAX_ABV_IN_NAME = 96;
+
+const STRENGTH_CELL =
+  /^(?:(?:abv|alc|alk|vol)[.: ]{0,2})?(\d{1,4}(?:[.,]\d{1,20})?|[.,]\d{1,20}) ?((?:%|°|º|abv|alc|vol|v\/v|proof|prf|pf|[ ./-]){0,8})$/i;
+const PERCENT_IN_NAME =
+  /(?:^|[^\d.,+-]|[a-z][.,-])(\d{1,2}(?:[.,]\d{1,2})?) ?(?:vol\.? ?)?%(?! ?(?:off|less|extra|free|more|agav|blue|rye|corn|wheat|malt|fruit|frucht|sugar|rabatt))/gi;
+const PROOF_IN_NAME =
+  /(?:^|[^\d.,])(\d{2,3}(?:\.\d{1,2})?)[ °-]{0,2}(?:proof|prf|pf)\b/i;
+/** Degrees are ABV in France and Spain. From 60 up they are more often US proof. */
+const DEGREES_IN_NAME = /(?:^|[^\d.,])((?:1[5-9]|[2-5]\d)(?:[.,]\d)?) ?[°º]/;
+/** A percentage in these names is a fruit, fat or cocoa content. */
+const FOOD_NAME =
+  /juice|saft\b|\bjus\b|zumo|succo|ne[ck]tar|pur[eé]e|\bmilk\b|\bfat\b|cocoa|vinegar|(double|single|whipping|heavy) cream|dark chocolate|sahne/i;
+
+function convertToAbv(figure: string, scale: StrengthScale): string | null {
+  const abv = decimal(figure.replace(',', '.')).times(ABV_FACTORS[scale]);
+  return abv.lte(100) ? toStored(abv) : null;
+}
+
+/** The figure in a strength cell, on whatever scale; NaN if it has none. */
+export const parseStrengthFigure = (text: string) =>
+  Number(STRENGTH_CELL.exec(text)?.[1]?.replace(',', '.'));
+
+/** A "%" or "proof" in the cell overrides `columnScale`. */
+export function parseStrengthCell(
+  text: string,
+  columnScale: StrengthScale,
+): string | null {
+  const [, figure, suffix = ''] = STRENGTH_CELL.exec(text) ?? [];
+  if (!figure) {
+    return null;
+  }
+  if (/%|abv|vol/i.test(suffix)) {
+    return convertToAbv(figure, 'abv');
+  }
+  const scale = /p/i.test(suffix) ? 'proof' : columnScale;
+  const abv = convertToAbv(figure, scale);
+  // Lists of spirits write an unknown proof as 0.
+  return scale === 'proof' && abv === '0' ? null : abv;
+}
+
+export function findStrengthInName(name: string): string | null {
+  if (!/[%°º]|proof|pr?f/i.test(name)) {
+    return null;
+  }
+  const percentages = [...name.matchAll(PERCENT_IN_NAME)];
+  const percentage =
+    percentages.length === 1 && !FOOD_NAME.test(name)
+      ? percentages[0]?.[1]
+      : undefined;
+  const proof = PROOF_IN_NAME.exec(name)?.[1];
+  if (proof && !percentage) {
+    return convertToAbv(proof, 'proof');
+  }
+  const figure = percentage ?? DEGREES_IN_NAME.exec(name)?.[1];
+  const abv = figure ? convertToAbv(figure, 'abv') : null;
+  return Number(abv) <= MAX_ABV_IN_NAME ? abv : null;
+}

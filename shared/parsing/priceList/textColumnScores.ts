@@ -1,0 +1,85 @@
+import { isRetailBarcode } from './barcodes';
+import { parseCategory } from './categories';
+import { getShare } from './cells';
+import {
+  type Scorer,
+  getMatchShare,
+  getTextShare,
+  hasTerm,
+} from './columnEvidence';
+import { findStatedBasis, normalizeHeading } from './headings';
+import { findCellCurrency, isNumeric } from './prices';
+import type { TableColumn } from './types';
+import { parseUnit } from './units';
+
+const MIN_PROSE_LENGTH = 70;
+
+const isWords = (text: string) =>
+  /[^\s!-@]{2}/.test(text) &&
+  (text.includes(' ') || !/\d/.test(text)) &&
+  !/^[\d .,x/]+[a-z]{0,3}$/i.test(text) &&
+  !isNumeric(text);
+
+function scoreNameHeading(column: TableColumn): number {
+  if (hasTerm(column, 'company', 'category', 'identifier', 'size', 'price')) {
+    return hasTerm(column, 'name', 'description') ? 0.2 : 0;
+  }
+  if (hasTerm(column, 'brand')) {
+    return 2;
+  }
+  if (hasTerm(column, 'name', 'item')) {
+    return hasTerm(column, 'name') ? 4 : 3.5;
+  }
+  return hasTerm(column, 'description', 'drink') ? 3 : 0.5;
+}
+
+export const scoreName: Scorer = column => {
+  const headingScore = scoreNameHeading(column);
+  if (getTextShare(column, isWords) < 0.5) {
+    return hasTerm(column, 'name') && headingScore > 1 ? 2.6 : 0;
+  }
+  const distinctShare = new Set(column.samples).size / column.samples.length;
+  const proseShare = getTextShare(
+    column,
+    text => text.length > MIN_PROSE_LENGTH,
+  );
+  return headingScore + 2 * distinctShare * (1 - 0.9 * proseShare);
+};
+
+export const scoreCategory: Scorer = column => {
+  const isLabelled = hasTerm(column, 'category');
+  if (!isLabelled && column.heading) {
+    return 0;
+  }
+  const knownShare = getTextShare(column, parseCategory);
+  return isLabelled
+    ? knownShare + getTextShare(column, isWords) / 10
+    : knownShare - 0.7;
+};
+
+export const scoreBarcode: Scorer = column => {
+  if (hasTerm(column, 'pack')) {
+    return 0;
+  }
+  const validShare = getShare(column.samples, isRetailBarcode);
+  // In North America "UPC" can also mean units per case.
+  return hasTerm(column, 'barcode') && getMatchShare(column, /^\d\d?$/) < 0.5
+    ? 1 + validShare
+    : validShare - 0.8;
+};
+
+export const scoreUnit: Scorer = column =>
+  hasTerm(column, 'unit')
+    ? getTextShare(
+        column,
+        text => parseUnit(text) ?? findStatedBasis(normalizeHeading(text)),
+      ) - 0.4
+    : 0;
+
+export const scoreBrand: Scorer = column =>
+  hasTerm(column, 'brand') && !hasTerm(column, 'identifier', 'company')
+    ? getTextShare(column, isWords) - 0.5
+    : 0;
+
+export const scoreCurrency: Scorer = column =>
+  hasTerm(column, 'currency') ? getTextShare(column, findCellCurrency) : 0;
