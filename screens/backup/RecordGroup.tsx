@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import type { BarRecord } from '../../shared/records/types';
+import { formatRecordCounts } from './formatRecordCounts';
+
+const MAX_NAME_COUNT = 5;
+
+/** Counts `records` by kind and names the first few. */
+export function RecordSummary({ records }: { records: BarRecord[] }) {
+  const format = useFormat();
+  const names = records.slice(0, MAX_NAME_COUNT).map(record => record.name);
+  const hiddenCount = records.length - names.length;
+  const suffix =
+    hiddenCount > 0 ? ` and ${format.number(hiddenCount)} more` : '';
+  return (
+    <>
+      <Text>{formatRecordCounts(records, format)}</Text>
+      <Text variant="caption" numberOfLines={4}>
+        {names.join(', ') + suffix}
+      </Text>
+    </>
+  );
+}
+
+interface Props {
+  title: string;
+  icon: LucideIcon;
+  records: BarRecord[];
+}
+
+export function RecordGroup({ title, icon, records }: Props) {
+  return (
+    <Row
+      icon={icon}
+      title={title}
+      detail={<RecordSummary records={records} />}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { BackupScreen } from './BackupScreen';
+
+export const backupRoutes = { Backup: BackupScreen };
