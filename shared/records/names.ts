@@ -32,7 +32,6 @@ export function fold(text: string): string {
 
 interface Named {
   name: string;
-  deleted: boolean;
 }
 
 const foldedNames = new WeakMap<Named, string>();
@@ -49,7 +48,7 @@ export function foldedName(record: Named): string {
 const sortedTables = new WeakMap<object, readonly Named[]>();
 
 /** A table's records that aren't deleted, from A to Z. The same table gives the same array. */
-export function liveByName<R extends Named>(
+export function liveByName<R extends Named & { deleted: boolean }>(
   table: ReadonlyMap<string, R>,
 ): readonly R[] {
   let sorted = sortedTables.get(table);
