@@ -23,6 +23,7 @@ const VISITS = [
   ['RecipeEditor', undefined, 'New recipe'],
   ['Service', { listId: 'sample-menu' }, /^1 of \d+/],
   ['Pantry', undefined, 'Spirit'],
+  ['ImportPrices', undefined, 'Choose a file'],
   ['Product', { productId: 'sample-gin' }, /Used in/],
   ['ProductEditor', { productId: 'sample-gin' }, 'Edit product'],
   ['Research', { productId: 'sample-gin' }, 'Research for 1 credit'],

@@ -7,6 +7,7 @@ import { linkRoutes } from '../screens/links/routes';
 import { listRoutes } from '../screens/lists/routes';
 import { pantryRoutes } from '../screens/pantry/routes';
 import { prepRoutes } from '../screens/preps/routes';
+import { priceImportRoutes } from '../screens/price-import/routes';
 import { recipeEditorRoutes } from '../screens/recipe-editor/routes';
 import { recipeImportRoutes } from '../screens/recipe-import/routes';
 import { recipeRoutes } from '../screens/recipes/routes';
@@ -26,6 +27,7 @@ export const SCREENS = {
   ...recipeImportRoutes,
   ...listRoutes,
   ...pantryRoutes,
+  ...priceImportRoutes,
   ...duplicateRoutes,
   ...prepRoutes,
   ...eventRoutes,

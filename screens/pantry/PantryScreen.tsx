@@ -1,4 +1,5 @@
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -20,6 +21,7 @@ import { ProductList } from './ProductList';
 export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
   const products = useRecords('product');
   const addProduct = () => navigation.navigate('ProductEditor');
+  const importPrices = () => navigation.navigate('ImportPrices');
   const stocked = products.length > 0;
   return (
     <Screen
@@ -34,6 +36,13 @@ export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
               look="secondary"
               label="Duplicates"
               onPress={() => navigation.navigate('Duplicates')}
+            />
+          )}
+          {stocked && (
+            <IconButton
+              icon={FileDown}
+              label="Import a price list"
+              onPress={importPrices}
             />
           )}
           <IconButton
@@ -52,10 +61,16 @@ export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
           <BlankSlate
             icon={BottleWine}
             title="Stock your Pantry"
-            message="Enter each bottle’s strength, size and price once, and every drink that uses it is costed."
+            message="Bring in your bottles from a supplier’s list or your own sheet, and every drink that uses them is costed."
           >
             <Button
+              label="Import a price list"
+              icon={FileDown}
+              onPress={importPrices}
+            />
+            <Button
               label="Add your first product"
+              look="secondary"
               icon={Plus}
               onPress={addProduct}
             />

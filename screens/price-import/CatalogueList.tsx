@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type Dispatch, memo, type SetStateAction, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BlankSlate } from '../../components/BlankSlate';
+import { Button } from '../../components/Button';
+import { Hairline } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useResultList } from '../../hooks/useResultList';
+import type { Catalogue, CatalogueItem } from '../../shared/imports/catalogue';
+import {
+  deselectItems,
+  isBulkSelectable,
+  isSelected,
+  type Selection,
+  selectItems,
+  toggleItem,
+} from '../../shared/imports/selection';
+import { CatalogueRow } from './CatalogueRow';
+
+interface Props {
+  catalogue: Catalogue;
+  shownItems: readonly CatalogueItem[];
+  selection: Selection;
+  onChange: Dispatch<SetStateAction<Selection>>;
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: 16, paddingBottom: 8 },
+});
+
+export const CatalogueList = memo(function ShownItems({
+  catalogue,
+  shownItems,
+  selection,
+  onChange,
+}: Props) {
+  const format = useFormat();
+  const handleToggle = useCallback(
+    (item: CatalogueItem) => onChange(current => toggleItem(current, item)),
+    [onChange],
+  );
+  const scope = shownItems.length === catalogue.items.length ? 'all' : 'shown';
+  const isEmptyList = catalogue.items.length === 0;
+
+  return (
+    <>
+      <View className="min-h-11 flex-row items-center border-b border-rim pl-4">
+        <Text variant="caption" aria-live="polite" className="flex-1">
+          {format.count(shownItems.length, 'row')}
+        </Text>
+        {shownItems.some(item => isSelected(selection, item)) && (
+          <Button
+            compact
+            look="quiet"
+            label={`Untick ${scope}`}
+            onPress={() => onChange(deselectItems(selection, shownItems))}
+          />
+        )}
+        {shownItems.some(item => isBulkSelectable(selection, item)) && (
+          <Button
+            compact
+            look="quiet"
+            label={`Tick ${scope}`}
+            onPress={() => onChange(selectItems(selection, shownItems))}
+          />
+        )}
+      </View>
+      <FlashList
+        {...useResultList<CatalogueItem>(shownItems)}
+        data={shownItems}
+        keyExtractor={item => item.id}
+        ItemSeparatorComponent={Hairline}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <CatalogueRow
+            item={item}
+            currency={catalogue.currency}
+            checked={isSelected(selection, item)}
+            onToggle={handleToggle}
+          />
+        )}
+        ListEmptyComponent={
+          <BlankSlate
+            icon={SearchX}
+            title={isEmptyList ? 'No products found' : 'No products match'}
+            message={
+              isEmptyList
+                ? 'See why the rows were left out, or go back and check the columns.'
+                : 'Try fewer words, another spelling or another filter.'
+            }
+          />
+        }
+      />
+    </>
+  );
+});

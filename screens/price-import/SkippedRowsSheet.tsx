@@ -1,0 +1,37 @@
+import { FlashList } from '@shopify/flash-list';
+import { Hairline } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { dotted } from '../../shared/documents/wording';
+import type { SkippedRow } from '../../shared/parsing/priceList/types';
+
+interface Props {
+  rows: readonly SkippedRow[];
+  visible: boolean;
+  onClose(): void;
+}
+
+const renderRow = ({ item }: { item: SkippedRow }) => (
+  <Row
+    title={item.reason}
+    detail={dotted(`Row ${item.rowNumber}`, item.text)}
+  />
+);
+
+export function SkippedRowsSheet({ rows, visible, onClose }: Props) {
+  return (
+    <Sheet
+      title="Rows left out"
+      scrolls={false}
+      visible={visible}
+      onClose={onClose}
+    >
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={row => String(row.rowNumber)}
+        ItemSeparatorComponent={Hairline}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+import { ImportPricesScreen } from './ImportPricesScreen';
+
+export const priceImportRoutes = { ImportPrices: ImportPricesScreen };
