@@ -1,26 +1,15 @@
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { getPourCostPct } from '../../shared/bar/menus';
-import {
-  type PriceAlert,
-  getSuggestedPrice,
-} from '../../shared/bar/priceAlerts';
-import type { PriceChange } from '../../shared/bar/priceChange';
+import { getPourCostPct, suggestedPrice } from '../../shared/bar/menus';
+import { type PriceAlert, canReprice } from '../../shared/bar/priceAlerts';
 import { Row } from '../Row';
 import { TeamBadge } from '../TeamBadge';
 import { Text } from '../Text';
 import { CostChange } from './CostChange';
 
-interface Props {
-  alert: PriceAlert;
-  priceChange: PriceChange;
-}
-
-export function PriceAlertRow({ alert, priceChange }: Props) {
+export function PriceAlertRow({ alert }: { alert: PriceAlert }) {
   const format = useFormat();
-  const { menu, recipe, price, targetPct } = alert;
-  const oldCost = priceChange.before.getCost(recipe, menu.currency);
-  const newCost = priceChange.after.getCost(recipe, menu.currency);
+  const { menu, recipe, price, targetPct, oldCost, newCost } = alert;
   const pourCost = format.pourCost(
     getPourCostPct(newCost, price),
     newCost.incomplete,
@@ -37,6 +26,11 @@ export function PriceAlertRow({ alert, priceChange }: Props) {
           <Text variant="caption" tone="amber">
             {pourCost} pour cost, target {format.percent(targetPct)}
           </Text>
+          {!canReprice(alert) && (
+            <Text variant="caption">
+              Keeps its price, since part of its cost is missing.
+            </Text>
+          )}
           <TeamBadge teamId={menu.teamId} />
         </>
       }
@@ -44,7 +38,7 @@ export function PriceAlertRow({ alert, priceChange }: Props) {
         <View className="max-w-[45%] items-end">
           <Text variant="caption">Suggested</Text>
           <Text variant="heading" tabular>
-            {format.cost(getSuggestedPrice(alert, priceChange))}
+            {format.cost(suggestedPrice(newCost, targetPct))}
           </Text>
           <Text variant="caption" tabular>
             now {format.money(price, menu.currency)}

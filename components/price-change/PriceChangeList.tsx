@@ -55,7 +55,7 @@ export function PriceChangeList({ review }: { review: PriceReview }) {
     ) : (
       <View className="border-b border-rim">
         {item.type === 'alert' ? (
-          <PriceAlertRow alert={item.alert} priceChange={priceChange} />
+          <PriceAlertRow alert={item.alert} />
         ) : (
           <ChangedDrinkRow drink={item.drink} priceChange={priceChange} />
         )}

@@ -1,6 +1,6 @@
 import { useFormat } from '../../hooks/useFormat';
 import { useSheetResult } from '../../hooks/useSheetResult';
-import { buildRepricingEdits } from '../../shared/bar/priceAlerts';
+import { buildRepricingEdits, canReprice } from '../../shared/bar/priceAlerts';
 import type { Edit } from '../../shared/records/edits';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -16,18 +16,18 @@ interface Props {
 export function PriceChangeSheet({ review, onDone }: Props) {
   const format = useFormat();
   const { sheet, finish } = useSheetResult(onDone);
-  const { alerts, priceChange } = review;
+  const suggestionCount = review.alerts.filter(canReprice).length;
   return (
     <Sheet
       {...sheet}
       title="What this price change does"
       scrolls={false}
       footer={
-        alerts.length > 0 ? (
+        suggestionCount > 0 ? (
           <>
             <Button
-              label={`Save with ${format.count(alerts.length, 'suggested price')}`}
-              onPress={() => finish(buildRepricingEdits(alerts, priceChange))}
+              label={`Save with ${format.count(suggestionCount, 'suggested price')}`}
+              onPress={() => finish(buildRepricingEdits(review.alerts))}
             />
             <Button
               label="Save and keep menu prices"

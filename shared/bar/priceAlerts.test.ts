@@ -35,7 +35,7 @@ function reviewGinPrice(price, menu, context = {}) {
   const alerts = findPriceAlerts(priceChange);
   return {
     names: alerts.map(alert => alert.recipe.name),
-    edits: buildRepricingEdits(alerts, priceChange),
+    edits: buildRepricingEdits(alerts),
   };
 }
 
@@ -55,6 +55,19 @@ test('items of one menu are repriced in one edit', () => {
   expect(reviewGinPrice('35', createMenu(['10', '5'])).edits).toMatchObject([
     { after: { entries: [{ price: '12.5' }, { price: '6.25' }] } },
   ]);
+});
+
+test('an item with an incomplete cost raises an alert but is not repriced', () => {
+  const menu = createMenu(['10']);
+  const dirtyMartini = {
+    ...martini,
+    lines: [line(50, gin), line(10, 'Brine')],
+  };
+  const library = libraryOf([gin, dirtyMartini, menu]);
+  expect(reviewGinPrice('35', menu, { library })).toEqual({
+    names: ['Martini'],
+    edits: [],
+  });
 });
 
 test('a menu is costed in its own currency, not the Settings currency', () => {

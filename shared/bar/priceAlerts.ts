@@ -15,7 +15,12 @@ export interface PriceAlert {
   recipe: Recipe;
   price: Decimal;
   targetPct: string;
+  oldCost: Cost;
+  newCost: Cost;
 }
+
+/** More than `roundMenuPrice` subtracts in any currency. */
+const ROUNDING_MARGIN = 0.51;
 
 /** A cheap superset of the menu's alerts, so that few drinks need an exact cost. */
 function findCandidates(menu: DrinkList, priceChange: PriceChange) {
@@ -26,9 +31,15 @@ function findCandidates(menu: DrinkList, priceChange: PriceChange) {
       return [];
     }
     const newCost = after.approximateCost(recipe, currency).amount;
-    const increase = newCost - before.approximateCost(recipe, currency).amount;
     const targetCost = (Number(price) * Number(targetPct)) / 100;
-    return increase > 0 && newCost > targetCost - COST_TOLERANCE
+    if (newCost < targetCost - COST_TOLERANCE) {
+      return [];
+    }
+    const oldCost = before.approximateCost(recipe, currency).amount;
+    const increase = newCost - oldCost;
+    const wasOverTarget =
+      (oldCost * 100) / Number(targetPct) > Number(price) + ROUNDING_MARGIN;
+    return increase > 0 && !wasOverTarget
       ? [{ menu, recipe, price: decimal(price), targetPct, increase }]
       : [];
   });
@@ -37,37 +48,37 @@ function findCandidates(menu: DrinkList, priceChange: PriceChange) {
 /** Largest cost increase first. Each item is costed in its menu's currency. */
 export function findPriceAlerts(priceChange: PriceChange): PriceAlert[] {
   const { library, teams, before, after } = priceChange;
-  const exceedsTarget = (
-    { menu, recipe, price, targetPct }: PriceAlert,
-    { getCost }: PriceChange['before'],
-  ) => isOverTarget(getCost(recipe, menu.currency), price, targetPct);
-
-  // One pass per library, because `blendOf` caches only the last library that it saw.
+  // One pass per library, because `blendOf` caches only the most recent library.
   return liveByName(library.list)
     .filter(
       list => list.kind === 'menu' && getAccess(list.teamId, teams).canEdit,
     )
     .flatMap(menu => findCandidates(menu, priceChange))
-    .filter(candidate => !exceedsTarget(candidate, before))
-    .filter(candidate => exceedsTarget(candidate, after))
+    .map(item => ({
+      ...item,
+      oldCost: before.getCost(item.recipe, item.menu.currency),
+    }))
+    .filter(item => !isOverTarget(item.oldCost, item.price, item.targetPct))
+    .map(item => ({
+      ...item,
+      newCost: after.getCost(item.recipe, item.menu.currency),
+    }))
+    .filter(item => isOverTarget(item.newCost, item.price, item.targetPct))
     .sort((a, b) => b.increase - a.increase);
 }
 
-export const getSuggestedPrice = (
-  { menu, recipe, targetPct }: PriceAlert,
-  { after }: PriceChange,
-): Cost => suggestedPrice(after.getCost(recipe, menu.currency), targetPct);
+/** An incomplete cost suggests too low a price, so it is never applied in bulk. */
+export const canReprice = (alert: PriceAlert) => !alert.newCost.incomplete;
 
-/** One edit per menu, which sets each alert's item to its suggested price. */
-export function buildRepricingEdits(
-  alerts: readonly PriceAlert[],
-  priceChange: PriceChange,
-): Edit[] {
+/** One edit per menu, which sets each item that passes `canReprice` to its suggested price. */
+export function buildRepricingEdits(alerts: readonly PriceAlert[]): Edit[] {
   const pricesByMenu = new Map<DrinkList, Map<string, string>>();
-  for (const alert of alerts) {
-    const { amount } = getSuggestedPrice(alert, priceChange);
-    const prices = pricesByMenu.get(alert.menu) ?? new Map<string, string>();
-    pricesByMenu.set(alert.menu, prices.set(alert.recipe.id, toStored(amount)));
+  for (const { menu, recipe, newCost, targetPct } of alerts.filter(
+    canReprice,
+  )) {
+    const { amount } = suggestedPrice(newCost, targetPct);
+    const prices = pricesByMenu.get(menu) ?? new Map<string, string>();
+    pricesByMenu.set(menu, prices.set(recipe.id, toStored(amount)));
   }
   return [...pricesByMenu].map(([menu, prices]) => priceDrinks(menu, prices));
 }
