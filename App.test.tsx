@@ -70,6 +70,7 @@ const VISITS = [
   ['Assistant', undefined, 'Sign in to use Assistant.'],
   ['Credits', undefined, 'Sign in to see your credits'],
   ['ImportRecipes', undefined, 'From Bar Assistant'],
+  ['Backup', undefined, 'Choose a backup'],
   ['Settings', undefined, 'Currency'],
 ];
 

@@ -1,5 +1,6 @@
 import { accountRoutes } from '../screens/account/routes';
 import { assistantRoutes } from '../screens/assistant/routes';
+import { backupRoutes } from '../screens/backup/routes';
 import { creditRoutes } from '../screens/credits/routes';
 import { duplicateRoutes } from '../screens/duplicates/routes';
 import { eventRoutes } from '../screens/events/routes';
@@ -42,4 +43,5 @@ export const SCREENS = {
   ...pasteRoutes,
   ...assistantRoutes,
   ...creditRoutes,
+  ...backupRoutes,
 };

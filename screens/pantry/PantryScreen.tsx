@@ -1,6 +1,7 @@
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
@@ -12,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { OnceFetched } from '../../components/sync/OnceFetched';
 import { useRecords } from '../../hooks/useLibrary';
+import { usePantrySpreadsheet } from '../../hooks/usePantrySpreadsheet';
 import { usePullToSync } from '../../hooks/useSync';
 import type { RouteProps } from '../../navigation/types';
 import { CATEGORIES, type Category } from '../../shared/records/enums';
@@ -93,6 +95,7 @@ function Shelves({ products }: { products: readonly Product[] }) {
       ),
     [products, chosen],
   );
+  const { exportPantry, exporting } = usePantrySpreadsheet();
   const settledQuery = useDeferredValue(query);
   const showAll = useCallback(() => {
     setQuery('');
@@ -102,11 +105,21 @@ function Shelves({ products }: { products: readonly Product[] }) {
   return (
     <>
       <View className="gap-1.5 px-4 py-1">
-        <SearchField
-          label="Search products"
-          value={query}
-          onChangeText={setQuery}
-        />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <SearchField
+              label="Search products"
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          <IconButton
+            icon={Share}
+            label="Export as a spreadsheet"
+            disabled={exporting}
+            onPress={exportPantry}
+          />
+        </View>
         <ChipStrip>
           <Chip
             label="All"

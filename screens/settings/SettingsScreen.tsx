@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useCommit } from '../../hooks/useCommit';
 import { useSettings } from '../../hooks/useLibrary';
 import { ImportRecipesSection } from '../recipe-import/ImportRecipesSection';
+import { BackupRow } from '../backup/BackupRow';
 import { AccountSection } from './AccountSection';
 import { LeaveAccount } from './LeaveAccount';
 import { LibraryBook } from './LibraryBook';
@@ -52,6 +53,7 @@ export function SettingsScreen() {
       </Section>
       <ImportRecipesSection />
       <LibraryBook />
+      <BackupRow />
       <LeaveAccount />
     </Screen>
   );
