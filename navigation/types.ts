@@ -51,7 +51,6 @@ export type RootRoutes = {
   Assistant: undefined;
   Credits: undefined;
   ImportPrices: undefined;
-  PasteRecipe: undefined;
   ImportRecipes: undefined;
   Backup: undefined;
   Scan: undefined;
