@@ -2,7 +2,8 @@ import { identifyIngredient } from '../../ingredients/identify';
 import { webAddress } from '../../records/fields';
 import { LIMITS } from '../../records/limits';
 import type { RecipeField } from './classifyLine';
-import { type ClassifiedLine, isMeasuredLine } from './groupRecipes';
+import type { ClassifiedLine } from './classifyLines';
+import { isMeasuredLine } from './groupRecipes';
 import { stripMarkup } from './normalizeLine';
 import type { IngredientLine } from './parseIngredientLine';
 

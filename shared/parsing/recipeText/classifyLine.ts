@@ -54,13 +54,13 @@ const UNLABELLED_FIELDS: [RecipeField, RegExp][] = [
   ],
   [
     'glass',
-    /^((?:chilled )?(?:coupe|highball|nick (?:&|and) nora|(?:rocks|coupe|highball|collins|martini|cocktail|wine|old.fashioned) glass))$/i,
+    /^((?:chilled )?(?:coupe|highball|rocks|flute|nick (?:&|and) nora|(?:rocks|coupe|highball|collins|martini|cocktail|wine|old.fashioned) glass))$/i,
   ],
 ];
 const INSTRUCTION =
-  /^(?:step \d|(?:dry |wet |whip |gently |lightly |then )?(?:shake|shaken|stir|stirred|build|built|muddle|blend|combine|add|pour|(?:double |fine )?strain|serve|served|mix|place|put|chill|express|heat|bring|let|garnish|swizzle|rim|in an?|(?:fill|rinse) (?:an?|the|your|glass|shaker))(?:[ ,.:]|$))/i;
+  /^(?:step \d|(?:dry |wet |whip |gently |lightly |then |short |long |quick |hard |reverse dry )?(?:shake|shaken|stir|stirred|build|built|muddle|blend|combine|add|pour|(?:double |fine )?strain|serve|served|mix|place|put|chill|express|heat|bring|let|garnish|swizzle|rim|in an?|(?:fill|rinse) (?:an?|the|your|glass|shaker))(?:[ ,.:]|$))/i;
 const METADATA =
-  /^(?:(?:prep|cook|total) time|calories|carb\w*|protein|sodium|notes?|tips?|abv|rating)\b|^[\d.]+ (?:from \d+ )?(?:min(?:ute)?s?|hours?|k?cal(?:ories)?|ratings?|reviews?|comments?|votes?|stars)\b/i;
+  /^(?:(?:prep|cook|total) time|calories|carb\w*|protein|sodium|notes?|tips?|abv|rating|nutrition|jump to|print|(?:pin|save|rate|share) (?:this )?recipe|by|1x ?2x ?3x|advertisement)\b|^[\d.]+ (?:from \d+ )?(?:min(?:ute)?s?|hours?|k?cal(?:ories)?|ratings?|reviews?|comments?|votes?|stars)\b/i;
 
 export const isInstruction = (text: string) => INSTRUCTION.test(text);
 

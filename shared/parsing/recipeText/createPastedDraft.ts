@@ -1,5 +1,5 @@
 import type { Technique } from '../../api/variations';
-import { decimal, toStored } from '../../bar/decimal';
+import { decimal, round, toStored } from '../../bar/decimal';
 import { positiveDecimal } from '../../records/fields';
 import {
   addIngredientFacts,
@@ -16,6 +16,12 @@ const TECHNIQUE_PATTERNS: [Technique, RegExp][] = [
   ['Built', /\bbuil[dt]\b/i],
   ['Stirred', /(?<!(?:not|never|n['’]t) )\bstir(?:red|ring)?\b/i],
 ];
+const GARNISH_IN_METHOD =
+  /\bgarnish(?:ed)? with (?:an? )?([^.\n]{1,100}?)(?:,? and serve[^.\n]*)?(?:[.\n]|$)/i;
+const GLASS_IN_METHOD =
+  /\b(?:coupe|highball|flute|nick (?:&|and) nora|(?:copper|tiki) mug|(?:rocks|collins|martini|cocktail|wine|hurricane|old.fashioned)(?= glass))\b/i;
+/** A third of a part is stored as 0.333333333, so a product with it needs rounding. */
+const PART_DECIMAL_PLACES = 4;
 const HOT_DRINK = /\b(?:hot(?! sauce)|boiling|simmer|heat)\b/i;
 
 function findTechnique(method: string, lines: IngredientLine[]) {
@@ -39,7 +45,11 @@ export function toDraftLine(
     return { name, isOptional, amount, unit, amountText };
   }
   const scaledAmount =
-    partSize && amount && toStored(decimal(amount).times(partSize.amount));
+    partSize &&
+    amount &&
+    toStored(
+      round(decimal(amount).times(partSize.amount), PART_DECIMAL_PLACES),
+    );
   return partSize &&
     scaledAmount &&
     positiveDecimal.safeParse(scaledAmount).success
@@ -69,7 +79,12 @@ export function createPastedDraft(
     ...recipe,
     lines,
     method,
-    garnish: recipe.garnish && capitalizeText(recipe.garnish),
+    garnish: capitalizeText(
+      recipe.garnish ?? GARNISH_IN_METHOD.exec(method)?.[1] ?? '',
+    ),
+    glass: capitalizeText(
+      recipe.glass ?? GLASS_IN_METHOD.exec(method)?.[0] ?? '',
+    ),
     dilutionPct: estimateDraftDilution(
       lines,
       findTechnique(method, recipe.lines),

@@ -1,19 +1,17 @@
 import { identifyIngredient } from '../../ingredients/identify';
-import type { LineContent } from './classifyLine';
-import type { SourceLine } from './splitLines';
-
-export type ClassifiedLine = SourceLine & LineContent;
+import { type ClassifiedLine, DRINK_NAME } from './classifyLines';
 
 const TITLE_MARKUP = /^#+ |^\*\*.*\*\*$|:$/;
-const DRINK_NAME =
-  /\b(sour|fizz|collins|martini|mule|spritz|punch|julep|smash|flip|highball|fashioned|daiquiri|margarita|negroni|mojito|gimlet|sunrise|colada|cocktail|toddy|(?:and|&) tonic)$/i;
 
 export const isMeasuredLine = (line?: ClassifiedLine) =>
   line?.kind === 'ingredient' &&
   /\d/.test(line.ingredient.amount ?? line.ingredient.amountText ?? '');
 
-export const hasTitleMarkup = (line: ClassifiedLine) =>
-  line.kind === 'text' && TITLE_MARKUP.test(line.text);
+/** A list normally starts with its base spirit. */
+const isBasePour = (line?: ClassifiedLine) =>
+  line?.kind === 'ingredient' &&
+  ['ml', 'oz', 'part'].includes(line.ingredient.unit) &&
+  identifyIngredient(line.ingredient.name)?.abv !== 0;
 
 /** "Top with 60 ml soda" is a step of the method, and "60 ml soda" is not. */
 const isListItem = (line?: ClassifiedLine) =>
@@ -26,7 +24,7 @@ function isLikelyTitle(line: ClassifiedLine) {
   }
   return (
     line.kind === 'text' &&
-    (hasTitleMarkup(line) ||
+    (TITLE_MARKUP.test(line.text) ||
       DRINK_NAME.test(line.text) ||
       (line.startsParagraph && !identifyIngredient(line.text)))
   );
@@ -66,7 +64,10 @@ function findRecipeStart(gap: ClassifiedLine[], following: ClassifiedLine[]) {
       /^\p{Lu}/u.test(previous.text) &&
       !/\bice\b/i.test(previous.text) &&
       !identifyIngredient(previous.text);
-    return previous.startsParagraph || isUnknownName ? listIndex - 1 : -1;
+    return previous.startsParagraph ||
+      (isUnknownName && isBasePour(following[0]))
+      ? listIndex - 1
+      : -1;
   }
   return following[0]?.startsParagraph ? listIndex : -1;
 }

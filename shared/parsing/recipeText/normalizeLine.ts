@@ -1,43 +1,21 @@
 import { normalizeText } from '../numbers';
+import { convertNumberWords } from './numberWords';
 import {
   EXACT_UNIT,
   NUMBER,
-  QUALIFIER,
   VAGUE_UNIT,
   WORD_END,
   compilePattern,
 } from './patterns';
 
-const NUMBER_WORDS =
-  'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const NUMBER_WORD = `(?:${NUMBER_WORDS.join('|')})`;
-/** "Ketel One" and "Four Roses" are brands. */
-const AMOUNT_WORD = compilePattern(
-  String.raw`^${NUMBER_WORD}(?= (?!roses|pillars|olives vodka|cane))|\b${NUMBER_WORD}(?= (?:(?:or|to) \w+ |and a half )?${EXACT_UNIT})|(?<=^\w{1,6} (?:or|to) )${NUMBER_WORD}(?= )`,
-  'g',
-);
-
-const FRACTION_WORDS: [RegExp, string][] = [
-  [/(\d) (?:and|&) (?:a|one)[ -]half\b/i, '$1 1/2'],
-  [/(\d) (?:and|&) (?:a|one)[ -]quarter\b/i, '$1 1/4'],
-  [/(\d) ?(?:and|&|\+) ?(\d\/\d)/i, '$1 $2'],
-  [/^three[ -]quarters?(?: of)?(?: an?)? /i, '3/4 '],
-  [/^(?:a |one[ -])?half(?! (?:and|&|n) half)(?: of)?(?: an?)? /i, '1/2 '],
-  [/^(?:a |one[ -])?quarter(?: of)?(?: an?)? /i, '1/4 '],
-  [/^(?:a |one[ -])third(?: of)?(?: an?)? /i, '1/3 '],
-  [/^two[ -]thirds(?: of)?(?: an?)? /i, '2/3 '],
-];
-const IMPLIED_ONE = compilePattern(
-  `^an? (?!few|couple|little|bit|touch|hint|dozen|good|${QUALIFIER}|${VAGUE_UNIT})|^(?=(?:dash|drop|bar ?spoon|teaspoon|tablespoon) of )`,
-);
-
+const KEYCAP_EMOJI = /^\d\ufe0f?\u20e3/;
 const MARKDOWN_LINK = /\[([^[\]]{1,200})\]\([^()\s]{1,2000}\)/g;
 const MARKDOWN_EMPHASIS = /\*+|`|\b_+|_+\b/g;
 const LIST_MARKER = /^[^\p{L}\p{N}.,(<"“']+/u;
 const CHECKBOX_OR_NUMBERING =
   /^(?:x\] ?|\(?\d{1,2}\) ?|\d{1,2}\.(?: |(?=[a-z])))/i;
 const NUMBER_THEN_UNIT_CELL = compilePattern(
-  String.raw`(\d) \| (${EXACT_UNIT}|${VAGUE_UNIT})(?= \||$)`,
+  String.raw`(\d)(?: \| |[,;] ?)(${EXACT_UNIT}|${VAGUE_UNIT})(?= \||[,;]|$)`,
 );
 const UNIT_THEN_NUMBER_CELL = compilePattern(
   String.raw`\| (${EXACT_UNIT}) \| (${NUMBER})(?= \||$)`,
@@ -47,6 +25,7 @@ const UNIT_THEN_NUMBER_CELL = compilePattern(
 export const stripMarkup = (line: string) =>
   normalizeText(
     line
+      .replace(KEYCAP_EMOJI, '')
       .replace(MARKDOWN_LINK, '$1')
       .replace(/(\d)\*(?=\d)/g, '$1 x ')
       .replace(MARKDOWN_EMPHASIS, '')
@@ -60,15 +39,7 @@ export const stripMarkup = (line: string) =>
 
 /** As `stripMarkup`, with the amount in digits and next to its unit. */
 export function normalizeLine(line: string): string {
-  return FRACTION_WORDS.reduce(
-    (text, [pattern, digits]) => text.replace(pattern, digits),
-    stripMarkup(line).replace(AMOUNT_WORD, (word, index, text) =>
-      /^ (half|quarter|third)/i.test(text.slice(index + word.length))
-        ? word
-        : String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1),
-    ),
-  )
-    .replace(IMPLIED_ONE, '1 ')
+  return convertNumberWords(stripMarkup(line))
     .replace(/^(?:about|approx(?:\.|imately)?|around|ca\.) (?=[\d.])/i, '')
     .replace(/([a-zà-ÿ]),(?=\d)/gi, '$1, ')
     .replace(/\( /g, '(')

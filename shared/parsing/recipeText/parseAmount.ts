@@ -84,6 +84,8 @@ export function parseAmount(measureText: string): ParsedAmount {
     : { amount, unit };
 }
 
+export const isCountable = (name: string) => ITEM_NAME.test(name);
+
 function isLiquid(name: string) {
   const ingredient = identifyIngredient(name);
   return (
@@ -97,7 +99,7 @@ function isLiquid(name: string) {
 export function parseCount(number: string, name: string): ParsedAmount {
   const count = parseMeasure({ amount: number, unit: null, isCount: true });
   const exceedsItemCount = Number(count.amount) > MAX_ITEM_COUNT;
-  if (ITEM_NAME.test(name) && !exceedsItemCount) {
+  if (isCountable(name) && !exceedsItemCount) {
     return count;
   }
   const { amount } = parseMeasure({ amount: number, unit: 'ml' });

@@ -3,6 +3,7 @@ import { maskNonAmounts, normalizeLine } from './normalizeLine';
 import {
   type ParsedAmount,
   createOpenAmount,
+  isCountable,
   parseAmount,
   parseCount,
 } from './parseAmount';
@@ -30,12 +31,14 @@ const ANY_MEASURE = compilePattern(MEASURE);
 const EQUIVALENT_MEASURE = compilePattern(
   String.raw`^ ?(?:[([](?:about |approx\.? |~)?(${MEASURE})(?: ?[/,] ?${MEASURE})?[)\]]|(?:[/|=]|or) ?(${MEASURE}))`,
 );
+const TRAILING_EQUIVALENT = compilePattern(String.raw` \(${MEASURE}\)$`);
 /** Follows a measure that is not the whole amount: "1 oz plus 1 tsp", "1 oz to 2 oz". */
 const AMOUNT_CONTINUATION = compilePattern(
   String.raw`^ ?(?:(?:\+|plus|minus|and|&|-|to)? ?${MEASURE}|and an? (?:half|quarter)|each\b|[x×] ?\d+|\d/\d+)`,
 );
 /** Precedes a measure that is a container's size, an alternative or part of a longer number. */
-const AMBIGUOUS_PREFIX = /^[\d ./,([-]+$|\d ?[x×/:] $|\d[x×]$|\/ ?$|<\s?$/i;
+const AMBIGUOUS_PREFIX =
+  /^[\d ./,([-]+$|\de$|\d ?[x×/:] $|\d[x×]$|\/ ?$|<\s?$/i;
 const LEADING_NUMBER = compilePattern(
   String.raw`^(${NUMBER_OR_RANGE})(?: ?[x×])? (?=[^\d.,])`,
 );
@@ -43,10 +46,10 @@ const TRAILING_NUMBER = compilePattern(
   String.raw`(?:[:|=,] ?| - | [x×] ?|(?<=${COUNT_NOUN}) )(${NUMBER_OR_RANGE})$`,
 );
 const LEADING_OPEN_AMOUNT = compilePattern(
-  `^((?:to |an? )?(?:${QUALIFIER} |good )?(?:${OPEN_AMOUNT})|(?:a )?(?:few|several|couple(?: of)?|some|little)(?: ${EXACT_UNIT})?|${EXACT_UNIT}(?<=\\w\\w\\.?)):? (?:with |of )?(.+)$`,
+  `^((?:to |an? )?(?:${QUALIFIER} |good )?(?:${OPEN_AMOUNT})|(?:a )?(?:few|several|couple(?: of)?|some|(?<=a )little)(?: ${EXACT_UNIT})?|${EXACT_UNIT}(?<=\\w\\w\\.?)):? (?:with |of )?(.+)$`,
 );
 const TRAILING_OPEN_AMOUNT = compilePattern(
-  String.raw` \(?((?:to |an? |for )?(?:${OPEN_AMOUNT})|to taste|as needed|(?:a )?(?:few )?(?:dash(?:es)?|drops))\)?$`,
+  String.raw` \(?((?:to |an? |for )?(?:${OPEN_AMOUNT})|(?:up )?to taste|as needed|(?:a )?(?:few )?(?:dash(?:es)?|drops))\)?$`,
 );
 const LEADING_COUNT_NOUN = compilePattern(`^(${COUNT_NOUN}) (?:of )?([^(,]+)$`);
 
@@ -129,7 +132,9 @@ const parseMeasuredLine: LayoutParser = (text, masked) => {
     /^(?:(?:top|fill|float)(?: up| off)?(?: with)?|oz):? $/i,
     '',
   );
-  const name = cleanName(`${cleanName(label)} ${remainder}`);
+  const name = cleanName(
+    `${cleanName(label)} ${remainder.replace(TRAILING_EQUIVALENT, '')}`,
+  );
   // "Havana Club 3 1/2 oz" is 3.5 oz, or 0.5 oz of the three-year-old.
   const isAmbiguousMixedNumber =
     /[a-zà-ÿ] $/i.test(label) &&
@@ -184,7 +189,7 @@ export function parseIngredientLine(line: string): IngredientLine {
     parseCountedLine(text, masked) ??
     parseOpenAmountLine(text, masked) ?? {
       amount: null,
-      unit: 'ml',
+      unit: isCountable(text) ? 'piece' : 'ml',
       name: cleanName(text),
     };
   return text === normalized ? parsed : { ...parsed, isOptional: true };

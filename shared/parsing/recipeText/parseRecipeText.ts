@@ -1,13 +1,15 @@
 import { LIMITS } from '../../records/limits';
 import { type Parsed, accept, refuse } from '../numbers';
 import { type PastedRecipe, assembleRecipe } from './assembleRecipe';
-import { classifyLine } from './classifyLine';
+import { classifyLines } from './classifyLines';
 import { groupRecipes } from './groupRecipes';
 import type { IngredientLine } from './parseIngredientLine';
 import { splitLines } from './splitLines';
 
 export const MAX_RECIPE_TEXT_LENGTH = 20_000;
 
+/** The timestamp and sender that a chat app adds to copied messages. */
+const CHAT_PREFIX = /^\[[\d/., -]{0,14}\d:\d\d[^\]\n]{0,20}\] [^:\n]{1,40}: /gm;
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/gu;
 
 /** In a spec written as "2 gin, .75 lime", the numbers share one unstated unit, as parts do. */
@@ -51,11 +53,8 @@ export function parseRecipeText(text: string): Parsed<PastedRecipe[]> {
       'That’s over 20,000 characters. Paste fewer recipes at a time.',
     );
   }
-  const lines = splitLines(text.replace(UNSTORABLE_CHARACTER, '')).map(
-    line => ({
-      ...line,
-      ...classifyLine(line.text),
-    }),
+  const lines = classifyLines(
+    splitLines(text.replace(UNSTORABLE_CHARACTER, '').replace(CHAT_PREFIX, '')),
   );
   const recipes = groupRecipes(lines).map(assembleRecipe);
   if (recipes.every(recipe => recipe.lines.length === 0)) {

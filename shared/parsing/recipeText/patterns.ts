@@ -17,7 +17,7 @@ export const EXACT_UNIT = String.raw`(?:(?:us )?(?:fl\.? ?|fluid )?(?:oz|ounce)s
 export const VAGUE_UNIT = String.raw`(?:(?:splash|pinch|glass)(?:es)?|(?:top|fill|float|rinse|mist|spray|squeeze|drizzle|sprinkle|dollop|handful|shot|jigger|bottle|can|pint|pt|quart|qt|gallon|gal|pound|lb|count|pump|tincture|microdrop|dropper|package|pkg|spoonful|(?:coffee |dessert ?)?spoon)s?|inch(?:es)?|in|cm|mg|tl|el(?! dorado| jimador)|bl|t)${WORD_END}(?!-[a-z])`;
 
 /** Words that make a stated amount inexact. */
-export const QUALIFIER = String.raw`(?:scant|heaped|heaping|heavy|fat|generous|big|large|small|up to|at least|(?:just )?(?:over|under)|(?:less|more) than)`;
+export const QUALIFIER = String.raw`(?:scant|heaped|heaping|heavy|fat|generous|(?:big|large|small)(?! piece)|up to|at least|(?:just )?(?:over|under)|(?:less|more) than)`;
 
 export const MEASURE = `(?:${QUALIFIER} )?${NUMBER_OR_RANGE}[ -]?(?:${QUALIFIER} )?(?:${EXACT_UNIT}|${VAGUE_UNIT})`;
 
