@@ -18,7 +18,7 @@ export function useLocalWork() {
     }).join(', ');
 
   async function offerMove() {
-    const { account, moveLocalWork } = store.getState();
+    const { account, library, loop, moveLocalWork } = store.getState();
     const work = describe(account);
     if (!account || !work) {
       return;
@@ -29,7 +29,12 @@ export function useLocalWork() {
       confirmLabel: 'Move into my account',
       cancelLabel: 'Keep it separate',
     });
-    if (agreed && attempt(moveLocalWork)) {
+    if (!agreed) {
+      return;
+    }
+    // The move omits restored records that the account already has, so it pulls first if it can.
+    await Promise.allSettled([loop?.syncNow()]);
+    if (store.getState().library === library && attempt(moveLocalWork)) {
       showToast({ message: 'Moved into your account' });
     }
   }

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { BarRecord } from '../../shared/records/types';
 import { formatRecordCounts } from './formatRecordCounts';
 
-const MAX_NAME_COUNT = 5;
+const MAX_NAME_COUNT = 3;
 
 /** Counts `records` by kind and names the first few. */
 export function RecordSummary({ records }: { records: BarRecord[] }) {

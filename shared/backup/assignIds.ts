@@ -13,8 +13,10 @@ import type { Backup, BackupContext } from './types';
  * Ids are global on the server, and local-only records can move into any account, so those get a
  * scope too. The prefix separates these ids from those of copies imported from a share link.
  */
-export const deriveRestoredId = (context: BackupContext, sourceId: string) =>
-  derivedId(`backup/${context.accountId ?? context.deviceId}`, sourceId);
+export const deriveRestoredId = (
+  context: Pick<BackupContext, 'accountId' | 'deviceId'>,
+  sourceId: string,
+) => derivedId(`backup/${context.accountId ?? context.deviceId}`, sourceId);
 
 export const isSameAccount = (backup: Backup, context: BackupContext) =>
   backup.accountId !== null && backup.accountId === context.accountId;
@@ -49,28 +51,20 @@ function resolveId(record: BarRecord, backup: Backup, context: BackupContext) {
  * team. Each private record outside `assignedIds` is returned at most once.
  */
 function createContentMatcher(library: Library, assignedIds: Set<string>) {
-  const getKey = ({ entity, name }: BarRecord) => `${entity}/${name}`;
-  const serializeWithoutReferences = (record: BarRecord) =>
-    serializeContent(record, () => 'reference');
-  const getCandidates = memoByValue<string, Set<BarRecord>>(() => new Set());
-  recordsIn(library)
+  const getKey = (record: BarRecord) =>
+    record.entity + serializeContent(record, () => 'reference');
+  const getMatches = memoByValue<string, BarRecord[]>(() => []);
+  const candidates = recordsIn(library)
     .filter(record => record.teamId === null && !assignedIds.has(record.id))
     .filter(record => record.entity !== 'product' || !record.mergedInto)
-    .sort((a, b) => Number(a.deleted) - Number(b.deleted))
-    .forEach(record => getCandidates(getKey(record)).add(record));
+    .sort((a, b) => Number(a.deleted) - Number(b.deleted));
+  candidates.forEach(record => getMatches(getKey(record)).push(record));
+  const candidateNames = new Set(candidates.map(record => record.name));
 
-  return (record: BarRecord) => {
-    const candidates = getCandidates(getKey(record));
-    const match = [...candidates].find(
-      candidate =>
-        serializeWithoutReferences(candidate) ===
-        serializeWithoutReferences(record),
-    );
-    if (match) {
-      candidates.delete(match);
-    }
-    return match;
-  };
+  return (record: BarRecord) =>
+    candidateNames.has(record.name)
+      ? getMatches(getKey(record)).shift()
+      : undefined;
 }
 
 /** Maps the id of each record in `backup` to the id that it has, or will have, in the library. */

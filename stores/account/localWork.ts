@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid';
 import type { DeviceStorage } from '../../services/device/types';
+import { omitRestoredDuplicates } from '../../shared/backup/omitRestoredDuplicates';
 import { add } from '../../shared/records/edits';
 import { recordsIn } from '../../shared/records/library';
 import { latestStamp } from '../../shared/sync/cells';
@@ -9,11 +10,11 @@ import { type Account, LOCAL_STORE } from './savedAccount';
 
 /** What was made on this phone without an account, deleted records included. */
 function readLocalWork(storage: DeviceStorage, beside: LibraryStore) {
-  const { library, setAside } = openLibraryStore(
+  const { library, setAside, clock } = openLibraryStore(
     storage.open(LOCAL_STORE),
     beside.getState().settings,
   ).getState();
-  return { records: recordsIn(library), setAside };
+  return { records: recordsIn(library), setAside, deviceId: clock.device };
 }
 
 export function countLocalWork(storage: DeviceStorage, beside: LibraryStore) {
@@ -34,7 +35,12 @@ export function moveLocalRecords(
 ) {
   const local = readLocalWork(storage, into);
   const { library, setAside, commit } = into.getState();
-  const arriving = local.records.filter(record => {
+  const records = omitRestoredDuplicates(
+    local.records,
+    local.deviceId,
+    library,
+  );
+  const arriving = records.filter(record => {
     const copy = library[record.entity].get(record.id);
     return !copy || latestStamp(copy) < latestStamp(record);
   });
