@@ -37,14 +37,18 @@ function describeUpdate(
   listedName: string,
   format: Format,
 ) {
-  const oldPrice = format.productPrice(before);
+  const hasNewPrice =
+    before.price !== null &&
+    format.productPrice(before) !== format.productPrice(after);
+  const oldPrice =
+    format.productSize(before) === format.productSize(after)
+      ? format.money(before.price, before.currency)
+      : format.productPrice(before);
   return dotted(
     before.name === listedName
       ? 'In your Pantry'
       : `In your Pantry as ${before.name}`,
-    oldPrice !== null &&
-      oldPrice !== format.productPrice(after) &&
-      `was ${oldPrice}`,
+    hasNewPrice && `was ${oldPrice}`,
     before.abv !== null &&
       before.abv !== after.abv &&
       `was ${format.percent(before.abv)}`,

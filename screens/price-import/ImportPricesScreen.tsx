@@ -14,6 +14,11 @@ export function ImportPricesScreen() {
   const [pastedText, setPastedText] = useState('');
   const [result, setResult] = useState<ImportResult>();
 
+  function returnToColumns() {
+    setResult(undefined);
+    priceList.closeCatalogue();
+  }
+
   if (progress !== undefined) {
     return (
       <Screen title="Import prices">
@@ -54,6 +59,9 @@ export function ImportPricesScreen() {
       <ResultStep
         result={result}
         onUndone={() => setResult({ ...result, isUndone: true })}
+        onImportAnotherSheet={
+          list.sheets.length > 1 ? returnToColumns : undefined
+        }
       />
     );
   }
@@ -62,10 +70,7 @@ export function ImportPricesScreen() {
       catalogue={catalogue}
       restoredSelection={result?.selection}
       onImported={setResult}
-      onBack={() => {
-        setResult(undefined);
-        priceList.closeCatalogue();
-      }}
+      onBack={returnToColumns}
     />
   );
 }

@@ -23,9 +23,11 @@ const REQUIRED_FIELDS = [
 interface Props {
   result: ImportResult;
   onUndone(): void;
+  /** Given for a workbook with several sheets. */
+  onImportAnotherSheet?(): void;
 }
 
-export function ResultStep({ result, onUndone }: Props) {
+export function ResultStep({ result, onUndone, onImportAnotherSheet }: Props) {
   const navigation = useNavigation();
   const store = useLibraryStore();
   const format = useFormat();
@@ -41,12 +43,29 @@ export function ResultStep({ result, onUndone }: Props) {
     }
   }
 
+  function closeResult() {
+    if (hasChanges) {
+      showToast({
+        message: `Imported ${format.count(plan.edits.length, 'product')}`,
+        action: { label: 'Undo', onPress: undoImport },
+      });
+    }
+    navigation.goBack();
+  }
+
   return (
     <Screen
       title="Import prices"
       footer={
         <>
-          <Button label="Done" onPress={navigation.goBack} />
+          <Button label="Done" onPress={closeResult} />
+          {onImportAnotherSheet && (
+            <Button
+              label="Import another sheet"
+              look="secondary"
+              onPress={onImportAnotherSheet}
+            />
+          )}
           {hasChanges && (
             <Button
               label="Undo import"
