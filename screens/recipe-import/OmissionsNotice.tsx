@@ -8,9 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Omission } from '../../shared/parsing/barAssistant/types';
 
 const renderOmission = ({ item }: { item: Omission }) => (
-  <View className="px-4">
-    <Row title={item.name} detail={item.reason} />
-  </View>
+  <Row title={item.name} detail={item.reason} />
 );
 
 interface Props {

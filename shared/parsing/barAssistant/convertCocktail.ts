@@ -68,20 +68,27 @@ function formatMethod(
     .join('\n\n');
 }
 
-function describeInvalidRecipe(recipe: PackRecipe): string | undefined {
-  if (recipe.lines.length > LIMITS.lines) {
+const omitRecipe = (name: string, cause: string): Converted<never> => ({
+  value: null,
+  omissions: [{ name, reason: `All of it: ${cause}.` }],
+});
+
+function describeInvalidLines(lines: LineRecord[]): string | undefined {
+  if (lines.length > LIMITS.lines) {
     return `it has more than ${LIMITS.lines} ingredients`;
   }
+  const index = lines.findIndex(({ name }) => field.name.safeParse(name).error);
+  return index === -1
+    ? undefined
+    : `ingredient ${index + 1} needs a readable name of up to ${LIMITS.name} characters`;
+}
+
+function describeInvalidRecipe(recipe: PackRecipe): string | undefined {
   const issue = recipeDraftSchema.safeParse(recipe).error?.issues[0];
-  if (!issue) {
-    return undefined;
-  }
-  const [fieldName, index] = issue.path;
-  const subject =
-    fieldName === 'lines'
-      ? `ingredient ${Number(index) + 1}`
-      : `its ${String(fieldName)}`;
-  return `${subject} ${issue.code === 'too_big' ? 'is too long' : 'can’t be read'}`;
+  const cause = issue?.code === 'too_big' ? 'is too long' : 'can’t be read';
+  const fieldName = String(issue?.path[0]);
+  const subject = fieldName === 'lines' ? 'an ingredient' : `its ${fieldName}`;
+  return issue && `${subject} ${cause}`;
 }
 
 export function convertCocktail(
@@ -92,6 +99,11 @@ export function convertCocktail(
   const lines = record.ingredients
     .map(line => resolveLine(line, lookups))
     .sort((a, b) => (a.sort ?? 0) - (b.sort ?? 0));
+  const lineProblem = describeInvalidLines(lines);
+  if (lineProblem) {
+    return omitRecipe(name, lineProblem);
+  }
+
   const sourceUrl = field.webAddress.safeParse(source).data;
   const isGarnishLong = garnish.length > LIMITS.name;
   const sourceTags = [...new Set(record.tags.filter(Boolean))];
@@ -120,8 +132,7 @@ export function convertCocktail(
   };
   const problem = describeInvalidRecipe(recipe);
   if (problem) {
-    const reason = `All of it: ${problem}.`;
-    return { value: null, omissions: [{ name, reason }] };
+    return omitRecipe(name, problem);
   }
 
   const reasons: string[] = [];

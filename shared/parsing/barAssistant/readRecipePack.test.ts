@@ -131,6 +131,11 @@ describe('files', () => {
   test.each([
     ['not valid JSON', strToU8('{"name":')],
     ['its ingredients field', { name: 'Bad', ingredients: 'gin' }],
+    [
+      'more than 100 ingredients',
+      { name: 'Bad', ingredients: Array(101).fill({ name: 'Gin' }) },
+    ],
+    ['ingredient 1 needs a readable name', { name: 'Bad', ingredients: [{}] }],
     ['its name field', { instructions: 'Stir.' }],
     [
       'its method is too long',

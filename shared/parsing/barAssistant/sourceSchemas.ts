@@ -8,9 +8,16 @@ const text = z
 /** Some exports write decimal columns as strings. */
 const numeric = z.union([z.number(), z.string().trim()]).nullish();
 
+const MAX_LIST_LENGTH = 1000;
+
+/** Fails before any item is parsed, which `z.array().max()` does not. */
+const boundedList = z.custom(
+  value => Array.isArray(value) && value.length <= MAX_LIST_LENGTH,
+);
+
 const createListSchema = <Item extends z.ZodType>(item: Item) =>
-  z
-    .array(item)
+  boundedList
+    .pipe(z.array(item))
     .nullish()
     .transform(items => items ?? []);
 
