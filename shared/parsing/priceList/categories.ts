@@ -35,12 +35,35 @@ const CATEGORY_TERMS: [Category, RegExp][] = [
   ['other', /^other$/],
 ];
 
-/** Maps a category cell or a section heading to a Pantry category. */
-export function parseCategory(text: string): Category | null {
+const CONJUNCTION = /[&,/+]| (?:and|und|et|y|e|en|och|og|ja) /i;
+const MAX_SECTION_LENGTH = 40;
+
+const findByTerm = (text: string) => {
   const words = normalizeHeading(text);
-  return (
-    CATEGORY_TERMS.find(([, pattern]) => pattern.test(words))?.[0] ??
-    identifyIngredient(words)?.category ??
-    null
+  return CATEGORY_TERMS.find(([, pattern]) => pattern.test(words))?.[0];
+};
+
+/** "Spirits & liqueurs" names two categories, and so gives null. */
+function findSingleCategory(
+  text: string,
+  classify: (phrase: string) => Category | undefined,
+): Category | null {
+  const [category = null, otherCategory] = new Set(
+    text.split(CONJUNCTION, 10).flatMap(phrase => classify(phrase) ?? []),
   );
+  return otherCategory ? null : category;
 }
+
+export const parseCategory = (cellText: string) =>
+  findSingleCategory(
+    cellText,
+    phrase =>
+      findByTerm(phrase) ??
+      identifyIngredient(normalizeHeading(phrase))?.category,
+  );
+
+/** Stricter than `parseCategory`, because a row with one cell may be a note or a product. */
+export const parseSectionCategory = (heading: string) =>
+  heading.length > MAX_SECTION_LENGTH
+    ? null
+    : findSingleCategory(heading, findByTerm);

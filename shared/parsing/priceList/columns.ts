@@ -1,13 +1,15 @@
 import { memoByIdentity } from '../../bar/memo';
 import { fold } from '../../records/names';
 import { getCell, getShare, rankByScore } from './cells';
-import type { Scorer } from './columnEvidence';
+import { type Scorer, hasTerm } from './columnEvidence';
 import {
+  scoreImpliedPackCount,
   scorePackCount,
   scorePrice,
   scoreSize,
   scoreStrength,
 } from './figureColumnScores';
+import { getColumn } from './table';
 import {
   scoreBarcode,
   scoreBrand,
@@ -59,6 +61,10 @@ export function suggestColumns(
     brand: claimColumn('brand', scoreBrand),
     currency: claimColumn('currency', scoreCurrency),
   };
+  const priceColumn = getColumn(table, columns.price);
+  if (priceColumn && hasTerm(priceColumn, 'pack')) {
+    columns.packCount ??= claimColumn('packCount', scoreImpliedPackCount);
+  }
   const isBrandRedundant =
     overrides.brand === undefined &&
     columns.brand !== null &&

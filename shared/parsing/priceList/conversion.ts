@@ -1,5 +1,5 @@
 import type { Task } from '../task';
-import { parseCategory } from './categories';
+import { parseSectionCategory } from './categories';
 import { SLICE_ROW_COUNT, isFilled, truncateText } from './cells';
 import { createProductReader } from './product';
 import {
@@ -28,23 +28,28 @@ function createRowConverter(table: Table, mapping: Mapping) {
   const headerRowIndex = table.headerRowIndex ?? -1;
   const headerLength = table.rows[headerRowIndex]?.length ?? Infinity;
   const readProduct = createProductReader(table, mapping);
-  let section = `${table.name} ${getColumn(table, columns.name)?.heading ?? ''}`;
+  let sectionCategory =
+    parseSectionCategory(getColumn(table, columns.name)?.heading ?? '') ??
+    parseSectionCategory(table.name);
   let isLayoutKnown = true;
 
   return (row: Row, rowIndex: number): RowResult => {
     if (rowIndex < headerRowIndex) {
       return { skipReason: SKIP_REASONS.title };
     }
-    const product = readProduct(row, rowIndex + 1, section);
+    const product = readProduct(row, rowIndex + 1, sectionCategory);
     const skipReason = findSkipReason(row, product, columns);
-    if (skipReason !== SKIP_REASONS.total && isSectionRow(row, columns)) {
-      section = row.join(' ');
+    if (
+      skipReason !== SKIP_REASONS.total &&
+      isSectionRow(row, product, columns)
+    ) {
+      sectionCategory = parseSectionCategory(String(row.find(isFilled)));
       return { skipReason: SKIP_REASONS.section };
     }
     if (product.price === null && isHeaderRow(row, table)) {
       isLayoutKnown = hasSameLayout(row, table, columns);
       // A header such as "Rum, Size, Price" also names its section.
-      section = parseCategory(product.name) ? product.name : section;
+      sectionCategory = parseSectionCategory(product.name) ?? sectionCategory;
       return { skipReason: SKIP_REASONS.header };
     }
     if (!isLayoutKnown) {

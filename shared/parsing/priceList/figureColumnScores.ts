@@ -88,6 +88,10 @@ export const scoreStrength: Scorer = column => {
   return Number(hasPercentages || hasCommonValues);
 };
 
+const hasCaseSizes = (column: TableColumn) =>
+  getMatchShare(column, COMMON_PACK_COUNT) >= 0.9 &&
+  getMatchShare(column, /^(6|12|24)$/) > 0.5;
+
 export const scorePackCount: Scorer = column => {
   if (hasTerm(column, 'price', 'priceHint', 'stock', 'barcode', 'notPrice')) {
     return 0;
@@ -100,12 +104,16 @@ export const scorePackCount: Scorer = column => {
       getMatchShare(column, /[$£€]|^\d+[.,](?!0+$)\d+$/) === 0;
     return isCount ? 1 + commonShare : 0;
   }
-  return Number(
-    !column.heading &&
-      commonShare === 1 &&
-      getMatchShare(column, /^(6|12|24)$/) > 0.5,
-  );
+  return Number(!column.heading && hasCaseSizes(column));
 };
+
+/** "Qty" or "Units" is the pack count only beside a case price. */
+export const scoreImpliedPackCount: Scorer = column =>
+  Number(
+    hasTerm(column, 'quantity', 'unit', 'bottle') &&
+      !hasTerm(column, 'stock') &&
+      hasCaseSizes(column),
+  );
 
 /** How far a price heading suggests what the bar pays today. */
 export const scorePriceKind = (column: TableColumn) =>

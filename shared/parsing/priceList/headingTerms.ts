@@ -49,7 +49,7 @@ export const TERMS = {
   price:
     compileTerms(`*prices? *pris *preise? prix precios? prezz[oi] *prijs *hinta
     cena preco costs? kosten kostnad cout cost[eo] custo tarif* listino pvp
-    pvd pu puht ek vk uvp rrp rsp msrp srp luc wholesale frontline inkoop`),
+    pvd pu p_u puht ek vk uvp rrp rsp msrp srp luc wholesale frontline inkoop`),
   /** These head a price only when the values look like money. */
   priceHint:
     compileTerms(`net nett netto neto gross brutto trade retail list rate
@@ -69,7 +69,7 @@ export const TERMS = {
     verpakking verpackung* forpackning* forp packing casepack packsize`),
   bottle: compileTerms(`bottles? btls? bt bott? single split flasche* fl einzel*
     stuck* bouteilles? btle col botellas? bottigli[ae] fles* flask* pullo* garrafa`),
-  each: compileTerms(`unit each ea unitaire unite unitario unidad ud pu puht luc
+  each: compileTerms(`unit each ea unitaire unite unitario unidad ud pu p_u puht luc
     stuk* styck* st stk pz`),
   stock: compileTerms(`stock on_hand par_level order* reorder min minimum moq
     *bestand lager* voorraad existencias giacenza inner pallet* palette layer sold

@@ -12,6 +12,7 @@ export interface Packaging {
   soldBy: Mapping['priceBasis'] | null;
 }
 
+const MAX_KEG_GALLONS = 36;
 const PLAIN_FIGURE = /^\d{1,9}(?:[.,]\d+)?$/;
 
 /** A sheet with a column for everything, such as the Pantry's export, is read without inference. */
@@ -19,6 +20,12 @@ export const isFullyMapped = (columns: ColumnIndexes) =>
   [columns.size, columns.unit, columns.packCount, columns.currency].every(
     columnIndex => columnIndex !== null,
   );
+
+/** A British "11g" keg is in gallons. */
+const isKegInGallons = (size: Size | null, row: Row) =>
+  size?.unit === 'g' &&
+  Number(size.amount) <= MAX_KEG_GALLONS &&
+  /\b(keg|cask|firkin|draught)|%/i.test(row.join(' '));
 
 function parseUnitCell(text: string) {
   const basis = findStatedBasis(normalizeHeading(text));
@@ -48,7 +55,7 @@ export function createPackagingReader(
     const cellSize = readSize(sizeText);
     // A "piece" beside 0.7 in a supplier's list is the bottle, and not the size's unit.
     const rowUnit =
-      readsNames && unitCell.unit === 'piece' && !/^1$/.test(sizeText)
+      readsNames && unitCell.unit === 'piece' && sizeText !== '1'
         ? null
         : unitCell.unit;
     const columnSize =
@@ -68,6 +75,10 @@ export function createPackagingReader(
     // A pack column of 1 beside "24x200ml" counts cases.
     const packCount =
       columnCount === 1 ? (nameCount ?? 1) : (columnCount ?? nameCount ?? null);
-    return { size, packCount, soldBy: unitCell.soldBy };
+    return {
+      size: isKegInGallons(size, row) ? null : size,
+      packCount,
+      soldBy: unitCell.soldBy,
+    };
   };
 }

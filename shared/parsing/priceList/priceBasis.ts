@@ -22,6 +22,8 @@ interface Multipack {
 
 /** In pounds, euros or dollars. A pack that would cost less per litre is priced by the bottle. */
 const MIN_LITRE_PRICE = { soft: 0.6, wine: 5, unknown: 7, spirit: 10 };
+/** A list with a pack count column is more often priced by the bottle than one with "6x70cl". */
+const PACK_COLUMN_MARGIN = 1.5;
 const KRONOR_PER_EURO = 10;
 const DEFAULT_BOTTLE_ML = 700;
 
@@ -102,13 +104,15 @@ export function inferPriceBasis(
     return { value: provenBasis, isCertain: true };
   }
   const exchangeRate = hasTerm(column, 'kronor') ? KRONOR_PER_EURO : 1;
+  const margin = mapping.columns.packCount === null ? 1 : PACK_COLUMN_MARGIN;
   const packShare = getShare(multipacks, multipack => {
     const litres = (multipack.packCount * multipack.bottleMl) / 1000;
     return (
-      multipack.price / litres >= getMinLitrePrice(multipack) * exchangeRate
+      multipack.price / litres >=
+      getMinLitrePrice(multipack) * exchangeRate * margin
     );
   });
-  return { value: packShare >= 0.5 ? 'pack' : 'bottle', isCertain: false };
+  return { value: packShare > 0.5 ? 'pack' : 'bottle', isCertain: false };
 }
 
 /** The pack price column of the same kind as a bottle price column: both net, say. */

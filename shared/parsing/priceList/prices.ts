@@ -42,7 +42,7 @@ export function parsePrice(
   if (typeof cell === 'number') {
     return cell >= 0 && cell <= MAX_PRICE ? toStored(cell) : null;
   }
-  if (text.length > MAX_PRICE_TEXT_LENGTH || !/\d/.test(text)) {
+  if (text.length > MAX_PRICE_TEXT_LENGTH || !/[\d０-９]/.test(text)) {
     return null;
   }
   const figure = text.replace(PRICE_SUFFIX, '').replace(/[.,][-–]+(?= |$)/, '');

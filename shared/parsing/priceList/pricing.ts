@@ -27,7 +27,7 @@ export function createPricingReader(table: Table, mapping: Mapping) {
     findStatedBasis(normalizeHeading(text)),
   );
 
-  return (row: Row, { packCount, soldBy }: Packaging): Pricing => {
+  return (row: Row, { size, packCount, soldBy }: Packaging): Pricing => {
     const mainCell = getCell(row, columns.price);
     const fallbackCell = getCell(row, fallbackPriceColumn);
     const usesFallback = isFilled(fallbackCell) && !/\d/.test(String(mainCell));
@@ -57,7 +57,9 @@ export function createPricingReader(table: Table, mapping: Mapping) {
       return { price, packPrice: amount, currency };
     }
     // Under a plain "Price", a "70cl" among "24x200ml" rows is a pack of one.
-    return (rowBasis ?? headingBasis) === 'pack'
+    const isSizeUnread =
+      !size && /\d ?[x×/]/i.test(String(getCell(row, columns.size)));
+    return isSizeUnread || (rowBasis ?? headingBasis) === 'pack'
       ? { ...unpriced, warning: 'A case price, with no bottles per case' }
       : { price: amount, packPrice: null, currency };
   };

@@ -1,4 +1,5 @@
 import { memoByValue } from '../../bar/memo';
+import type { Category } from '../../records/enums';
 import { parseBarcode } from './barcodes';
 import { parseCategory } from './categories';
 import { describeUnreadCell, getCell, isFilled } from './cells';
@@ -29,7 +30,7 @@ function readSizeUnit(row: Row, columns: ColumnIndexes) {
   return (unit && convertSize('1', unit)?.unit) ?? null;
 }
 
-/** Returns a function that reads a row as a product. `section` is the heading above the row. */
+/** Returns a function that reads a row as a product. */
 export function createProductReader(table: Table, mapping: Mapping) {
   const { columns, sizeUnit, strengthScale } = mapping;
   const readsNames = !isFullyMapped(columns);
@@ -40,7 +41,11 @@ export function createProductReader(table: Table, mapping: Mapping) {
     parseStrengthCell(text, strengthScale),
   );
 
-  return (row: Row, rowNumber: number, section: string): PriceListProduct => {
+  return (
+    row: Row,
+    rowNumber: number,
+    sectionCategory: Category | null,
+  ): PriceListProduct => {
     const name = readName(row, columns);
     const packaging = readPackaging(row, name);
     const { size, packCount } = packaging;
@@ -70,8 +75,7 @@ export function createProductReader(table: Table, mapping: Mapping) {
       currency,
       abv,
       category:
-        readCategory(String(getCell(row, columns.category))) ??
-        readCategory(section),
+        readCategory(String(getCell(row, columns.category))) ?? sectionCategory,
       barcode: parseBarcode(getCell(row, columns.barcode)),
       warnings,
     };

@@ -36,7 +36,11 @@ const DETAIL_FIELDS = COLUMN_FIELDS.filter(
 );
 
 /** Whether `row` has only a label, in a table whose products have more. */
-export function isSectionRow(row: Row, columns: ColumnIndexes): boolean {
+export function isSectionRow(
+  row: Row,
+  { size }: PriceListProduct,
+  columns: ColumnIndexes,
+): boolean {
   if (columns.price === null && columns.size === null) {
     return false;
   }
@@ -44,7 +48,9 @@ export function isSectionRow(row: Row, columns: ColumnIndexes): boolean {
   const label = row.find(isFilled);
   return (
     row.every(cell => cell === label || !isFilled(cell)) ||
-    !DETAIL_FIELDS.some(field => isFilled(getCell(row, columns[field])))
+    (size === null &&
+      row.filter(isFilled).length <= 2 &&
+      !DETAIL_FIELDS.some(field => isFilled(getCell(row, columns[field]))))
   );
 }
 

@@ -1,7 +1,21 @@
 import { LIMITS } from '../../records/limits';
+import {
+  ADD_ON,
+  BARE_SIZE,
+  COUNT_AFTER,
+  COUNT_BEFORE,
+  COUNT_IN_WORDS,
+  FIGURE_THEN_UNIT,
+  FRACTION,
+  GIFT_PACK,
+  HAS_UNIT,
+  IMPLIED_ONE,
+  IMPLIED_SIZE,
+  PIECES,
+  UNIT_THEN_FIGURE,
+} from './sizePatterns';
 import type { ListUnit } from './types';
 import {
-  MEASURE_UNIT_SOURCE,
   type Size,
   convertSize,
   isStandardBottle,
@@ -12,38 +26,6 @@ import {
 export interface PackSize extends Size {
   packCount: number | null;
 }
-
-const FIGURE = "\\d{1,6}(?:[.,']\\d{1,9})?|[.,]\\d{1,3}";
-const WORD_END = "(?![a-wyzà-ÿ'’]|x[a-z])";
-const FIGURE_THEN_UNIT = new RegExp(
-  `(^|[^\\d.,]|[a-z%][.,]|\\d[.,](?= ))(${FIGURE})[ -]?(${MEASURE_UNIT_SOURCE})${WORD_END}`,
-  'g',
-);
-/** The Italian "CL.70" and "LT 1". */
-const UNIT_THEN_FIGURE = new RegExp(
-  `(^|[ (])(ml|cl|lt|kg|gr)\\.? ?(${FIGURE})(?![\\d.,]| ?[%°])`,
-);
-const HAS_UNIT = new RegExp(
-  `(?:^|[^a-z])(?:${MEASURE_UNIT_SOURCE})${WORD_END}`,
-);
-/** Unitless figures that are sizes even inside a name: "0,7", "1.75", "6x70", "12/750". */
-const IMPLIED_SIZE =
-  /( |\dx)(0[.,](?:2|25|33|35|50?|70?|75)|1\.75)(?![\d.,]| ?[%°]|[a-z])|(\d ?[x/] ?)(70|75|100|200|330|375|700|750|1000|1\.75)(?: |$)/;
-const BARE_SIZE = new RegExp(`^((?:\\d{1,3} ?[x/] ?){0,2})(${FIGURE})$`);
-const PIECES =
-  /^(\d{1,6}) ?(?:pieces?|pcs?|ct|count|each|ea|stk|st|pz|uds?)\.?$/;
-const WHOLE_UNIT =
-  /^(?:per )?(l|lt|ltr|kg|kilo)$|(?:^|[a-z] )(liter|litre|ltr)$/;
-
-const COUNT_BEFORE =
-  /(?:^|[^\d.,/])(?:(\d{1,2}) ?[x/] ?)?(\d{1,3}) ?(?:(?:pk|pack|fl\.?|btls?) ?)?(?:[x/]| [aà]) ?$/;
-const COUNT_AFTER =
-  /^(?:[a-z .(]{0,12}?\bx|x| ?\/) ?(\d{1,3})(?!\d|[.,]\d| ?(?:[%°]|y|an|proof|pf))/;
-const COUNT_IN_WORDS =
-  /\b(?:case|box|pack|carton|caisse|caja|cartone|doos|krat|karton|kiste) (?:of |de |da |van |[aà] )?(\d{1,3})(?![\d.,%°])|(?:\b(\d{1,2})[x/])?\b(\d{1,3})[ -]?(?:pk|pack|er|per case|\/cs|\/case|uds?|bt|btls?|bottles)\b/;
-const FRACTION = /(?:^|\D)(?:1\/[248]|3\/[48]) ?(?:l|kg)|[¼-¾]/;
-/** What follows is a gift or a sample, and not the product. */
-const ADD_ON = /(?:\bw\/|\bwith | \+).*/;
 
 const normalizeText = (text: string) =>
   text
@@ -102,21 +84,23 @@ function findMeasuredSize(text: string): PackSize | null {
     other =>
       !(Math.abs(Number(other?.amount) / Number(size?.amount) - 1) < 0.02),
   );
-  // A British "11g keg" is in gallons.
-  const isGallons = size?.unit === 'g' && /\b(keg|cask|firkin)\b/.test(text);
-  return hasConflict || isGallons ? null : size;
+  return hasConflict ? null : size;
 }
 
 function findStatedSize(text: string): PackSize | null {
-  if (!HAS_UNIT.test(text)) {
+  return HAS_UNIT.test(text) && !FRACTION.test(text)
+    ? findMeasuredSize(text.replace(IMPLIED_ONE, prefix => `${prefix}1`))
+    : null;
+}
+
+function findImpliedSize(text: string): PackSize | null {
+  const match = IMPLIED_SIZE.exec(text);
+  if (!match) {
     return null;
   }
-  const wholeUnit = WHOLE_UNIT.exec(text);
-  if (wholeUnit) {
-    const unit = parseUnit(wholeUnit[1] ?? wholeUnit[2] ?? '');
-    return text.includes('half') ? null : readMatch(wholeUnit, '', '1', unit);
-  }
-  return FRACTION.test(text) ? null : findMeasuredSize(text);
+  const figure = match[2] ?? match[4] ?? '';
+  const unit = Number(figure) > 100 ? 'ml' : resolveUnit(figure, 'cl');
+  return readMatch(match, match[1] ?? match[3], figure, unit);
 }
 
 /** Returns null unless `name` states exactly one size. */
@@ -124,19 +108,13 @@ export function findSizeInName(name: string): PackSize | null {
   const fullText = normalizeText(name.slice(0, LIMITS.name));
   const text = fullText.replace(ADD_ON, '');
   if (HAS_UNIT.test(text)) {
-    return findStatedSize(text);
-  }
-  const implied = IMPLIED_SIZE.exec(text);
-  if (implied) {
-    const figure = implied[2] ?? implied[4] ?? '';
-    const unit = Number(figure) > 100 ? 'ml' : resolveUnit(figure, 'cl');
-    return readMatch(implied, implied[1] ?? implied[3], figure, unit);
+    return GIFT_PACK.test(text) ? null : findStatedSize(text);
   }
   // "Gin with glass 70cl" is a full bottle, and "Gin w/ 50ml" has a miniature attached.
   const size = text === fullText ? null : findStatedSize(fullText);
   return size && Number(size.amount) >= 700 && !/\bw\//.test(fullText)
     ? size
-    : null;
+    : findImpliedSize(text);
 }
 
 /** With a null `columnUnit`, only a cell that states its unit is read. */
@@ -147,19 +125,22 @@ export function parseSizeCell(
   if (cellText.length > LIMITS.name) {
     return null;
   }
-  const text = normalizeText(cellText).replace(
-    /^(\d{1,2})(?: (\d{3})\b|[.,'](\d{3}[.,]\d))/,
-    '$1$2$3',
-  );
+  const text = normalizeText(cellText)
+    .replace(/^(\d{1,2})(?: (\d{3})\b|[.,'](\d{3}[.,]\d))/, '$1$2$3')
+    .replace(/^(\d{1,2}) ?- ?(?=[\d.]+ ?(?:ml|l|oz)$)/, '$1x');
   const bare = BARE_SIZE.exec(text);
-  if (bare) {
+  if (bare && !FRACTION.test(text)) {
     const unit = columnUnit && resolveUnit(bare[2] ?? '', columnUnit);
     return readMatch(bare, bare[1], bare[2], unit);
   }
   const pieces = PIECES.exec(text);
-  return pieces
-    ? readMatch(pieces, '', pieces[1], 'piece')
-    : findStatedSize(text);
+  if (pieces) {
+    return readMatch(pieces, '', pieces[1], 'piece');
+  }
+  return (
+    findStatedSize(text) ??
+    (columnUnit && !HAS_UNIT.test(text) ? findImpliedSize(text) : null)
+  );
 }
 
 /** Reads "6", "x6", "Case of 12", "4x6" and "6x70cl". */

@@ -21,8 +21,12 @@ const isWords = (text: string) =>
   !isNumeric(text);
 
 function scoreNameHeading(column: TableColumn): number {
-  if (hasTerm(column, 'company', 'category', 'identifier', 'size', 'price')) {
-    return hasTerm(column, 'name', 'description') ? 0.2 : 0;
+  if (hasTerm(column, 'category', 'identifier')) {
+    return 0;
+  }
+  // "Supplier's product name" and "Description and size" can be names, but "Supplier name" cannot.
+  if (hasTerm(column, 'company', 'size', 'price')) {
+    return hasTerm(column, 'item', 'description') ? 1 : 0;
   }
   if (hasTerm(column, 'brand')) {
     return 2;
@@ -35,7 +39,7 @@ function scoreNameHeading(column: TableColumn): number {
 
 export const scoreName: Scorer = column => {
   const headingScore = scoreNameHeading(column);
-  if (getTextShare(column, isWords) < 0.5) {
+  if (headingScore === 0 || getTextShare(column, isWords) < 0.5) {
     return hasTerm(column, 'name') && headingScore > 1 ? 2.6 : 0;
   }
   const distinctShare = new Set(column.samples).size / column.samples.length;

@@ -1,0 +1,126 @@
+import { runTaskSync } from '../task';
+import {
+  convertRows,
+  detectTable,
+  mergeOverrides,
+  readSheets,
+  suggestMapping,
+} from '.';
+
+const readTable = text => detectTable(runTaskSync(readSheets(text))[0]);
+
+test.each([
+  ['Name,Size,ABV,Price\nGin,70cl,40,18.50'],
+  ['Name,Size,Pack,Unit price\nGin,70cl,6,18.50'],
+  [
+    'Name,Volume (cl),Price,Price per litre,Price change,Deposit,Total\nGin,70,14,20,1.5,0.1,28',
+  ],
+])('%j raises no question', text => {
+  expect(suggestMapping(readTable(text)).questions).toEqual([]);
+});
+
+describe.each([
+  [
+    'priceColumn',
+    'Name,RRP,Trade price\nGin,30,18',
+    'price',
+    '18',
+    ['18', '30'],
+  ],
+  [
+    'priceBasis',
+    'Name,Size,Price\nGin,6x70cl,108',
+    'price',
+    '18',
+    ['108', '18'],
+  ],
+  [
+    'priceBasis',
+    'Name,Size,Pack,Price\nGin,70cl,6,18',
+    'price',
+    '18',
+    ['18', '3'],
+  ],
+  [
+    'sizeUnit',
+    'Name,Size,Price\nGin,70,18',
+    'bottleMl',
+    '700',
+    ['70', '700', '70000', '2069.9'],
+  ],
+  [
+    'strengthScale',
+    'Name,Strength,Price\nRye,101,18',
+    'abv',
+    '50.5',
+    [null, '50.5', null],
+  ],
+  [
+    'strengthScale',
+    'Name,ABV,Price\nGin,0.4,18',
+    'abv',
+    '40',
+    ['0.4', '0.2', '40'],
+  ],
+  [
+    'decimalSeparator',
+    'Name;Price\nGin;5.490\nSoda;290',
+    'price',
+    '5490',
+    ['5.49', '5490'],
+  ],
+])(
+  'the %s question of %j',
+  (id, text, field, expectedDefault, expectedByOption) => {
+    const table = readTable(text);
+    const { questions } = suggestMapping(table);
+    const readField = overrides =>
+      runTaskSync(convertRows(table, suggestMapping(table, overrides).mapping))
+        .products[0][field];
+
+    test('is the only question', () => {
+      expect(questions.map(question => question.id)).toEqual([id]);
+    });
+
+    test('defaults to the likeliest answer', () => {
+      expect(readField({})).toBe(expectedDefault);
+    });
+
+    test('applies each answer', () => {
+      expect(
+        questions[0].options.map(option => readField(option.overrides)),
+      ).toEqual(expectedByOption);
+    });
+  },
+);
+
+test('a case price column proves that the other price is per bottle', () => {
+  const { mapping } = suggestMapping(
+    readTable('Name,Pack,Price,Case price\nMalt,6,120,720'),
+  );
+  expect(mapping).toMatchObject({
+    columns: { price: 2 },
+    priceBasis: 'bottle',
+  });
+});
+
+test('a field overridden with null stays unmapped', () => {
+  const table = readTable('Name,ABV,Price\nGin,40,18');
+  expect(
+    suggestMapping(table, { columns: { abv: null } }).mapping.columns.abv,
+  ).toBeNull();
+});
+
+test('mergeOverrides drops the answers about a replaced column', () => {
+  const current = { priceBasis: 'pack', sizeUnit: 'cl' };
+  expect(mergeOverrides(current, { columns: { price: 4 } })).toEqual({
+    sizeUnit: 'cl',
+    columns: { price: 4 },
+  });
+});
+
+test('the signature ignores title rows, letter case and the delimiter', () => {
+  expect(readTable('March list\nNAME;PRICE\nRum;19').signature).toBe(
+    'name|price',
+  );
+});
