@@ -22,7 +22,7 @@ import { runTaskSync } from '../../shared/parsing/task';
 import { ColumnPickers } from './ColumnPickers';
 import { describeProduct, PriceAndSize } from './ProductFacts';
 import type { OpenList } from './usePriceList';
-import { useStepBack } from './useStepBack';
+import { useStepBack } from '../../hooks/useStepBack';
 
 const PREVIEW_PRODUCT_COUNT = 3;
 /** Bounds the work of a preview whose mapping gives no products. */

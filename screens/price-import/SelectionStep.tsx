@@ -18,7 +18,7 @@ import {
 import { CatalogueList } from './CatalogueList';
 import { SkippedRowsSheet } from './SkippedRowsSheet';
 import { type ImportResult, useImportSelection } from './useImportSelection';
-import { useStepBack } from './useStepBack';
+import { useStepBack } from '../../hooks/useStepBack';
 
 interface Props {
   catalogue: Catalogue;
