@@ -115,6 +115,13 @@ export function PasteRecipeScreen({ navigation }: RouteProps<'PasteRecipe'>) {
         onChangeText={changeText}
       />
       <SavedRecipes recipeIds={savedRecipeIds} />
+      {!hasText && (
+        <Button
+          label="Import from Bar Assistant"
+          look="quiet"
+          onPress={() => navigation.navigate('ImportRecipes')}
+        />
+      )}
     </Screen>
   );
 }
