@@ -22,6 +22,7 @@ export function ImportRecipesScreen({
   ) : (
     <PackImport
       pack={pack}
+      onClose={() => setPack(undefined)}
       onImported={() => navigation.popTo('Library', { screen: 'Recipes' })}
     />
   );

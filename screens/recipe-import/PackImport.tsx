@@ -4,8 +4,9 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TaskProgress } from '../../components/TaskProgress';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { askToDiscard } from '../../hooks/useLeaveGuard';
 import { useLibrary } from '../../hooks/useLibrary';
+import { useStepBack } from '../../hooks/useStepBack';
 import {
   type PantryOptions,
   listUnusedIngredients,
@@ -20,7 +21,6 @@ import { useIngredientChoices } from '../review/useIngredientChoices';
 import { AmountList } from './AmountList';
 import { PantryOptionsHeader } from './PantryOptionsHeader';
 import { RecipeChecklist } from './RecipeChecklist';
-import { StepFooter } from './StepFooter';
 import { type AmountField, useAmountAnswers } from './useAmountAnswers';
 import { useImportPack } from './useImportPack';
 import { useRecipeSelection } from './useRecipeSelection';
@@ -28,6 +28,7 @@ import { useRecipeSelection } from './useRecipeSelection';
 interface Props {
   pack: RecipePack;
   onImported(): void;
+  onClose(): void;
 }
 
 /** A pack with prices is a bar's own stock, and only products can keep those prices. */
@@ -36,7 +37,7 @@ function getDefaultOptions({ ingredients }: RecipePack): PantryOptions {
   return { addsUnmatched: hasPrices, addsUnused: hasPrices };
 }
 
-export function PackImport({ pack, onImported }: Props) {
+export function PackImport({ pack, onImported, onClose }: Props) {
   const library = useLibrary();
   const [step, setStep] = useState<'select' | 'match' | 'amounts'>('select');
   const selection = useRecipeSelection(pack.recipes);
@@ -52,7 +53,16 @@ export function PackImport({ pack, onImported }: Props) {
   const { form, fields, readAnswers } = useAmountAnswers(pack.recipes, recipes);
   const amountListRef = useRef<FlashListRef<AmountField>>(null);
   const { progress, importPack, cancelImport } = useImportPack();
-  const releaseLeaveGuard = useLeaveGuard(recipes.length > 0);
+
+  useStepBack(async () => {
+    if (progress !== undefined) {
+      cancelImport();
+    } else if (step !== 'select') {
+      setStep(step === 'amounts' ? 'match' : 'select');
+    } else if (recipes.length === 0 || (await askToDiscard())) {
+      onClose();
+    }
+  });
 
   function confirmSelection() {
     setRecipes(selection.recipes);
@@ -68,7 +78,6 @@ export function PackImport({ pack, onImported }: Props) {
       return;
     }
     if (await importPack({ pack, recipes, choices, ...options }, answers)) {
-      releaseLeaveGuard();
       onImported();
     }
   }
@@ -108,11 +117,10 @@ export function PackImport({ pack, onImported }: Props) {
         title="Match ingredients"
         scrolls={false}
         footer={
-          <StepFooter
-            nextLabel={hasQuestions ? 'Next' : 'Import'}
-            isNextDisabled={recipes.length === 0 && !options.addsUnused}
-            onNext={hasQuestions ? () => setStep('amounts') : submitImport}
-            onPrevious={() => setStep('select')}
+          <Button
+            label={hasQuestions ? 'Next' : 'Import'}
+            disabled={recipes.length === 0 && !options.addsUnused}
+            onPress={hasQuestions ? () => setStep('amounts') : submitImport}
           />
         }
       >
@@ -137,13 +145,7 @@ export function PackImport({ pack, onImported }: Props) {
     <Screen
       title="Fill in amounts"
       scrolls={false}
-      footer={
-        <StepFooter
-          nextLabel="Import"
-          onNext={submitImport}
-          onPrevious={() => setStep('match')}
-        />
-      }
+      footer={<Button label="Import" onPress={submitImport} />}
     >
       <FormProvider {...form}>
         <AmountList ref={amountListRef} fields={fields} />

@@ -34,6 +34,8 @@ async function importPack(page: Page) {
   ).toBeChecked();
   await button(page, 'Next').click();
   await textbox(page, 'Amount of One part').fill('25');
+  await button(page, 'Back').click();
+  await button(page, 'Next').click();
   await textbox(page, 'Amount of Soda water').fill('90');
   await button(page, 'Import').click();
   await expect(
