@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { goTo, renderApp } from '../../test/support/renderApp';
 import { testDevice } from '../../test/support/testDevice';
 
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 async function pickFile(result) {
   await renderApp(testDevice({ filePicker: { pickFile: async () => result } }));
