@@ -16,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormFields } from '../../hooks/useFormFields';
+import { round } from '../../shared/bar/decimal';
 import type {
   EntryUnit,
   StoredQuantity,
@@ -120,7 +121,7 @@ export function PartSizeStep({ recipe, header, onSubmit }: Props) {
                 detail={
                   isUnitless
                     ? undefined
-                    : `${format.field(line.amount)} ${noun}`
+                    : `${format.field(round(line.amount ?? 0, 2))} ${noun}`
                 }
                 trailing={amount && format.amount({ amount, unit })}
               />

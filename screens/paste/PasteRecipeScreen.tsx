@@ -122,6 +122,13 @@ export function PasteRecipeScreen({ navigation }: RouteProps<'PasteRecipe'>) {
           onPress={() => navigation.navigate('ImportRecipes')}
         />
       )}
+      {!hasText && (
+        <Button
+          label="Import from Bar Assistant"
+          look="quiet"
+          onPress={() => navigation.navigate('ImportRecipes')}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,4 @@
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState } from 'react';
-import { Notice } from '../../components/Notice';
 import type { PastedRecipe } from '../../shared/parsing/recipeText/assembleRecipe';
 import {
   createPastedDraft,
@@ -9,13 +7,14 @@ import {
 import type { StoredQuantity } from '../../shared/parsing/quantities';
 import { RecipeReview } from '../review/RecipeReview';
 import { PartSizeStep } from './PartSizeStep';
+import { QueueProgress } from './QueueProgress';
 
 interface Props {
   recipe: PastedRecipe;
   /** Set when the text holds several recipes. */
   progressLabel?: string;
   onSaved(recipeId: string): void;
-  onSkip(): void;
+  onSkip?(): void;
 }
 
 export function PastedRecipeReview({
@@ -26,12 +25,7 @@ export function PastedRecipeReview({
 }: Props) {
   const [partSize, setPartSize] = useState<StoredQuantity>();
   const header = progressLabel && (
-    <Notice
-      accent="mint"
-      icon={ListOrdered}
-      message={progressLabel}
-      action={{ label: 'Skip', onPress: onSkip }}
-    />
+    <QueueProgress label={progressLabel} onSkip={onSkip} />
   );
 
   if (!partSize && listPartLines(recipe).length > 0) {

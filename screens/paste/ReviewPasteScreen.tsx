@@ -36,7 +36,7 @@ export function ReviewPasteScreen({ navigation }: RouteProps<'ReviewPaste'>) {
           : undefined
       }
       onSaved={handleSaved}
-      onSkip={isLastRecipe ? navigation.goBack : advanceQueue}
+      onSkip={isLastRecipe ? undefined : advanceQueue}
     />
   );
 }

@@ -10,7 +10,7 @@ import {
 
 const KEYCAP_EMOJI = /^\d\ufe0f?\u20e3/;
 const MARKDOWN_LINK = /\[([^[\]]{1,200})\]\([^()\s]{1,2000}\)/g;
-const MARKDOWN_EMPHASIS = /\*+|`|\b_+|_+\b/g;
+const MARKDOWN_EMPHASIS = /\*+|`|\b_+|_{1,3}\b/g;
 const LIST_MARKER = /^[^\p{L}\p{N}.,(<"“']+/u;
 const CHECKBOX_OR_NUMBERING =
   /^(?:x\] ?|\(?\d{1,2}\) ?|\d{1,2}\.(?: |(?=[a-z])))/i;

@@ -42,7 +42,7 @@ describe.each([
   '12 year old rum',
   '100 proof rye',
   '20% saline',
-  'Havana Club 7',
+  'Bacardi 8',
   "Pimm's No. 1 Cup",
 ])('the number in %j', name => {
   test('is not an amount', () => {
@@ -68,6 +68,8 @@ test.each([
   ['2/3 dashes saline', '2/3 dashes', 'saline'],
   ['1 oz to 2 oz tonic', '1 oz to 2 oz', 'tonic'],
   ['Tonic 60-90 ml', '60-90 ml', 'Tonic'],
+  ['Tonic 10 - 60 ml', '10 - 60 ml', 'Tonic'],
+  ['Unknown Brand 7 - 45 ml', '7 - 45 ml', 'Unknown Brand'],
   ['7/8 sage leaves', '7/8', 'sage leaves'],
   ['Top with tonic', 'Top', 'tonic'],
   ['Tonic, to top', 'to top', 'Tonic'],

@@ -1,3 +1,4 @@
+import { identifyIngredient } from '../../ingredients/identify';
 import { LIMITS } from '../../records/limits';
 import { maskNonAmounts, normalizeLine } from './normalizeLine';
 import {
@@ -23,6 +24,8 @@ export interface IngredientLine extends ParsedAmount {
 
 /** `masked` is `maskNonAmounts(text)`. Returns null if the line has another layout. */
 type LayoutParser = (text: string, masked: string) => IngredientLine | null;
+
+const MAX_RANGE_RATIO = 3;
 
 const OPEN_AMOUNT = `(?:top(?:ped)?|fill)(?:[ -](?:up|off))?|splash(?:es)?|pinch(?:es)?|float|rinse|mist|spray|squeeze|drizzle|sprinkle|handful`;
 
@@ -71,11 +74,14 @@ function moveCountNoun(name: string) {
 }
 
 /** The length of a number that ends the name but matched as a lower bound, as in "Bacardi 8 - 2 oz". */
-function getNameNumberLength(measureText: string) {
+function getNameNumberLength(name: string, measureText: string) {
   const [, prefix = '', lower, upper] =
-    /^((\d+) - )([\d.]+)/.exec(measureText) ?? [];
+    /^(([3-9]|\d{2,}) - )([\d.]+)/.exec(measureText) ?? [];
   const ratio = Number(upper) / Number(lower);
-  return ratio < 1 || ratio > 5 ? prefix.length : 0;
+  const isUnlikelyRange = ratio < 1 || ratio > MAX_RANGE_RATIO;
+  return isUnlikelyRange && identifyIngredient(name)?.category === 'spirit'
+    ? prefix.length
+    : 0;
 }
 
 /** Parses `measureText`, and consumes whatever in `suffix` restates or extends it. */
@@ -115,7 +121,7 @@ const parseMeasuredLine: LayoutParser = (text, masked) => {
     return null;
   }
   const start =
-    match.index === 0 ? 0 : match.index + getNameNumberLength(match[0]);
+    match.index + getNameNumberLength(text.slice(0, match.index), match[0]);
   const end = match.index + match[0].length;
   const prefix = text.slice(0, start);
   const measureText = text.slice(start, end);

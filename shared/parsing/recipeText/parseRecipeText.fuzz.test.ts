@@ -38,7 +38,47 @@ test('any text gives valid drafts or a refusal', () => {
 test.each(['1', '1 ', '1/', '1,', '(', '[', '_', '1 ml gin', '1 ml, ', '1\n'])(
   'terminates on %j repeated to the length limit',
   token => {
-    const text = token.repeat(MAX_RECIPE_TEXT_LENGTH / token.length);
+    const text = `a${token.repeat((MAX_RECIPE_TEXT_LENGTH - 2) / token.length)}z`;
     expect(parseRecipeText(text).ok).toBe(false);
   },
 );
+
+test('no line is dropped, in any order of lines and headings', () => {
+  const templates = fc.constantFrom(
+    ...[
+      '',
+      'Ingredients',
+      'Method',
+      'Garnish',
+      'Glass',
+      'Serves',
+      'Source',
+      '2 oz',
+    ],
+    ...[
+      '$',
+      '# $',
+      '20 ml $',
+      '2 $',
+      'Top with $',
+      'Shake $.',
+      'Glass: $',
+      'Name: $',
+      'Serves: $',
+      'Ingredients: $',
+      'https://bar.example/$',
+    ],
+  );
+  fc.assert(
+    fc.property(fc.array(templates, { maxLength: 15, size: 'max' }), lines => {
+      const text = lines
+        .map((line, index) => line.replace('$', `Marker${index}z`))
+        .join('\n');
+      const output = JSON.stringify(parseRecipeText(`5 ml gin\n${text}`));
+      for (const marker of text.match(/Marker\d+z/g) ?? []) {
+        expect(output).toContain(marker);
+      }
+    }),
+    { numRuns: 300, seed: 7 },
+  );
+});
