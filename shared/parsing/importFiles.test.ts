@@ -6,7 +6,12 @@ const CENTRAL_DIRECTORY_SIGNATURE = 'PK\x01\x02';
 const UNCOMPRESSED_SIZE_OFFSET = 24;
 
 const createZip = () =>
-  Buffer.from(zipSync({ 'a.json': strToU8('{}'), 'b.png': strToU8('image') }));
+  Buffer.from(
+    zipSync(
+      { 'a.json': strToU8('{}'), 'b.png': strToU8('image') },
+      { level: 0 },
+    ),
+  );
 
 test('decodeUtf8 strips the byte order mark', () => {
   expect(decodeUtf8(strToU8('\ufeffCuraçao'))).toBe('Curaçao');

@@ -115,3 +115,21 @@ test('a sheet with a column for every figure is read without inference', () => {
     { size: '12', sizeUnit: 'piece', bottleMl: null, packPrice: '10' },
   ]);
 });
+
+test.each(['Price per dozen', 'Price (case of 12)'])(
+  'the heading %j gives the pack count',
+  heading => {
+    expect(readLines(`Name,${heading}`, 'Shiraz,120').products).toMatchObject([
+      { price: '10', packCount: 12, packPrice: '120' },
+    ]);
+  },
+);
+
+test('a row priced on request is not a header', () => {
+  const list = readLines(
+    'Name,Unit,Price',
+    'House wine,Case,Price on request',
+    'Gin,Bottle,18',
+  );
+  expect(listField(list, 'price')).toEqual([null, '18']);
+});

@@ -55,6 +55,15 @@ function readField(field: CellObject | undefined, rowIndex: number): string {
   return cleanText(isGuarded ? text.replace(TEXT_GUARD, '$1$2') : text);
 }
 
+/** Spreadsheets can export a million empty rows after the data. */
+function trimEmptyRecords(text: string): string {
+  let length = text.length;
+  while (length > 0 && ',;|\t\r\n '.includes(text.charAt(length - 1))) {
+    length--;
+  }
+  return text.slice(0, length);
+}
+
 function parseRecords(text: string, delimiter: string): CellObject[][] {
   // The `sep=` line also stops SheetJS from detecting HTML or SYLK by the first characters.
   const workbook = read(`sep=${delimiter}\n${text}`, {
@@ -79,7 +88,7 @@ export function* readDelimitedText(source: string): Task<Sheet> {
     DELIMITER_HINT.exec(source)?.[1] ?? detectDelimiter(sampleLines);
   yield 0.1;
 
-  const records = parseRecords(text.trimEnd(), delimiter);
+  const records = parseRecords(trimEmptyRecords(text), delimiter);
   const rows: Row[] = [];
   for (const record of records) {
     if (rows.length % SLICE_ROW_COUNT === 0) {

@@ -64,7 +64,8 @@ export const TERMS = {
     margin marge markup profit gp date datum valid % preiseinheit weight gewicht`),
   pack: compileTerms(`cases? cs packs? pk cartons? ctn crate box outer karton*
     kiste* kasten* gebinde* ve vpe caisse colis cajas? carton[ei] ct cassa
-    conf confezione doos* krat* omdoos colli kolli* kartong* lada kasse caixa`),
+    conf confezione doos* krat* omdoos colli kolli* kartong* lada kasse caixa
+    dozen doz`),
   packCount: compileTerms(`colisage pcb bpc uxc imballo conditionnement cond cdt
     verpakking verpackung* forpackning* forp packing casepack packsize`),
   bottle: compileTerms(`bottles? btls? bt bott? single split flasche* fl einzel*

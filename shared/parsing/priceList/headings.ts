@@ -4,6 +4,8 @@ import { parseUnit } from './units';
 import type { Cell, ListUnit } from './types';
 
 const MAX_HEADING_LENGTH = 80;
+const HEADING_PACK_COUNT =
+  /\b(?:case|carton|box) (?:price )?(?:of |de |x )?(6|12|24)\b/;
 /** "incl. 19% VAT" and "excl. deposit" qualify a price, and do not head a rate or a deposit. */
 const PRICE_QUALIFIER =
   /\b(inc|incl|inkl|ex|excl|exkl|zzgl|ohne|after|before) (\d+ %|deposit|pfand|pant|statiegeld|discount)/;
@@ -33,6 +35,14 @@ export const findHeadingUnit = (heading: string): ListUnit | null =>
     .split(' ')
     .map(parseUnit)
     .find(unit => unit !== null && unit !== 'piece') ?? null;
+
+/** Reads "Price per dozen", "Case of 6" and "Case (12)". */
+export function findHeadingPackCount(heading: string): number | null {
+  if (/\bdoz(en)?\b/.test(heading)) {
+    return 12;
+  }
+  return Number(HEADING_PACK_COUNT.exec(heading)?.[1]) || null;
+}
 
 /** What a price heading or a selling unit says is priced. `each` may be a bottle or a multipack. */
 export function findStatedBasis(heading: string) {

@@ -4,8 +4,8 @@ import { findHeadingUnit } from './headings';
 import { isFullyMapped } from './packaging';
 import { detectDecimalSeparator, findAmbiguousMark } from './prices';
 import { parseStrengthFigure } from './strengths';
-import { getColumn } from './table';
-import type { ColumnIndexes, ListUnit, Mapping, Table } from './types';
+import { getColumn, sampleEvenly } from './table';
+import type { ColumnIndexes, ListUnit, Mapping, Row, Table } from './types';
 import { convertSize, isStandardBottle, parseUnit } from './units';
 
 /** The user is asked about a value that is not certain. */
@@ -25,13 +25,19 @@ export function inferSizeUnit(
 ): Inference<ListUnit> {
   const heading = getColumn(table, columns.size)?.normalizedHeading ?? '';
   const headingUnit = findHeadingUnit(heading);
-  const figures = table.sampleRows
-    .filter(row => !parseUnit(String(getCell(row, columns.unit))))
-    .flatMap(
-      row => UNITLESS_SIZE.exec(String(getCell(row, columns.size)))?.[1] ?? [],
-    );
-  if (headingUnit || figures.length === 0) {
+  if (headingUnit || columns.size === null) {
     return { value: headingUnit ?? 'ml', isCertain: true };
+  }
+  const findFigure = (row: Row) =>
+    UNITLESS_SIZE.exec(String(getCell(row, columns.size)))?.[1] ?? '';
+  const unitlessRows = table.rows
+    .slice((table.headerRowIndex ?? -1) + 1)
+    .filter(
+      row => findFigure(row) && !parseUnit(String(getCell(row, columns.unit))),
+    );
+  const figures = sampleEvenly(unitlessRows).map(findFigure);
+  if (figures.length === 0) {
+    return { value: 'ml', isCertain: true };
   }
   const [unit = 'ml'] = rankByScore<ListUnit>(
     ['cl', 'ml', 'l', 'oz'],

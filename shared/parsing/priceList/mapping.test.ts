@@ -124,3 +124,13 @@ test('the signature ignores title rows, letter case and the delimiter', () => {
     'name|price',
   );
 });
+
+test.each([
+  ['priceBasis', 'Tonic,24x200ml,15'],
+  ['sizeUnit', 'Rum,70,19'],
+])('one row in a long list raises the %s question', (id, line) => {
+  const table = readTable(
+    `Name,Size,Price\n${'Gin,70cl,18\n'.repeat(500)}${line}`,
+  );
+  expect(suggestMapping(table).questions).toMatchObject([{ id }]);
+});

@@ -7,7 +7,7 @@ import type { Inference } from './inference';
 import { createPackagingReader } from './packaging';
 import { parsePrice } from './prices';
 import { findStrengthInName, parseStrengthCell } from './strengths';
-import { getColumn } from './table';
+import { getColumn, sampleEvenly } from './table';
 import type { ColumnIndexes, Mapping, Row, Table } from './types';
 
 type PartialMapping = Omit<Mapping, 'priceBasis' | 'fallbackPriceColumn'>;
@@ -23,15 +23,30 @@ interface Multipack {
 /** In pounds, euros or dollars. A pack that would cost less per litre is priced by the bottle. */
 const MIN_LITRE_PRICE = { soft: 0.6, wine: 5, unknown: 7, spirit: 10 };
 /** A list with a pack count column is more often priced by the bottle than one with "6x70cl". */
-const PACK_COLUMN_MARGIN = 1.5;
+const PACK_THRESHOLDS = {
+  column: { margin: 1.5, minShare: 0.6 },
+  inline: { margin: 1, minShare: 0.4 },
+};
 const KRONOR_PER_EURO = 10;
+const MULTIPACK_HINT = /[x×*/(] ?\d|pk\b|pack|case/i;
 const DEFAULT_BOTTLE_ML = 700;
 
 /** The sampled rows with several bottles, a price and no selling unit of their own. */
 function listMultipacks(table: Table, mapping: PartialMapping): Multipack[] {
   const { columns, sizeUnit, strengthScale, decimalSeparator } = mapping;
   const readPackaging = createPackagingReader(columns, sizeUnit);
-  return table.sampleRows.flatMap(row => {
+  // The table's own sample can miss the few multipacks in a long list.
+  const hintedRows =
+    columns.packCount === null
+      ? table.rows.filter(row =>
+          MULTIPACK_HINT.test(
+            `${getCell(row, columns.name)} ${getCell(row, columns.size)}`,
+          ),
+        )
+      : [];
+  return [
+    ...new Set([...table.sampleRows, ...sampleEvenly(hintedRows)]),
+  ].flatMap(row => {
     const name = String(getCell(row, columns.name));
     const { size, packCount, soldBy } = readPackaging(row, name);
     const price = Number(
@@ -104,7 +119,8 @@ export function inferPriceBasis(
     return { value: provenBasis, isCertain: true };
   }
   const exchangeRate = hasTerm(column, 'kronor') ? KRONOR_PER_EURO : 1;
-  const margin = mapping.columns.packCount === null ? 1 : PACK_COLUMN_MARGIN;
+  const { margin, minShare } =
+    PACK_THRESHOLDS[mapping.columns.packCount === null ? 'inline' : 'column'];
   const packShare = getShare(multipacks, multipack => {
     const litres = (multipack.packCount * multipack.bottleMl) / 1000;
     return (
@@ -112,7 +128,7 @@ export function inferPriceBasis(
       getMinLitrePrice(multipack) * exchangeRate * margin
     );
   });
-  return { value: packShare > 0.5 ? 'pack' : 'bottle', isCertain: false };
+  return { value: packShare >= minShare ? 'pack' : 'bottle', isCertain: false };
 }
 
 /** The pack price column of the same kind as a bottle price column: both net, say. */

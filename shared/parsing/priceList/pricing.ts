@@ -1,7 +1,11 @@
 import { decimal, toStored } from '../../bar/decimal';
 import { memoByValue } from '../../bar/memo';
 import { describeUnreadCell, getCell, isFilled } from './cells';
-import { findStatedBasis, normalizeHeading } from './headings';
+import {
+  findHeadingPackCount,
+  findStatedBasis,
+  normalizeHeading,
+} from './headings';
 import { type Packaging, isFullyMapped } from './packaging';
 import { findCellCurrency, findHeadingCurrency, parsePrice } from './prices';
 import { getColumn } from './table';
@@ -10,6 +14,8 @@ import type { Mapping, Row, Table } from './types';
 export interface Pricing {
   price: string | null;
   packPrice: string | null;
+  /** Set when the row is priced by the pack. */
+  packCount?: number;
   currency: string | null;
   warning?: string;
 }
@@ -20,6 +26,9 @@ export function createPricingReader(table: Table, mapping: Mapping) {
   const priceColumn = getColumn(table, columns.price);
   const headingCurrency = findHeadingCurrency(priceColumn?.heading ?? '');
   const headingBasis = findStatedBasis(priceColumn?.normalizedHeading ?? '');
+  const headingPackCount = findHeadingPackCount(
+    priceColumn?.normalizedHeading ?? '',
+  );
   const isBasisFixed = headingBasis === 'bottle' || headingBasis === 'pack';
   const allowsZero = isFullyMapped(columns);
   const readCurrency = memoByValue(findCellCurrency);
@@ -27,7 +36,8 @@ export function createPricingReader(table: Table, mapping: Mapping) {
     findStatedBasis(normalizeHeading(text)),
   );
 
-  return (row: Row, { size, packCount, soldBy }: Packaging): Pricing => {
+  return (row: Row, packaging: Packaging): Pricing => {
+    const { size, soldBy } = packaging;
     const mainCell = getCell(row, columns.price);
     const fallbackCell = getCell(row, fallbackPriceColumn);
     const usesFallback = isFilled(fallbackCell) && !/\d/.test(String(mainCell));
@@ -52,9 +62,10 @@ export function createPricingReader(table: Table, mapping: Mapping) {
     if ((rowBasis ?? mapping.priceBasis) !== 'pack') {
       return { price: amount, packPrice: null, currency };
     }
+    const packCount = packaging.packCount ?? headingPackCount;
     if (packCount !== null) {
       const price = toStored(decimal(amount).div(packCount));
-      return { price, packPrice: amount, currency };
+      return { price, packPrice: amount, packCount, currency };
     }
     // Under a plain "Price", a "70cl" among "24x200ml" rows is a pack of one.
     const isSizeUnread =

@@ -48,8 +48,11 @@ export function createProductReader(table: Table, mapping: Mapping) {
   ): PriceListProduct => {
     const name = readName(row, columns);
     const packaging = readPackaging(row, name);
-    const { size, packCount } = packaging;
-    const { price, packPrice, currency, warning } = readPricing(row, packaging);
+    const { size } = packaging;
+    const { price, packPrice, packCount, currency, warning } = readPricing(
+      row,
+      packaging,
+    );
     const sizeCell = getCell(row, columns.size);
     const strengthCell = getCell(row, columns.abv);
     const abv =
@@ -70,7 +73,7 @@ export function createProductReader(table: Table, mapping: Mapping) {
       size: size?.amount ?? null,
       sizeUnit: size?.unit ?? readSizeUnit(row, columns),
       price,
-      packCount,
+      packCount: packCount ?? packaging.packCount,
       packPrice,
       currency,
       abv,

@@ -31,6 +31,8 @@ const TOTAL_PHRASE = new RegExp(
   `^(?:${TOTAL}|${CHARGE})(?:[ :.]|$)| (?:${TOTAL}):?$`,
   'i',
 );
+const PRICE_ON_REQUEST =
+  /request|application|call|ask\b|market|anfrage|demande|aanvraag|consultar|richiesta/;
 const DETAIL_FIELDS = COLUMN_FIELDS.filter(
   field => field !== 'name' && field !== 'brand',
 );
@@ -56,17 +58,15 @@ export function isSectionRow(
 
 /** Whether `row` repeats the table's header, or starts another table with prices. */
 export function isHeaderRow(row: Row, table: Table): boolean {
-  if (row.some(cell => /^[\d$£€]/.test(String(cell)))) {
-    return false;
-  }
-  const headings = row.map(normalizeHeading);
-  const repeatCount = headings.filter(
-    (heading, index) =>
-      heading && heading === table.columns[index]?.normalizedHeading,
+  const repeatCount = row.filter(
+    (cell, index) => isFilled(cell) && cell === table.columns[index]?.heading,
   ).length;
   return (
     repeatCount > 1 ||
-    (headings.some(isPriceHeading) && scoreHeaderRow(row) > 1)
+    (scoreHeaderRow(row) > 1 &&
+      row
+        .map(normalizeHeading)
+        .some(text => isPriceHeading(text) && !PRICE_ON_REQUEST.test(text)))
   );
 }
 

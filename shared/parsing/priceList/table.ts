@@ -6,7 +6,7 @@ import type { Row, Sheet, Table } from './types';
 
 const SAMPLE_ROW_COUNT = 60;
 
-function sampleEvenly(rows: Row[]): Row[] {
+export function sampleEvenly(rows: Row[]): Row[] {
   const step = Math.ceil(rows.length / SAMPLE_ROW_COUNT);
   return rows.filter((_, index) => index % step === 0);
 }
