@@ -70,6 +70,8 @@ describe.each(SERVERS)('sync on %s', (_name, start) => {
     expect(rest).toEqual({
       profile: user.profile,
       remaining: 0,
+      teams: [],
+      revocations: [],
       time: expect.any(Number),
     });
     expect((await pull(cursor)).records).toEqual([]);

@@ -47,13 +47,11 @@ export function memoryRecords(
 
   const listSpaces = (userId: string) => [
     { id: userId, cursorKey: userId, isReadOnly: false },
-    ...teams
-      .listMemberships(userId)
-      .map(({ team, cursorKey, role }) => ({
-        id: team.id,
-        cursorKey,
-        isReadOnly: role === 'viewer',
-      })),
+    ...teams.listMemberships(userId).map(({ team, cursorKey, role }) => ({
+      id: team.id,
+      cursorKey,
+      isReadOnly: role === 'viewer',
+    })),
   ];
 
   function resolveCursor(userId: string, since?: string | null) {
