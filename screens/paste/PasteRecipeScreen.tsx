@@ -122,13 +122,6 @@ export function PasteRecipeScreen({ navigation }: RouteProps<'PasteRecipe'>) {
           onPress={() => navigation.navigate('ImportRecipes')}
         />
       )}
-      {!hasText && (
-        <Button
-          label="Import from Bar Assistant"
-          look="quiet"
-          onPress={() => navigation.navigate('ImportRecipes')}
-        />
-      )}
     </Screen>
   );
 }
