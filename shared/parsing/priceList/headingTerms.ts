@@ -14,6 +14,7 @@ export function compileTerms(terms: string): RegExp {
 export const TERMS = {
   name: compileTerms(`*name *navn *namn *naam *nimi nimike nom nombre nome nazwa
     nazev *bezeichnung designation libelle benamning denominazione denominacion`),
+  nameQualifier: compileTerms('long short full display english trade'),
   item: compileTerms(`products? items? articles? artikel artikeltext produkt
     produits? productos? prodott[oi] produto articol[oi] articulos? artigo vare
     vara tuote towar ingredients?`),
@@ -28,7 +29,7 @@ export const TERMS = {
     leveran* owner customer country region`),
   identifier: compileTerms(`*code *kod[ei]? *koodi cod codigo codice *nummer
     *number *numero *nr no id sku ref reference referencia plu status`),
-  category: compileTerms(`categor* cat *kategori* *type? tyyppi tipo tipologia
+  category: compileTerms(`*categor* cat *kategori* *type? tyyppi tipo tipologia
     *group *gruppe? *groep grupo gruppo *ryhma famil* famiglia class style
     department dept section soort sorte rayon`),
   barcode: compileTerms(`barcodes? bar_code ean* upc gtin gencod* apn strichcode

@@ -30,6 +30,10 @@ test.each(
     'two-row header':
       'Product,Size,ABV,Price,\n,,,Case,Bottle\nDry Gin,70cl,41.3,100,18.50',
     'brand column': 'Brand,Description,Size,ABV,Price\nDry,Gin,70cl,41.3,18.50',
+    'qualified names':
+      'Depot Name,Brand Name,Size,ABV,Price\nNorth,Dry Gin,70cl,41.3,18.50',
+    subcategory:
+      'ITEM_SUBCATEGORY_NAME,PRODUCT_LONG_NAME,Size,ABV,Price\nLondon,Dry Gin,70cl,41.3,18.50',
     'no header': 'Dry Gin\t700\t41.3\t18.50',
     'title rows':
       '\n"Acme, Ltd"\nPrice list,January\n\nName,Size,ABV,Price\nDry Gin,70cl,41.3,18.50',

@@ -20,6 +20,11 @@ const isWords = (text: string) =>
   !/^[\d .,x/]+[a-z]{0,3}$/i.test(text) &&
   !isNumeric(text);
 
+/** "Depot name" names something other than the product, unlike "Name" and "Full name". */
+const namesOtherSubject = (column: TableColumn) =>
+  column.normalizedHeading.endsWith(' name') &&
+  !hasTerm(column, 'item', 'description', 'drink', 'nameQualifier');
+
 function scoreNameHeading(column: TableColumn): number {
   if (hasTerm(column, 'category', 'identifier')) {
     return 0;
@@ -30,6 +35,9 @@ function scoreNameHeading(column: TableColumn): number {
   }
   if (hasTerm(column, 'brand')) {
     return 2;
+  }
+  if (namesOtherSubject(column)) {
+    return 1;
   }
   if (hasTerm(column, 'name', 'item')) {
     return hasTerm(column, 'name') ? 4 : 3.5;
