@@ -26,8 +26,11 @@ const ROUNDING_MARGIN = 0.51;
 function findCandidates(menu: DrinkList, priceChange: PriceChange) {
   const { library, affectsRecipe, before, after } = priceChange;
   const { currency, targetPourCostPct: targetPct } = menu;
-  return listedDrinks(menu, library).flatMap(({ recipe, entry: { price } }) => {
-    if (targetPct === null || price === undefined || !affectsRecipe(recipe)) {
+  const affectedDrinks = listedDrinks(menu, library).filter(drink =>
+    affectsRecipe(drink.recipe),
+  );
+  return affectedDrinks.flatMap(({ recipe, entry: { price } }) => {
+    if (targetPct === null || price === undefined) {
       return [];
     }
     const newCost = after.approximateCost(recipe, currency).amount;

@@ -1,7 +1,7 @@
 import { liveByName } from '../records/names';
 import type { Library, Line, Prep, Recipe } from '../records/types';
 import { deepestFirst } from './graph';
-import { type Ingredient, ingredientOf } from './ingredients';
+import { type Ingredient, ingredientOf, survivorOf } from './ingredients';
 import { holdersIn } from './nesting';
 
 /** Each from A to Z. */
@@ -54,10 +54,15 @@ export function createUsageFilter(
   productIds: ReadonlySet<string>,
   library: Library,
 ) {
-  function referencesProduct(line: Line) {
-    const ingredient = ingredientOf(line, library);
-    return !!ingredient && productIds.has(ingredient.id);
-  }
+  // A line may still hold the id of a product that was merged into one of `productIds`.
+  const referencedIds = new Set(productIds);
+  library.product.forEach(({ id, mergedInto }) => {
+    if (mergedInto && productIds.has(survivorOf(id, library)?.id ?? id)) {
+      referencedIds.add(id);
+    }
+  });
+  const referencesProduct = (line: Line) =>
+    !!line.pantryItemId && referencedIds.has(line.pantryItemId);
   const prepIds = collectContainingPrepIds(
     liveByName(library.prep).filter(prep => prep.lines.some(referencesProduct)),
     library,
