@@ -15,7 +15,7 @@ function Connection() {
   const { expired } = useAccount();
   const { syncNow, syncing } = useSyncNow();
   const online = useOnline();
-  const failing = useSyncStatus(status => status.problem !== null);
+  const errorMessage = useSyncStatus(status => status.problem);
   const unsent = useUnsent();
   const comfort = unsent
     ? `${unsent}, safe on this phone.`
@@ -30,10 +30,10 @@ function Connection() {
       />
     );
   }
-  return online && failing ? (
+  return online && errorMessage ? (
     <Notice
       icon={CloudOff}
-      message={`Can’t sync just now. ${comfort}`}
+      message={`Can’t sync just now. ${comfort} ${errorMessage}`}
       action={{ label: syncing ? 'Trying…' : 'Try again', onPress: syncNow }}
     />
   ) : (

@@ -39,6 +39,10 @@
           <input id="deny-permissions" type="checkbox" role="switch" />
         </label>
         <label>
+          <span>Fill the storage <small>Every save fails</small></span>
+          <input id="full-storage" type="checkbox" role="switch" />
+        </label>
+        <label>
           <span>AI stand-in <small>How it treats each request</small></span>
           <select id="model-fault" disabled>
             <option value="">Answer</option>

@@ -1,5 +1,5 @@
 /** What the panel can change about the phone. Local storage carries it into the frame. */
-export type Switch = 'offline' | 'deny-permissions';
+export type Switch = 'offline' | 'deny-permissions' | 'full-storage';
 
 export const isOn = (name: Switch) => localStorage.getItem(name) === 'true';
 

@@ -1,5 +1,6 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { DeviceStorage } from '../../../services/device/types';
+import { isOn } from '../switches';
 
 /** A null value removes the key. */
 type Write = [store: string, key: string, value: string | null];
@@ -81,7 +82,13 @@ export async function loadStorage(): Promise<DeviceStorage> {
       const values = valuesOf(stores, name);
       return {
         get: key => values.get(key),
-        set: (key, value) => record([name, key, value]),
+        set(key, value) {
+          // Checked once a tick, since localStorage is slow to read.
+          if (pending.size === 0 && isOn('full-storage')) {
+            throw new Error('The full-storage switch is on.');
+          }
+          record([name, key, value]);
+        },
         remove: key => record([name, key, null]),
         keys: () => [...values.keys()],
       };

@@ -56,6 +56,7 @@ find('#large').onclick = () =>
 find('#erase').onclick = erase;
 connectSwitch('offline');
 connectSwitch('deny-permissions');
+connectSwitch('full-storage');
 connectModelFault();
 showMailbox();
 await loadFonts();
