@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
+import { rootNavigation } from '../../navigation/rootNavigation';
 import type { DeviceStorage } from '../../services/device/types';
 import { browser } from './device/browser';
 import { clipboard } from './device/clipboard';
@@ -18,7 +19,15 @@ import { splash } from './device/splash';
 import { systemSettings } from './device/systemSettings';
 import { find } from './dom';
 
+declare global {
+  interface Window {
+    /** Lets tests open a route directly. */
+    rootNavigation: typeof rootNavigation;
+  }
+}
+
 export function mountApp(storage: DeviceStorage) {
+  window.rootNavigation = rootNavigation;
   const services = {
     storage,
     secrets: secretsIn(storage.open('secrets')),
