@@ -12,6 +12,7 @@ const METADATA_FIELDS = new Set([
   'order',
   'priceSetOn',
   'previousPrice',
+  'supplierName',
 ]);
 
 function pickContent(source: Record<string, unknown>, groups: FieldGroups) {

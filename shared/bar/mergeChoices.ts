@@ -83,6 +83,9 @@ export function mergedProduct(
     products.flatMap(product => product.distinctFrom ?? []),
   );
   products.forEach(({ id }) => distinctFrom.delete(id));
+  const supplierName = [survivor, ...products].find(
+    product => product.supplierName,
+  )?.supplierName;
   return {
     ...survivor,
     name: kept('name').name,
@@ -99,6 +102,7 @@ export function mergedProduct(
     allergens: ALLERGENS.filter(allergen =>
       products.some(({ allergens }) => allergens.includes(allergen)),
     ),
+    ...(supplierName && { supplierName }),
     ...(distinctFrom.size > 0 && { distinctFrom: [...distinctFrom] }),
   };
 }

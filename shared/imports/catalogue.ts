@@ -66,7 +66,7 @@ function isPriceNear({ price, packCount }: Product, row: PriceListProduct) {
 /** In order of weight: the product's own name, its barcode, having a price, its strength, its price. */
 function getPriority(row: PriceListProduct, match: Match | undefined) {
   const signals = [
-    !match?.isThroughMerge,
+    !match?.isAlias,
     match && getBarcodeKey(match.product) === getBarcodeKey(row),
     row.price !== null,
     match?.product.abv === row.abv,
@@ -132,7 +132,7 @@ function createItems(
         matches[0]?.product.id ?? `${listing.nameKey}|${listing.sizeKey}`,
       priority: getPriority(
         row,
-        matches.find(match => !match.isThroughMerge) ?? matches[0],
+        matches.find(match => !match.isAlias) ?? matches[0],
       ),
       hasAlternatives: listing.rows.length > 1,
       uncertainty: getUncertainty(row, matches),

@@ -17,8 +17,8 @@ const MAX_LISTINGS_PER_BARCODE = 25;
 
 export interface Match {
   product: Product;
-  /** The listing matched a product that was merged into `product`. */
-  isThroughMerge: boolean;
+  /** The listing matched a `supplierName`, or a product that was merged into `product`. */
+  isAlias: boolean;
   /** Other listings match `product` equally well. */
   isAmbiguous: boolean;
 }
@@ -26,10 +26,12 @@ export interface Match {
 /** What a live product, or one that was merged into it, is known by. */
 interface Identity {
   product: Product;
-  isThroughMerge: boolean;
+  isAlias: boolean;
   nameKey: string;
   sizeKey: string;
   barcodeKey: string;
+  /** Equal to `nameKey` unless the product was renamed after an import. */
+  supplierNameKey: string;
 }
 
 function getIdentity(record: Product, library: Library): Identity | undefined {
@@ -37,12 +39,16 @@ function getIdentity(record: Product, library: Library): Identity | undefined {
   if (!product || product.deleted) {
     return undefined;
   }
+  const { name, supplierName = name } = record;
+  const nameKey = normaliseName(name);
   return {
     product,
-    isThroughMerge: product !== record,
-    nameKey: normaliseName(record.name),
+    isAlias: product !== record,
+    nameKey,
     sizeKey: getSizeKey(record),
     barcodeKey: getBarcodeKey(record),
+    supplierNameKey:
+      supplierName === name ? nameKey : normaliseName(supplierName),
   };
 }
 
@@ -50,6 +56,22 @@ type Keys = Pick<Listing, 'nameKey' | 'sizeKey'>;
 
 const getSpaceKey = ({ teamId }: Product, { nameKey, sizeKey }: Keys) =>
   `${teamId}|${nameKey}|${sizeKey}`;
+
+const getSpaceKeys = (identities: Identity[]) =>
+  new Set(identities.map(identity => getSpaceKey(identity.product, identity)));
+
+/** An identity for each renamed product's `supplierName`, unless another product now has that name and size. */
+function createSupplierAliases(identities: Identity[]): Identity[] {
+  const usedKeys = getSpaceKeys(identities);
+  return identities
+    .filter(({ nameKey, supplierNameKey }) => nameKey !== supplierNameKey)
+    .map(identity => ({
+      ...identity,
+      isAlias: true,
+      nameKey: identity.supplierNameKey,
+    }))
+    .filter(alias => !usedKeys.has(getSpaceKey(alias.product, alias)));
+}
 
 const areSizesCompatible = (a: Keys, b: Keys) =>
   !a.sizeKey || !b.sizeKey || a.sizeKey === b.sizeKey;
@@ -104,9 +126,7 @@ function createListingFinder(listings: Listing[], identities: Identity[]) {
     const found = listingsByBarcode.get(barcodeKey) ?? [];
     return found.length > MAX_LISTINGS_PER_BARCODE ? [] : found;
   }
-  const exactKeys = new Set(
-    identities.map(identity => getSpaceKey(identity.product, identity)),
-  );
+  const exactKeys = getSpaceKeys(identities);
 
   return (identity: Identity): Listing[] => {
     const { product, nameKey, sizeKey, barcodeKey } = identity;
@@ -150,15 +170,17 @@ export function* matchListings(
     }
   }
 
+  createSupplierAliases(identities).forEach(alias => identities.push(alias));
+
   const findListings = createListingFinder(listings, identities);
   const matches = new Map<Listing, Match[]>();
   for (const [index, identity] of identities.entries()) {
     if (index % ROWS_PER_YIELD === 0) {
       yield (1 + index / identities.length) / 2;
     }
-    const { product, isThroughMerge } = identity;
+    const { product, isAlias } = identity;
     const found = findListings(identity);
-    const match = { product, isThroughMerge, isAmbiguous: found.length > 1 };
+    const match = { product, isAlias, isAmbiguous: found.length > 1 };
     found.forEach(listing => fileUnder(matches, listing, match));
   }
   return matches;

@@ -39,11 +39,15 @@ export function* planImport(
     for (const product of products.filter(({ id }) => !plannedIds.has(id))) {
       plannedIds.add(product.id);
       const updated = applyRow(product, row, listCurrency);
-      if (dequal(updated, product)) {
-        plan.unchangedCount += 1;
-      } else {
+      const hasChanged = !dequal(updated, product);
+      if (hasChanged) {
         plan.updated.push(updated);
-        plan.edits.push(change(product, updated));
+      } else {
+        plan.unchangedCount += 1;
+      }
+      if (hasChanged || !product.supplierName) {
+        const supplierName = product.supplierName ?? row.name;
+        plan.edits.push(change(product, { ...updated, supplierName }));
       }
     }
   }

@@ -53,6 +53,7 @@ export function draftProductFromRow(
   const category = row.category ?? inferCategory(row);
   return draftProduct({
     name: row.name,
+    supplierName: row.name,
     category,
     abv: row.abv ?? defaultAbv(category),
     barcode: row.barcode,

@@ -91,6 +91,8 @@ export const productSchema = z.object({
   priceSetOn: field.date.optional(),
   previousPrice: previousPriceSchema.optional(),
   barcode: field.text(LIMITS.barcode).nullable(),
+  /** Its name in the first price list that matched it, so that imports survive a rename. */
+  supplierName: field.name.optional(),
   sources: z.array(field.webAddress).max(LIMITS.sources),
   allergens: field.allergens,
   mergedInto: field.id.nullable(),

@@ -30,6 +30,7 @@ export const LAYOUTS: Record<Entity, Layout> = {
         'category',
         'abv',
         'barcode',
+        'supplierName',
         'sources',
         'allergens',
         'distinctFrom',

@@ -6,6 +6,7 @@ import { CreatePublishedSpecs1767226000000 } from './1767226000000-CreatePublish
 import { CreateCredits1767226100000 } from './1767226100000-CreateCredits';
 import { CreateChatMessages1767226200000 } from './1767226200000-CreateChatMessages';
 import { AddPriceHistory1767226300000 } from './1767226300000-AddPriceHistory';
+import { AddSupplierName1767226400000 } from './1767226400000-AddSupplierName';
 
 export const migrations = [
   CreateAccounts1767225600000,
@@ -16,4 +17,5 @@ export const migrations = [
   CreateCredits1767226100000,
   CreateChatMessages1767226200000,
   AddPriceHistory1767226300000,
+  AddSupplierName1767226400000,
 ];

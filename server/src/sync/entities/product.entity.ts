@@ -42,6 +42,9 @@ export class ProductEntity extends RecordEntity {
   @Column('text', { nullable: true })
   barcode!: string | null;
 
+  @Column('text', { name: 'supplier_name', nullable: true })
+  supplierName!: string | null;
+
   @Column('text', { array: true })
   sources!: string[];
 
