@@ -4,10 +4,11 @@ import { IMPORT_LIMITS } from '../shared/parsing/importLimits';
 
 const BYTES_PER_MB = 1024 * 1024;
 
-/** Both fields are absent when the user cancelled. */
+/** All fields are absent when the user cancelled. */
 interface PickOutcome {
   file?: PickedFile;
   errorMessage?: string;
+  isTooLarge?: boolean;
 }
 
 export function usePickFile(maxBytes: number = IMPORT_LIMITS.fileBytes) {
@@ -23,6 +24,7 @@ export function usePickFile(maxBytes: number = IMPORT_LIMITS.fileBytes) {
         return { errorMessage: 'That file is empty. Choose another.' };
       case 'too-large':
         return {
+          isTooLarge: true,
           errorMessage: `That file is over ${maxBytes / BYTES_PER_MB} MB, the most that Pourbook reads.`,
         };
       case 'unreadable':

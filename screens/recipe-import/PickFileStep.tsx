@@ -16,6 +16,11 @@ import { showFailure } from '../../stores/overlayStore';
 
 const MAX_FILE_MEGABYTES = IMPORT_LIMITS.fileBytes / 1024 ** 2;
 
+const TOO_LARGE_MESSAGE = `That file is over ${MAX_FILE_MEGABYTES} MB. A datapack is mostly pictures, which Pourbook doesn’t use. On a computer:
+1. Unzip it.
+2. Search its folder for .jpg, .png and .webp files, and delete them.
+3. Zip the folder again, and choose the new ZIP here.`;
+
 export function PickFileStep({ onRead }: { onRead(pack: RecipePack): void }) {
   const { currency } = useSettings();
   const pickFile = usePickFile();
@@ -23,8 +28,8 @@ export function PickFileStep({ onRead }: { onRead(pack: RecipePack): void }) {
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function readPickedFile() {
-    const { file, errorMessage: pickerMessage } = await pickFile();
-    setErrorMessage(pickerMessage);
+    const { file, errorMessage: pickerMessage, isTooLarge } = await pickFile();
+    setErrorMessage(isTooLarge ? TOO_LARGE_MESSAGE : pickerMessage);
     const pack = file && (await runTask(readRecipePack(file.bytes, currency)));
     if (pack) {
       onRead(pack);
@@ -55,7 +60,7 @@ export function PickFileStep({ onRead }: { onRead(pack: RecipePack): void }) {
             />
           </BlankSlate>
           <Notice
-            message={`Pictures, descriptions and utensils aren’t imported. If a datapack is over ${MAX_FILE_MEGABYTES} MB, unzip it, delete its pictures and zip it again.`}
+            message={`Pictures, descriptions and utensils aren’t imported. A file can be up to ${MAX_FILE_MEGABYTES} MB.`}
           />
         </>
       ) : (
