@@ -21,7 +21,7 @@ import { NO_CURRENCY } from './sharedLibrary';
 // Every published field is named here, so a field added to a record stays private by default.
 
 /** Hides the record's own id, and is the same in every link. */
-const toPublicId = (key: string) => derivedId('share', key);
+export const toPublicId = (key: string) => derivedId('share', key);
 
 function describeIngredient(
   line: Line,

@@ -3,12 +3,13 @@ import Download from 'lucide-react-native/icons/download';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
-import { useRecord } from '../../../hooks/useLibrary';
+import { useLibrary, useRecord } from '../../../hooks/useLibrary';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useSignInForLink } from '../../../hooks/useSignInForLink';
 import { useAwaitingLibrary } from '../../../hooks/useSync';
 import type { RootRoutes } from '../../../navigation/types';
 import type { SharedContent } from '../../../shared/api/shares';
+import { findOriginal } from '../../../shared/links/findOriginal';
 import {
   getFollowedUrl,
   isUneditedCopy,
@@ -36,7 +37,21 @@ export function ImportAction({ link, content }: Props) {
   const awaitingLibrary = useAwaitingLibrary();
   const { copyId, importShare } = useImportShare(link, content);
   const copy = useRecord(content.targetType, copyId);
+  const original = findOriginal(content, useLibrary());
 
+  if (original) {
+    return (
+      <>
+        <Caption>
+          {`This link shares ${original.teamId ? 'your team’s' : 'your own'} ${content.targetType}.`}
+        </Caption>
+        <Button
+          label="Open the original"
+          onPress={() => openRecord(original)}
+        />
+      </>
+    );
+  }
   if (copy) {
     const previousLinkEnded = isUneditedCopy(copy) && !getFollowedUrl(copy);
     return (
