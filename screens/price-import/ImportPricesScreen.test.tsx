@@ -32,6 +32,18 @@ test('a row that matches a product shows its old price', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the import button stays busy until the price review is answered', async () => {
+  await pickText('Name,Size,Price\nCAMPARI,70 cl,17.00');
+  await pressButton('Continue');
+  await pressButton('Import 1 product');
+  await screen.findAllByText('Negroni');
+  expect(
+    screen.getByLabelText('Checking drink costs', {
+      includeHiddenElements: true,
+    }),
+  ).toBeBusy();
+});
+
 test('Back returns from the products to the columns', async () => {
   await pickText('Name,Size,Price\nAkvavit,70 cl,25.00');
   await pressButton('Continue');

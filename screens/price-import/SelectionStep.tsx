@@ -62,8 +62,12 @@ export function SelectionStep({
     [filter, deferredQuery],
   );
   const [showsSkipped, setShowsSkipped] = useState(false);
-  const { importSelection, progress, cancelTask, reviewSheet } =
+  const { importSelection, isImporting, progress, cancelTask, reviewSheet } =
     useImportSelection(currency, onImported);
+  const importLabel =
+    selection.size > 0
+      ? `Import ${format.count(selection.size, 'product')}`
+      : 'Tick products to import';
 
   useStepBack(async () => {
     if (selection === initialSelection || (await askToDiscard())) {
@@ -104,13 +108,9 @@ export function SelectionStep({
           />
         ) : (
           <Button
-            label={
-              selection.size > 0
-                ? `Import ${format.count(selection.size, 'product')}`
-                : 'Tick products to import'
-            }
+            label={isImporting ? 'Checking drink costs' : importLabel}
             disabled={selection.size === 0}
-            busy={progress !== undefined}
+            busy={isImporting}
             onPress={() => importSelection(selection)}
           />
         )

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { usePriceReview } from '../../components/price-change/usePriceReview';
 import { useLibraryStore } from '../../contexts/LibraryContext';
 import { attempt } from '../../hooks/useCommit';
@@ -15,6 +16,12 @@ export interface ImportResult {
   isUndone: boolean;
 }
 
+/** The first callback runs before the pending render is painted, and the second after it. */
+const waitForPaint = () =>
+  new Promise<void>(resolve =>
+    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
+  );
+
 /** Plans the import, has its price changes reviewed, and saves it in one commit. */
 export function useImportSelection(
   currency: string,
@@ -23,11 +30,13 @@ export function useImportSelection(
   const store = useLibraryStore();
   const { progress, runTask, cancelTask } = useTask();
   const { reviewPrices, reviewSheet } = usePriceReview('costChange');
+  const [isImporting, setIsImporting] = useState(false);
 
-  async function importSelection(selection: Selection) {
-    const plan = await runTask(planImport(selection, currency));
-    const menuEdits = plan && (await reviewPrices(plan.edits));
-    if (!plan || !menuEdits) {
+  async function reviewAndCommit(selection: Selection, plan: ImportPlan) {
+    // The review and the commit block the JavaScript thread, so the busy state is painted first.
+    await waitForPaint();
+    const menuEdits = await reviewPrices(plan.edits);
+    if (!menuEdits) {
       return;
     }
     attempt(() =>
@@ -41,5 +50,17 @@ export function useImportSelection(
     );
   }
 
-  return { importSelection, progress, cancelTask, reviewSheet };
+  async function importSelection(selection: Selection) {
+    setIsImporting(true);
+    try {
+      const plan = await runTask(planImport(selection, currency));
+      if (plan) {
+        await reviewAndCommit(selection, plan);
+      }
+    } finally {
+      setIsImporting(false);
+    }
+  }
+
+  return { importSelection, isImporting, progress, cancelTask, reviewSheet };
 }
