@@ -46,11 +46,14 @@ export const useOverlays = create<OverlayState>(() => ({
 export const topHost = ({ sheets }: Pick<OverlayState, 'sheets'>): Host =>
   sheets.filter(sheet => !sheet.leaving).pop()?.id ?? null;
 
-export const presentSheet = (id: string) =>
+export const canPresentOver = (state: OverlayState, parentId: Host) =>
+  topHost(state) === parentId && !state.sheets.some(sheet => sheet.leaving);
+
+export const presentSheet = (id: string, parentId: Host) =>
   useOverlays.setState(state =>
-    state.sheets.some(sheet => sheet.leaving || sheet.id === id)
-      ? state
-      : { sheets: [...state.sheets, { id, leaving: false }] },
+    canPresentOver(state, parentId)
+      ? { sheets: [...state.sheets, { id, leaving: false }] }
+      : state,
   );
 
 export const dismissSheet = (id: string) =>

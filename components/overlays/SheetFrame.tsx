@@ -10,10 +10,12 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ParentSheetContext } from '../../contexts/ParentSheetContext';
 import { forgetSheet } from '../../stores/overlayStore';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { useSheetTurn } from './useSheetTurn';
+import { getLifecycleProps } from './modalLifecycle';
+import { useSheetPresentation } from './useSheetPresentation';
 
 export interface SheetProps {
   visible: boolean;
@@ -48,82 +50,88 @@ export function SheetFrame({
   children,
 }: Props) {
   const id = useId();
-  const { presented, leaving } = useSheetTurn(id, visible);
+  const { presented, leaving } = useSheetPresentation(id, visible);
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   if (!presented) {
     return null;
   }
 
+  function handleHidden() {
+    forgetSheet(id);
+    onHidden?.();
+  }
+
   return (
-    <Modal
-      aria-label={title}
-      isVisible={!leaving}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      onModalHide={() => {
-        forgetSheet(id);
-        onHidden?.();
-      }}
-      animationInTiming={ENTER_MS}
-      animationOutTiming={LEAVE_MS}
-      backdropTransitionInTiming={ENTER_MS}
-      backdropTransitionOutTiming={LEAVE_MS}
-      backdropOpacity={0.5}
-      useNativeDriver={NATIVE_DRIVER}
-      useNativeDriverForBackdrop={NATIVE_DRIVER}
-      deviceWidth={width}
-      deviceHeight={height + top + bottom}
-      statusBarTranslucent
-      style={styles.modal}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        pointerEvents="box-none"
-        className="flex-1"
+    <ParentSheetContext value={id}>
+      <Modal
+        aria-label={title}
+        isVisible={!leaving}
+        onBackdropPress={onClose}
+        onBackButtonPress={onClose}
+        {...getLifecycleProps(handleHidden)}
+        animationInTiming={ENTER_MS}
+        animationOutTiming={LEAVE_MS}
+        backdropTransitionInTiming={ENTER_MS}
+        backdropTransitionOutTiming={LEAVE_MS}
+        backdropOpacity={0.5}
+        useNativeDriver={NATIVE_DRIVER}
+        useNativeDriverForBackdrop={NATIVE_DRIVER}
+        deviceWidth={width}
+        deviceHeight={height + top + bottom}
+        statusBarTranslucent
+        style={styles.modal}
       >
-        <View
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
           pointerEvents="box-none"
-          className="flex-1 justify-end"
-          style={{ paddingTop: top + 24 }}
+          className="flex-1"
         >
           <View
-            className={`w-full max-w-page shrink self-center rounded-t-sheet border-t border-rim bg-paper ${scrolls ? '' : 'flex-1'}`}
-            style={{ paddingBottom: bottom }}
+            pointerEvents="box-none"
+            className="flex-1 justify-end"
+            style={{ paddingTop: top + 24 }}
           >
-            <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5 pt-2.5">
-              <Text
-                variant="heading"
-                role="heading"
-                numberOfLines={3}
-                className="flex-1"
-              >
-                {title}
-              </Text>
-              <IconButton
-                icon={X}
-                label="Close"
-                look="bare"
-                onPress={onClose}
-              />
+            <View
+              className={`w-full max-w-page shrink self-center rounded-t-sheet border-t border-rim bg-paper ${scrolls ? '' : 'flex-1'}`}
+              style={{ paddingBottom: bottom }}
+            >
+              <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5 pt-2.5">
+                <Text
+                  variant="heading"
+                  role="heading"
+                  numberOfLines={3}
+                  className="flex-1"
+                >
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  label="Close"
+                  look="bare"
+                  onPress={onClose}
+                />
+              </View>
+              {scrolls ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  className="grow-0"
+                  contentContainerClassName="gap-3.5 px-4 pb-4 pt-1"
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                <View className="flex-1 gap-2 px-4 pt-1">{children}</View>
+              )}
+              {footer && (
+                <View className="gap-2.5 px-4 pb-4 pt-1">{footer}</View>
+              )}
             </View>
-            {scrolls ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="gap-3.5 px-4 pb-4 pt-1"
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View className="flex-1 gap-2 px-4 pt-1">{children}</View>
-            )}
-            {footer && <View className="gap-2.5 px-4 pb-4 pt-1">{footer}</View>}
+            {above?.(id)}
           </View>
-          {above?.(id)}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        </KeyboardAvoidingView>
+      </Modal>
+    </ParentSheetContext>
   );
 }

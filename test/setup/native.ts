@@ -5,4 +5,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('../support/IosModal').IosModal,
+}));
+
 setUpTests();
