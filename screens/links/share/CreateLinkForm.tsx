@@ -10,6 +10,7 @@ import { useOnline } from '../../../hooks/useOnline';
 import { useCreateShareLink } from '../../../hooks/useShareLinks';
 import { messageOf } from '../../../shared/api/failure';
 import type { DrinkList, Recipe } from '../../../shared/records/types';
+import { TeamSpecsNotice } from './TeamSpecsNotice';
 
 const EXPIRY_LABELS = {
   never: 'Never',
@@ -53,6 +54,7 @@ export function CreateLinkForm({ record, onCreated }: Props) {
       <Text>
         {`Anyone with the link can read and import the latest ${record.entity === 'list' ? 'specs and their' : 'spec and its'} preps. It never shows prices or costs.`}
       </Text>
+      <TeamSpecsNotice record={record} />
       <View className="gap-1">
         <Text variant="caption">Expires</Text>
         <Segments<Expiry>

@@ -44,6 +44,15 @@ export class ShareLinksRepository {
     );
   }
 
+  /** The links that the editors of `teamId` have made to their private records. */
+  listPrivateByEditors(db: EntityManager, teamId: string) {
+    return db.query<ShareLinkRow[]>(
+      `${ACTIVE_LINKS} AND target.space_id = created_by
+       AND created_by IN (SELECT user_id FROM memberships WHERE team_id = $1 AND role = 'editor')`,
+      [teamId],
+    );
+  }
+
   /** Includes links to deleted records, which an undo could bring back. */
   revokeInTeam(db: EntityManager, userId: string, teamId: string) {
     return db.query(

@@ -57,7 +57,7 @@ export class SharesController {
   @ApiOkResponse({
     type: [ShareLinkDto],
     description:
-      'The caller’s live links, and every live link to the records of a team that they own.',
+      'The caller’s live links, and every live link that shows the specs of a team that they own.',
   })
   listLinks(@Caller() user: User, @PublicUrl() publicUrl: string) {
     return this.shares.listLinks(user.id, publicUrl);

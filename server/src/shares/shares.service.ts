@@ -4,7 +4,7 @@ import {
   NotFoundException,
 } from '@nestjs/common';
 import { nanoid } from 'nanoid';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import {
   type CreateShareRequest,
   SHARE_LIMITS,
@@ -12,6 +12,8 @@ import {
   type SharedContent,
   type ShareLink,
 } from '../../../shared/api/shares';
+import type { Team } from '../../../shared/api/teams';
+import { collectTeamSpecs } from '../../../shared/links/collectTeamSpecs';
 import { publishContent } from '../../../shared/links/publishContent';
 import type { BarRecord } from '../../../shared/records/types';
 import { getAccess } from '../../../shared/teams/access';
@@ -101,10 +103,7 @@ export class SharesService {
   async listLinks(userId: string, publicUrl: string): Promise<ShareLink[]> {
     const db = this.dataSource.manager;
     const { teams } = await this.spaces.getReach(db, userId);
-    const ownedTeamIds = teams
-      .filter(team => team.role === 'owner')
-      .map(team => team.id);
-    const rows = await this.links.listActive(db, userId, ownedTeamIds);
+    const rows = await this.listRevocableLinks(db, userId, teams);
     return rows.map(row => toShareLink(row, publicUrl));
   }
 
@@ -121,10 +120,17 @@ export class SharesService {
     const link = await this.links.findActive(db, token);
     const reach = await this.spaces.getReach(db, userId);
     const team = reach.teams.find(({ id }) => id === link?.teamId);
-    if (!team) {
+    if (team) {
+      requireRole(reach, team.id, 'owner');
+    }
+    const revocableLinks = await this.listRevocableLinks(
+      db,
+      userId,
+      reach.teams,
+    );
+    if (!revocableLinks.some(row => row.token === token)) {
       throw new NotFoundException(SHARE_UNAVAILABLE_MESSAGE);
     }
-    requireRole(reach, team.id, 'owner');
     await db.update(ShareLinkEntity, { token }, { revoked: true });
   }
 
@@ -146,6 +152,45 @@ export class SharesService {
         throw new NotFoundException(SHARE_UNAVAILABLE_MESSAGE);
       }
       return publishContent(target, library, canPublish);
+    });
+  }
+
+  /** The user's own links, and every link that publishes the specs of a team that they own. Newest first. */
+  private async listRevocableLinks(
+    db: EntityManager,
+    userId: string,
+    teams: Team[],
+  ) {
+    const ownedTeamIds = teams
+      .filter(team => team.role === 'owner')
+      .map(team => team.id);
+    const rows = await this.links.listActive(db, userId, ownedTeamIds);
+    const rowsByToken = new Map(rows.map(row => [row.token, row]));
+    for (const teamId of ownedTeamIds) {
+      for (const row of await this.listIndirectLinks(db, teamId)) {
+        rowsByToken.set(row.token, row);
+      }
+    }
+    return [...rowsByToken.values()].sort(
+      (a, b) => b.createdAt.getTime() - a.createdAt.getTime(),
+    );
+  }
+
+  /** Links to editors' private records that use a recipe or a prep of `teamId`. */
+  private async listIndirectLinks(db: EntityManager, teamId: string) {
+    const rows = await this.links.listPrivateByEditors(db, teamId);
+    const spaceIds = new Set([teamId, ...rows.map(row => row.createdBy)]);
+    const { library } = await this.loader.loadWithDependencies(
+      db,
+      [...spaceIds].map(id => ({ id, role: 'viewer' })),
+      rows.map(row => row.targetId),
+    );
+    return rows.filter(({ targetType, targetId }) => {
+      const target = library[targetType].get(targetId);
+      return (
+        target &&
+        collectTeamSpecs(target, library).some(spec => spec.teamId === teamId)
+      );
     });
   }
 }
