@@ -9,6 +9,7 @@ import { DatePicker } from './services/device/DatePicker';
 import { filePicker } from './services/device/filePicker';
 import { files } from './services/device/files';
 import { incomingLinks } from './services/device/incomingLinks';
+import { keepAwake } from './services/device/keepAwake';
 import { readLocale } from './services/device/locale';
 import { network } from './services/device/network';
 import { pdf } from './services/device/pdf';
@@ -37,6 +38,7 @@ const services = {
   systemSettings,
   incomingLinks,
   browser,
+  keepAwake,
   splash,
 };
 

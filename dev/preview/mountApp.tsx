@@ -8,6 +8,7 @@ import { DatePicker } from './device/DatePicker';
 import { filePicker } from './device/filePicker';
 import { files } from './device/files';
 import { incomingLinks } from './device/incomingLinks';
+import { keepAwake } from './device/keepAwake';
 import { locale } from './device/locale';
 import { network } from './device/network';
 import { pdf } from './device/pdf';
@@ -44,6 +45,7 @@ export function mountApp(storage: DeviceStorage) {
     systemSettings,
     incomingLinks,
     browser,
+    keepAwake,
     splash,
   };
   createRoot(find('#root')).render(

@@ -15,6 +15,7 @@ import type { RouteProps } from '../../navigation/types';
 import { listedDrinks } from '../../shared/bar/menus';
 import type { Recipe } from '../../shared/records/types';
 import { ServiceSpec } from './ServiceSpec';
+import { useKeepAwake } from './useKeepAwake';
 
 interface StepProps {
   way: 'Previous' | 'Next';
@@ -52,6 +53,7 @@ export function ServiceScreen({ route, navigation }: RouteProps<'Service'>) {
     () => (list ? listedDrinks(list, library).map(drink => drink.recipe) : []),
     [list, library],
   );
+  useKeepAwake();
 
   if (listId ? !list : !lone) {
     return <GoneScreen what={listId ? 'list' : 'recipe'} />;

@@ -139,6 +139,12 @@ export interface NetworkState {
   watch(listener: (online: boolean) => void): () => void;
 }
 
+/** While active, the screen does not dim or lock. */
+export interface KeepAwake {
+  activate(): void;
+  deactivate(): void;
+}
+
 export interface Splash {
   hide(): void;
 }
@@ -160,5 +166,6 @@ export interface DeviceServices {
   systemSettings: SystemSettings;
   incomingLinks: IncomingLinks;
   browser: InAppBrowser;
+  keepAwake: KeepAwake;
   splash: Splash;
 }

@@ -54,6 +54,7 @@ export const testDevice = (
   systemSettings: { open: jest.fn(async () => {}) },
   incomingLinks: { getInitialUrl: async () => null, subscribe: () => () => {} },
   browser: { open: jest.fn(async () => {}) },
+  keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   splash: { hide: jest.fn() },
   ...overrides,
 });
