@@ -25,7 +25,7 @@ export function BlankSlate({ icon, title, message, children }: Props) {
       <Text tone="smoke" className="w-full max-w-80 text-center">
         {message}
       </Text>
-      {children && (
+      {!!children && (
         <View className="mt-3 w-full max-w-72 gap-2.5">{children}</View>
       )}
     </View>

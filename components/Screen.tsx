@@ -81,7 +81,7 @@ export function Screen({
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer && <View className="gap-2.5 px-4 pb-4 pt-2">{footer}</View>}
+        {!!footer && <View className="gap-2.5 px-4 pb-4 pt-2">{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

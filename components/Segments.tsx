@@ -27,7 +27,7 @@ export function Segments<Value extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          className="flex-auto py-1 active:opacity-60"
+          className="shrink grow py-1 active:opacity-60"
         >
           <View
             className={`min-h-9 grow justify-center rounded-full border px-2.5 ${option === value ? 'border-rim bg-card' : 'border-well bg-well'}`}

@@ -78,14 +78,14 @@ export function IngredientPicker({
             compact
             look="secondary"
             label="New product"
-            className="flex-auto"
+            className="shrink grow"
             onPress={() => finish({ kind: 'newProduct', name })}
           />
           <Button
             compact
             look="secondary"
             label="Use as free text"
-            className="flex-auto"
+            className="shrink grow"
             disabled={!name}
             onPress={() => finish({ kind: 'freeText', name })}
           />

@@ -124,7 +124,7 @@ export function SheetFrame({
               ) : (
                 <View className="flex-1 gap-2 px-4 pt-1">{children}</View>
               )}
-              {footer && (
+              {!!footer && (
                 <View className="gap-2.5 px-4 pb-4 pt-1">{footer}</View>
               )}
             </View>
