@@ -1,8 +1,11 @@
+import { useTeams } from '../../hooks/useAccess';
 import { useFormat } from '../../hooks/useFormat';
+import { useStored } from '../../hooks/useLibrary';
 import { getPlanRecords } from '../../hooks/useShareWithTeam';
 import type { Team } from '../../shared/api/teams';
 import { getFollowedUrl } from '../../shared/links/following';
 import type { BarRecord } from '../../shared/records/types';
+import { redactUnownedPrices } from '../../shared/teams/redaction';
 import type { SharePlan } from '../../shared/teams/sharePlan';
 import { RowCard } from '../Card';
 import { Notice } from '../Notice';
@@ -18,13 +21,22 @@ function joinNames(records: BarRecord[]) {
   return names.join(', ') + (omittedCount ? ` and ${omittedCount} more` : '');
 }
 
-export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
-  const format = useFormat();
-  const records = getPlanRecords(plan).filter(record => !record.deleted);
-  const followedCopies = records.filter(getFollowedUrl);
-  const priceCurrencies = records.flatMap(record =>
+const listPriceCurrencies = (records: BarRecord[]) =>
+  records.flatMap(record =>
     record.entity === 'product' && record.price !== null ? record.currency : [],
   );
+
+export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
+  const format = useFormat();
+  const teams = useTeams();
+  const userId = useStored(state => state.sync.userId);
+  const records = getPlanRecords(plan).filter(record => !record.deleted);
+  const followedCopies = records.filter(getFollowedUrl);
+  const priceCurrencies = listPriceCurrencies(
+    records.map(record => redactUnownedPrices(record, userId, teams)),
+  );
+  const omitsPrices =
+    priceCurrencies.length < listPriceCurrencies(records).length;
   const otherCurrencies = [...new Set(priceCurrencies)].filter(
     currency => currency !== team.currency,
   );
@@ -36,6 +48,9 @@ export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
       </Text>
       {priceCurrencies.length > 0 && (
         <Notice message="Editors will see your purchase prices. Viewers won’t." />
+      )}
+      {omitsPrices && (
+        <Notice message="The other team’s purchase prices aren’t copied." />
       )}
       {otherCurrencies.length > 0 && (
         <Notice

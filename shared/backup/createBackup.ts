@@ -2,8 +2,8 @@ import { collectWithDependencies } from '../records/dependencies';
 import { recordsIn } from '../records/library';
 import type { BarRecord } from '../records/types';
 import { latestStamp } from '../sync/cells';
-import { getAccess } from '../teams/access';
-import { redactPrices } from '../teams/redaction';
+import { isOwnedBy } from '../teams/access';
+import { redactUnownedPrices } from '../teams/redaction';
 import type { Backup, BackupContext } from './types';
 
 /** Drops merge history, and the share link's URL, which grants access to another user's spec. */
@@ -26,20 +26,11 @@ export function createBackup(
   { library, settings, teams, accountId }: BackupContext,
   createdOn: string,
 ): Backup {
-  const isOwned = ({ teamId, ownerId }: BarRecord) =>
-    teamId === null ||
-    // `ownerId` is null on a record that this phone has created and not yet pushed.
-    ownerId === null ||
-    ownerId === accountId ||
-    getAccess(teamId, teams).team?.role === 'owner';
-  const keepsPrices = (record: BarRecord) =>
-    isOwned(record) && getAccess(record.teamId, teams).canSeeCosts;
-
   const roots = recordsIn(library).filter(
-    record => !record.deleted && isOwned(record),
+    record => !record.deleted && isOwnedBy(record, accountId, teams),
   );
   const records = collectWithDependencies(roots, library).map(record =>
-    omitSyncState(keepsPrices(record) ? record : redactPrices(record)),
+    omitSyncState(redactUnownedPrices(record, accountId, teams)),
   );
   return { createdOn, accountId, settings, records };
 }

@@ -19,6 +19,18 @@ export function getAccess(
   return { team, canEdit, canSeeCosts: canEdit };
 }
 
+/** Whether `record` is private, was contributed by `userId`, or is in a team that they own. */
+export const isOwnedBy = (
+  { teamId, ownerId }: BarRecord,
+  userId: string | null,
+  teams: readonly Team[],
+) =>
+  teamId === null ||
+  // `ownerId` is null on a record that this phone has created and not yet pushed.
+  ownerId === null ||
+  ownerId === userId ||
+  getAccess(teamId, teams).team?.role === 'owner';
+
 /** Whether deleting or merging `source` may also rewrite `dependent`. Another team's records are never rewritten. */
 export const canCascade = (
   source: Pick<BarRecord, 'teamId'>,

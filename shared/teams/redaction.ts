@@ -1,4 +1,6 @@
+import type { Team } from '../api/teams';
 import type { BarRecord } from '../records/types';
+import { getAccess, isOwnedBy } from './access';
 
 /** Removes a product's previous price and when its price was set, which the `price` stamp also encodes. */
 export function redactPriceHistory(record: BarRecord): BarRecord {
@@ -26,3 +28,14 @@ export function redactPrices(record: BarRecord): BarRecord {
       return record;
   }
 }
+
+/** For copying `record` out of its team. Its prices go with it only if `userId` owns it. */
+export const redactUnownedPrices = (
+  record: BarRecord,
+  userId: string | null,
+  teams: readonly Team[],
+) =>
+  isOwnedBy(record, userId, teams) &&
+  getAccess(record.teamId, teams).canSeeCosts
+    ? record
+    : redactPrices(record);

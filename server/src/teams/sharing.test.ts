@@ -62,19 +62,28 @@ test('another team’s records are copied once, and refer to each other', async 
   expect(recordsIn(await pullLibrary(team.editor))).toHaveLength(3);
 });
 
-test('a viewer who copies a record to their own team gets no prices', async () => {
-  await shareRecord(drink);
-  const { api } = team.viewer.phone;
-  const ownTeam = await api.post(PATHS.teams, { body: { name: 'Home bar' } });
-  await api.post(PATHS.teamRecords(ownTeam.id), {
-    body: { recordIds: [drink.id] },
-  });
-  const library = await pullLibrary(team.viewer);
-  expect([...library.product.values()].map(({ price }) => price)).toEqual([
-    null,
-    null,
-  ]);
-});
+test.each([
+  ['owner', true],
+  ['editor', false],
+  ['viewer', false],
+])(
+  'the %s copies the owner’s product to another team, with its price: %s',
+  async (role, hasPrice) => {
+    await shareRecord(drink);
+    const { api } = team[role].phone;
+    const otherTeam = await api.post(PATHS.teams, {
+      body: { name: 'Home bar' },
+    });
+    await api.post(PATHS.teamRecords(otherTeam.id), {
+      body: { recordIds: [drink.id] },
+    });
+    const library = await pullLibrary(team[role]);
+    const copy = [...library.product.values()].find(
+      ({ teamId }) => teamId === otherTeam.id,
+    );
+    expect(copy.price).toBe(hasPrice ? sugar.price : null);
+  },
+);
 
 test('an edit queued elsewhere follows the id, with a private ingredient as free text', async () => {
   const offlinePhone = syncPhone(server.url, team.owner.token);

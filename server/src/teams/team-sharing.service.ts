@@ -6,6 +6,7 @@ import { createCopy, redirectReferences } from '../../../shared/records/copies';
 import { derivedId } from '../../../shared/records/derivedId';
 import type { Edit } from '../../../shared/records/edits';
 import type { BarRecord } from '../../../shared/records/types';
+import { redactUnownedPrices } from '../../../shared/teams/redaction';
 import { planTeamShare } from '../../../shared/teams/sharePlan';
 import { FieldsException } from '../common/fields.exception';
 import { toServerRow } from '../sync/applyServerEdit';
@@ -62,6 +63,7 @@ export class TeamSharingService {
         [...copyIds.values()],
       );
       const copyEdits = copied
+        .map(source => redactUnownedPrices(source, userId, reach.teams))
         .map(source => createCopy(source, copyIds))
         .map((copy): Edit => ({
           before: earlierCopies.rows.get(copy.id)?.record ?? null,
