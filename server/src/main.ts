@@ -5,7 +5,7 @@ import { createSmtpMailer } from './mail/smtpMailer';
 import { createModelClient } from './model/createModelClient';
 import { readSettings } from './settings';
 
-async function serve() {
+async function startServer() {
   const settings = readSettings(process.env);
   const app = await createApp({
     settings,
@@ -17,7 +17,7 @@ async function serve() {
   new Logger('Pourbook').log(`Listening on ${await app.getUrl()}`);
 }
 
-serve().catch(error => {
+startServer().catch(error => {
   console.error(`Pourbook’s server could not start.\n${describeError(error)}`);
   process.exit(1);
 });

@@ -32,9 +32,10 @@ test.each([
   'LOG_LEVEL',
   'BCRYPT_COST',
 ])('a wrong %s is named without its value', name => {
-  const read = () => readSettings({ ...needed, [name]: 'secret' });
-  expect(read).toThrow(new RegExp(`^${name} must `));
-  expect(read).not.toThrow(/secret/);
+  const readInvalidSettings = () =>
+    readSettings({ ...needed, [name]: 'secret' });
+  expect(readInvalidSettings).toThrow(new RegExp(`^${name} must `));
+  expect(readInvalidSettings).not.toThrow(/secret/);
 });
 
 test('origins are read as a browser sends them', () => {

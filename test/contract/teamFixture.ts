@@ -39,6 +39,6 @@ export async function createTeamFixture(server: ContractServer) {
     owner,
     editor: await createMember('editor'),
     viewer: await createMember('viewer'),
-    stranger: await createUser(),
+    nonMember: await createUser(),
   };
 }

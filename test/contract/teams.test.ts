@@ -38,7 +38,7 @@ describe.each(SERVERS)('teams on %s', (_name, start) => {
   });
 
   test('a stranger pulls nothing', async () => {
-    expect(await pull(fixture.stranger)).toMatchObject({
+    expect(await pull(fixture.nonMember)).toMatchObject({
       teams: [],
       records: [],
     });

@@ -59,7 +59,7 @@ test('deleting with a wrong password is an error on the field, and signs nobody 
 });
 
 test('a borrowed phone gets ten guesses at the password', async () => {
-  for (let guess = 0; guess < 10; guess++) {
+  for (let attempt = 0; attempt < 10; attempt++) {
     expect(
       (await requestAccount('DELETE', user, { password: 'guess' })).status,
     ).toBe(400);

@@ -39,7 +39,7 @@ async function startTcpProxy() {
   url.searchParams.set('port', String(proxyPort));
   return {
     url: url.href,
-    disconnect() {
+    dropConnections() {
       proxy.close();
       sockets.forEach(socket => socket.destroy());
     },
@@ -85,7 +85,7 @@ test('a lost database is a 503 that signs nobody out, and the server recovers', 
         server.request('GET', '/account', user),
         server.request('POST', '/auth/login', { body: user }),
       ]);
-    proxy.disconnect();
+    proxy.dropConnections();
     const unavailableBody = {
       statusCode: 503,
       message: expect.stringContaining('can’t reach its database'),
@@ -107,11 +107,11 @@ test('a lost database is a 503 that signs nobody out, and the server recovers', 
         body: { unit: 'oz' },
       });
       await waitForBlockedQuery(blocker);
-      proxy.disconnect();
+      proxy.dropConnections();
       expect((await change).body).toEqual(unavailableBody);
     });
   } finally {
     await server.close();
-    proxy.disconnect();
+    proxy.dropConnections();
   }
 });

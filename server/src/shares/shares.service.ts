@@ -60,7 +60,7 @@ export class SharesService {
       // The lock orders this against a demotion, which would otherwise miss the new link.
       const reach = await this.spaces.lockReach(db, user.id);
       const target = filterReadableRows(
-        await this.records.withIds(db, [targetId]),
+        await this.records.findByIds(db, [targetId]),
         reach.spaces,
       )[0]?.record;
       if (target?.entity !== targetType || target.deleted) {

@@ -59,7 +59,7 @@ export class LibraryLoader {
     while (pendingIds.size > 0) {
       pendingIds.forEach(id => requestedIds.add(id));
       const newRows = filterReadableRows(
-        await this.records.withIds(db, [...pendingIds]),
+        await this.records.findByIds(db, [...pendingIds]),
         spaces,
       );
       rows = rows.concat(newRows);

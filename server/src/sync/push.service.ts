@@ -42,7 +42,7 @@ export class PushService {
     const reply = await this.dataSource.transaction(async db => {
       const reach = await this.spaces.lockReach(db, userId);
       const cursor = this.spaces.resolveCursor(reach, since);
-      const storedRows = await this.records.withIds(db, ids);
+      const storedRows = await this.records.findByIds(db, ids);
       const { results, accepted, refusedCursorKeys } = mergeChanges(changes, {
         userId,
         device,

@@ -28,7 +28,7 @@ export class RecordsRepository {
   }
 
   /** From any space: the caller decides who may see them. */
-  withIds(db: EntityManager, ids: string[]) {
+  findByIds(db: EntityManager, ids: string[]) {
     // The subquery hides the id count from the planner, which would scan whole tables for 1,000 ids.
     return this.read(
       db,

@@ -19,7 +19,7 @@ afterAll(() => server.close());
 
 async function createFixture() {
   const team = await createTestTeam(server);
-  const [stranger, removed, target] = await Promise.all(
+  const [nonMember, removed, target] = await Promise.all(
     [1, 2, 3].map(() => createTestUser(server)),
   );
   const gin = product('Gin', { price: PURCHASE_PRICE });
@@ -29,7 +29,7 @@ async function createFixture() {
   await team.addMember(removed, 'editor');
   await team.removeMember(removed);
   return {
-    callers: { ...team, stranger, removed, signedOut: {} },
+    callers: { ...team, nonMember, removed, signedOut: {} },
     teamId: team.id,
     drink: team.owner.phone.state().library.recipe.get(drink.id),
     membershipPath: await team.getMembershipPath(target),

@@ -57,7 +57,7 @@ export class TeamSharingService {
       const copyIds = new Map(
         copied.map(({ id }) => [id, derivedId(teamId, id)]),
       );
-      const earlierCopies = await this.loader.loadWithDependencies(
+      const existingCopies = await this.loader.loadWithDependencies(
         db,
         [space],
         [...copyIds.values()],
@@ -66,7 +66,7 @@ export class TeamSharingService {
         .map(source => redactUnownedPrices(source, userId, reach.teams))
         .map(source => createCopy(source, copyIds))
         .map((copy): Edit => ({
-          before: earlierCopies.rows.get(copy.id)?.record ?? null,
+          before: existingCopies.rows.get(copy.id)?.record ?? null,
           after: copy,
         }))
         // The team may have edited an earlier copy, so only a deleted one is replaced.
@@ -76,7 +76,7 @@ export class TeamSharingService {
         after: redirectReferences(record, copyIds),
       }));
 
-      const storedRows = new Map([...sources.rows, ...earlierCopies.rows]);
+      const storedRows = new Map([...sources.rows, ...existingCopies.rows]);
       const rows = [...copyEdits, ...moveEdits].map(({ before, after }) =>
         toServerRow(
           { before, after: omitSourceLink(after) },

@@ -16,7 +16,7 @@ import { searchSpecs } from './ranking/searchSpecs';
 import type { IndexedSpec } from './ranking/specIndex';
 import { SpecCatalogService } from './spec-catalog.service';
 
-const takeSpecs = (
+const selectTopSpecs = (
   results: IndexedSpec[],
   limit: number = VARIATION_LIMITS.defaultResultCount,
 ): PublishedSpec[] =>
@@ -48,13 +48,16 @@ export class VariationsService {
   }
 
   async findForDescription(description: RecipeDescription, limit?: number) {
-    return takeSpecs(
+    return selectTopSpecs(
       rankVariations(await this.catalog.getIndex(), description),
       limit,
     );
   }
 
   async searchSpecs(query: string, limit?: number) {
-    return takeSpecs(searchSpecs(await this.catalog.getIndex(), query), limit);
+    return selectTopSpecs(
+      searchSpecs(await this.catalog.getIndex(), query),
+      limit,
+    );
   }
 }

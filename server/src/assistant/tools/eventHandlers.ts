@@ -15,7 +15,7 @@ import type { BarEvent } from '../../../../shared/records/types';
 import { ToolInputError } from '../../model/tools';
 import { type ChatContext, getRecord } from '../chatContext';
 import type { MixInput, ReadToolInput } from './definitions';
-import { paginate } from './paginate';
+import { paginateRows } from './paginate';
 import { formatCost, presentFlags } from './presenters';
 
 type MixRow = BarEvent['mix'][number];
@@ -84,7 +84,7 @@ export function calculateEventPlan(
     notes: [mixWarning, roundingNote, spareNote]
       .map(formatNote => formatNote(plan, format))
       .filter(Boolean),
-    drinks: paginate(
+    drinks: paginateRows(
       plan.drinks,
       drink => ({
         recipeId: drink.recipeId,
@@ -95,7 +95,7 @@ export function calculateEventPlan(
       }),
       input.offset,
     ),
-    shopping: paginate(
+    shopping: paginateRows(
       plan.shopping,
       item => ({
         name: item.name,
@@ -105,7 +105,7 @@ export function calculateEventPlan(
       }),
       input.offset,
     ),
-    preps: paginate(
+    preps: paginateRows(
       plan.preps,
       need => ({
         name: need.prep.name,

@@ -17,7 +17,7 @@ import {
   type RecordContext,
 } from '../chatContext';
 import type { ReadToolInput } from './definitions';
-import { paginate } from './paginate';
+import { paginateRows } from './paginate';
 import {
   formatCost,
   presentCosts,
@@ -95,7 +95,7 @@ export async function readList(
   return {
     ...presentIdentity(list, context),
     kind: list.kind,
-    drinks: paginate(
+    drinks: paginateRows(
       figures.drinks,
       drink => presentDrink(drink, context),
       offset,

@@ -8,7 +8,7 @@ export interface Page<Item> {
 }
 
 /** Keeps a tool result's size independent of the library's. */
-export function paginate<Row, Item>(
+export function paginateRows<Row, Item>(
   rows: readonly Row[],
   toItem: (row: Row) => Item,
   offset = 0,

@@ -13,7 +13,7 @@ import { ToolInputError } from '../../model/tools';
 import { type ChatContext, getRecord, getRecordContext } from '../chatContext';
 import type { ProposalToolInput } from './definitions';
 import { calculateMenuFigures } from './menuHandlers';
-import { paginate } from './paginate';
+import { paginateRows } from './paginate';
 
 const MAX_SUGGESTED_PRICES = 100;
 const NO_PRICE_CHANGES = {
@@ -96,7 +96,7 @@ export class ProposalCollector {
         : NO_PRICE_CHANGES),
       proposedCount: proposedPrices.length,
       countLeftForNextRequest: suggestedPrices.length - proposedPrices.length,
-      skippedForIncompleteCost: paginate(
+      skippedForIncompleteCost: paginateRows(
         drinks.filter(drink => drink.cost.incomplete),
         drink => drink.recipe.name,
       ),

@@ -17,7 +17,7 @@ import {
   type RecordContext,
 } from '../chatContext';
 import type { ReadToolInput } from './definitions';
-import { paginate } from './paginate';
+import { paginateRows } from './paginate';
 import { formatCost, presentIdentity } from './presenters';
 
 const MAX_SUMMARY_INGREDIENTS = 8;
@@ -88,7 +88,7 @@ export const searchLibrary = (
   context: ChatContext,
   input: ReadToolInput<'searchLibrary'>,
 ) =>
-  paginate(
+  paginateRows(
     findRecords(context.library, input),
     record => {
       const recordContext = getRecordContext(context, record);

@@ -98,7 +98,7 @@ function compareFeature(
   };
 }
 
-function averageByWeight(
+function computeWeightedMean(
   features: Feature[],
   getScore: (index: number) => number,
 ): number {
@@ -132,11 +132,11 @@ export function createSimilarityScorer(recipeFeatures: Feature[]) {
     if (!comparisons.some(comparison => comparison.sharesKind)) {
       return 0;
     }
-    const specCoverage = averageByWeight(
+    const specCoverage = computeWeightedMean(
       specFeatures,
       index => comparisons[index]?.bestScore ?? 0,
     );
-    const recipeCoverage = averageByWeight(recipeFeatures, index =>
+    const recipeCoverage = computeWeightedMean(recipeFeatures, index =>
       comparisons.reduce(
         (best, { scores }) => Math.max(best, scores[index] ?? 0),
         0,
