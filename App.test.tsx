@@ -29,6 +29,7 @@ const VISITS = [
   ['Research', { productId: 'sample-gin' }, 'Research for 1 credit'],
   ['List', { listId: 'sample-menu' }, /VAT, labour and overheads/],
   ['ArrangeList', { listId: 'sample-menu' }, 'Negroni'],
+  ['CostGaps', { recipeIds: ['sample-negroni'], currency: 'USD' }, 'Campari'],
   ['Duplicates', undefined, 'Duplicates'],
   ['Prep', { prepId: 'sample-sugarSyrup' }, /^Scale/],
   ['PrepEditor', undefined, 'New prep'],

@@ -1,6 +1,7 @@
 import { accountRoutes } from '../screens/account/routes';
 import { assistantRoutes } from '../screens/assistant/routes';
 import { backupRoutes } from '../screens/backup/routes';
+import { costGapRoutes } from '../screens/cost-gaps/routes';
 import { creditRoutes } from '../screens/credits/routes';
 import { duplicateRoutes } from '../screens/duplicates/routes';
 import { eventRoutes } from '../screens/events/routes';
@@ -27,6 +28,7 @@ export const SCREENS = {
   ...recipeEditorRoutes,
   ...recipeImportRoutes,
   ...listRoutes,
+  ...costGapRoutes,
   ...pantryRoutes,
   ...priceImportRoutes,
   ...duplicateRoutes,

@@ -26,6 +26,7 @@ export type RootRoutes = {
   ProductEditor: { productId?: string } | undefined;
   List: { listId: string };
   ArrangeList: { listId: string };
+  CostGaps: { recipeIds: string[]; currency: string };
   Duplicates: undefined;
   Prep: { prepId: string };
   PrepEditor: { prepId?: string } | undefined;

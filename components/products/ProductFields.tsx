@@ -39,10 +39,13 @@ export function ProductFields({ focus }: Pick<ProductOpening, 'focus'>) {
     <SizeField key="size" autoFocus={focus === 'size'} />,
     <PriceFields key="price" autoFocus={focus === 'price'} />,
   ].filter(part => showsPrice || part.key !== 'price');
+  // A price is for a size, so the two stay together.
+  const isLeading = ({ key }: { key: string | null }) =>
+    key === focus || (focus === 'price' && key === 'size');
   return (
     <>
-      {parts.filter(part => part.key === focus)}
-      {parts.filter(part => part.key !== focus)}
+      {parts.filter(isLeading)}
+      {parts.filter(part => !isLeading(part))}
       <AllergenChips />
       <FormField
         control={control}

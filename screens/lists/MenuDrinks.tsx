@@ -32,6 +32,7 @@ export function MenuDrinks({ menu, heading, onAdd, onEditTarget }: Props) {
           {heading}
           <MenuSummary
             figures={figures}
+            currency={menu.currency}
             targetPct={menu.targetPourCostPct}
             pricing={pricing}
             onEditTarget={onEditTarget}

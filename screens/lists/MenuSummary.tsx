@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
@@ -12,14 +13,16 @@ import type { Pricing } from './useMenuPrices';
 
 interface Props {
   figures: MenuFigures;
+  currency: string;
   targetPct: string | null;
   pricing: Pricing;
   onEditTarget(): void;
 }
 
 export const MenuSummary = memo(
-  ({ figures, targetPct, pricing, onEditTarget }: Props) => {
+  ({ figures, currency, targetPct, pricing, onEditTarget }: Props) => {
     const format = useFormat();
+    const { navigate } = useNavigation();
     const { drinks } = figures;
     const costed = drinks.filter(drink => !drink.cost.incomplete);
     const incomplete = drinks.length - costed.length;
@@ -65,7 +68,15 @@ export const MenuSummary = memo(
         {incomplete > 0 && (
           <Notice
             accent="amber"
-            message={`${format.count(incomplete, 'drink has', 'drinks have')} an incomplete cost, so figures marked + are too low. Open a drink to fill its gaps.`}
+            message={`${format.count(incomplete, 'drink has', 'drinks have')} an incomplete cost, so figures marked + are too low.`}
+            action={{
+              label: 'Complete costs',
+              onPress: () =>
+                navigate('CostGaps', {
+                  recipeIds: drinks.map(({ recipe }) => recipe.id),
+                  currency,
+                }),
+            }}
           />
         )}
       </View>

@@ -4,6 +4,7 @@ import type { RowFooterProps } from '../../components/ingredients/IngredientRows
 import type { HasLineValues } from '../../components/ingredients/lineValues';
 import { Text } from '../../components/Text';
 import { useLibrary } from '../../hooks/useLibrary';
+import { measureOf } from '../../shared/bar/units';
 import {
   findChosenRecord,
   toLineSource,
@@ -35,6 +36,7 @@ export function LineMatch({ source, index, line, setSource }: Props) {
       )}
       <MatchRow
         ingredient={source}
+        sizeUnit={measureOf(source.unit)}
         record={findChosenRecord(line, library)}
         matchedLabel={`Matched to “${source.name}”`}
         onChange={choice => setSource(toLineSource(source, choice))}

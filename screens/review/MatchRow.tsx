@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { Ingredient } from '../../shared/bar/ingredients';
+import type { SizeUnit } from '../../shared/records/enums';
 import {
   type IngredientChoice,
   type SourceIngredient,
@@ -20,6 +21,8 @@ import { usePantryMatcher } from './usePantryMatcher';
 
 interface Props {
   ingredient: SourceIngredient;
+  /** The initial unit of a new product. */
+  sizeUnit?: SizeUnit;
   /** The chosen product or prep. Null for free text. */
   record: Ingredient | null;
   /** The status text while `record` is set. */
@@ -30,6 +33,7 @@ interface Props {
 /** One ingredient's match status, with actions to accept, replace or clear the match. */
 export function MatchRow({
   ingredient,
+  sizeUnit,
   record,
   matchedLabel,
   onChange,
@@ -89,6 +93,13 @@ export function MatchRow({
             onPress={() => onChange(toChoice(suggestion))}
           />
         )}
+        {!record && !suggestion && (
+          <MatchAction
+            label="Add"
+            spokenLabel={`Add ${ingredient.name} to your Pantry`}
+            onPress={() => setOpenSheet('newProduct')}
+          />
+        )}
         <MatchAction
           label="Change"
           spokenLabel={`Change match for ${ingredient.name}`}
@@ -99,6 +110,7 @@ export function MatchRow({
       {openSheet && (
         <MatchSheets
           initialSheet={openSheet}
+          sizeUnit={sizeUnit}
           ingredient={ingredient}
           onDone={choice => {
             setOpenSheet(null);

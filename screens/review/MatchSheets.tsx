@@ -4,7 +4,9 @@ import {
   IngredientPicker,
 } from '../../components/ingredients/IngredientPicker';
 import { ProductSheet } from '../../components/products/ProductSheet';
-import { useSettings } from '../../hooks/useLibrary';
+import { useEditedTeamId } from '../../contexts/EditedTeamContext';
+import { useCostingCurrency } from '../../hooks/useCosting';
+import type { SizeUnit } from '../../shared/records/enums';
 import {
   type IngredientChoice,
   type SourceIngredient,
@@ -17,17 +19,27 @@ export type MatchSheetKind = 'picker' | 'newProduct';
 interface Props {
   initialSheet: MatchSheetKind;
   ingredient: SourceIngredient;
+  sizeUnit?: SizeUnit;
   /** `choice` is undefined when the user cancels. */
   onDone(choice?: IngredientChoice): void;
 }
 
 /** The Pantry picker and the new-product form for one source ingredient. Opens on mount. */
-export function MatchSheets({ initialSheet, ingredient, onDone }: Props) {
-  const { currency } = useSettings();
+export function MatchSheets({
+  initialSheet,
+  ingredient,
+  sizeUnit = 'ml',
+  onDone,
+}: Props) {
+  const teamId = useEditedTeamId();
+  const currency = useCostingCurrency(teamId);
+  const createDraft = (name: string) => ({
+    ...draftProductFromSource({ ...ingredient, name }, currency),
+    teamId,
+    sizeUnit,
+  });
   const [newProduct, setNewProduct] = useState(() =>
-    initialSheet === 'newProduct'
-      ? draftProductFromSource(ingredient, currency)
-      : null,
+    initialSheet === 'newProduct' ? createDraft(ingredient.name) : null,
   );
 
   function handlePick(picked?: Choice) {
@@ -38,14 +50,14 @@ export function MatchSheets({ initialSheet, ingredient, onDone }: Props) {
     } else if (picked.kind === 'freeText') {
       onDone(null);
     } else {
-      const name = picked.name || ingredient.name;
-      setNewProduct(draftProductFromSource({ ...ingredient, name }, currency));
+      setNewProduct(createDraft(picked.name || ingredient.name));
     }
   }
 
   return newProduct ? (
     <ProductSheet
       product={newProduct}
+      focus={newProduct.price === null ? 'price' : undefined}
       onDone={saved => onDone(saved && toChoice(saved))}
     />
   ) : (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
@@ -18,6 +19,7 @@ interface Props {
 
 export function EventSummary({ plan, onEdit }: Props) {
   const format = useFormat();
+  const { navigate } = useNavigation();
   const { event, drinks } = plan;
   const counts = drinks.map(
     ({ count, recipe }) => `${format.number(count)}\u00a0${recipe.name}`,
@@ -25,6 +27,11 @@ export function EventSummary({ plan, onEdit }: Props) {
   const rounding = roundingNote(plan, format);
   const warning = event.mix.length > 0 && mixWarning(plan, format);
   const costWarning = costNote(plan.ingredients);
+  const openCostGaps = () =>
+    navigate('CostGaps', {
+      recipeIds: drinks.map(({ recipe }) => recipe.id),
+      currency: event.currency,
+    });
   return (
     <>
       <View className="gap-0.5">
@@ -43,7 +50,17 @@ export function EventSummary({ plan, onEdit }: Props) {
         />
       )}
       {drinks.length > 0 && <Finances plan={plan} />}
-      {!!costWarning && <Notice accent="amber" message={costWarning} />}
+      {!!costWarning && (
+        <Notice
+          accent="amber"
+          message={costWarning}
+          action={
+            plan.ingredients.incomplete
+              ? { label: 'Complete costs', onPress: openCostGaps }
+              : undefined
+          }
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,3 @@
+import { CostGapsScreen } from './CostGapsScreen';
+
+export const costGapRoutes = { CostGaps: CostGapsScreen };
