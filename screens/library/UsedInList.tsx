@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import type { Ingredient } from '../../shared/bar/ingredients';
-import { usedIn, usedThroughPreps } from '../../shared/bar/usage';
+import { usedIn, findUsageThroughPreps } from '../../shared/bar/usage';
 import type { Library, Prep, Recipe } from '../../shared/records/types';
 import { Hairline } from '../../components/Card';
 import { RecipeRow } from '../../components/RecipeRow';
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 function usesOf(ingredient: Ingredient, library: Library): (Prep | Recipe)[] {
   const usages = [
     usedIn(ingredient, library),
-    usedThroughPreps(ingredient, library),
+    findUsageThroughPreps(ingredient, library),
   ];
   return [
     ...new Set(usages.flatMap(({ preps, recipes }) => [...preps, ...recipes])),

@@ -71,8 +71,11 @@ export function* compareVersions(
       context,
       `${source.id}/${serializeContent(source)}`,
     );
-    const earlierCopy = findRecord(context.library, id);
-    if (!earlierCopy || (earlierCopy.deleted && earlierCopy.teamId === null)) {
+    const existingCopy = findRecord(context.library, id);
+    if (
+      !existingCopy ||
+      (existingCopy.deleted && existingCopy.teamId === null)
+    ) {
       const name = appendNameSuffix(saved.name, ` (backup ${createdOn})`);
       comparison.versionCopies.push({ ...saved, id, name });
     }

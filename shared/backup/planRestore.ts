@@ -21,7 +21,7 @@ import type { Backup, BackupContext, RestorePlan } from './types';
 
 /** A viewer, or a member who has left, gets the prices only of what they contributed. */
 function redactTeamPrices(backup: Backup, context: BackupContext): Backup {
-  function keepsPrices({ id, teamId, ownerId }: BarRecord) {
+  function shouldKeepPrices({ id, teamId, ownerId }: BarRecord) {
     const { team, canSeeCosts } = getAccess(teamId, context.teams);
     const isOrWasMember = team !== null || isSameAccount(backup, context);
     return (
@@ -33,7 +33,7 @@ function redactTeamPrices(backup: Backup, context: BackupContext): Backup {
     );
   }
   const records = backup.records.map(record =>
-    keepsPrices(record) ? record : redactPrices(record),
+    shouldKeepPrices(record) ? record : redactPrices(record),
   );
   return { ...backup, records };
 }

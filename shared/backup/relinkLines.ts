@@ -54,27 +54,27 @@ export function createLineRelinker(
   }
 
   function wasLinked(
-    holder: Recipe | Prep,
+    parent: Recipe | Prep,
     line: Line,
     ingredient: Ingredient,
   ) {
-    const savedLine = savedLibrary[holder.entity]
-      .get(holder.id)
+    const savedLine = savedLibrary[parent.entity]
+      .get(parent.id)
       ?.lines.find(({ id }) => id === line.id);
     return (
       (!!savedLine && namesIngredient(savedLine, ingredient, library)) ||
       // A line that is newer than the backup was converted in the deletion's own commit.
-      getCellStamp(holder, getIngredientPath(line.id)) ===
+      getCellStamp(parent, getIngredientPath(line.id)) ===
         getCellStamp(ingredient, 'deleted')
     );
   }
 
-  function relinkLine(holder: Recipe | Prep, line: Line): Line {
+  function relinkLine(parent: Recipe | Prep, line: Line): Line {
     const ingredient =
       line.freeText &&
       getIngredientsNamed(line.freeText).find(
         candidate =>
-          wasLinked(holder, line, candidate) &&
+          wasLinked(parent, line, candidate) &&
           isUneditedFreeText(line, candidate, library),
       );
     return ingredient ? linkLine(line, ingredient) : line;

@@ -14,7 +14,7 @@ import {
   typedPrice,
 } from './changes';
 import { isAlcoholFree, recipeFigures } from './figures';
-import { usedIn, usedThroughPreps } from './usage';
+import { usedIn, findUsageThroughPreps } from './usage';
 
 const amaretto = product('Amaretto', { abv: '28', allergens: ['nuts'] });
 const twin = product('amaretto', { deleted: true, mergedInto: amaretto.id });
@@ -36,7 +36,7 @@ test('finds where a product is used, through merges and preps', () => {
     recipes: [sour],
     preps: [cream],
   });
-  expect(usedThroughPreps(amaretto, library)).toEqual({
+  expect(findUsageThroughPreps(amaretto, library)).toEqual({
     recipes: [flip],
     preps: [foam],
   });

@@ -50,16 +50,16 @@ export function deleteIngredient(
   library: Library,
 ): Edit[] {
   const { recipes, preps } = usedIn(ingredient, library);
-  const convert = (holder: Recipe | Prep) =>
-    change(holder, {
-      lines: blendOf(holder, library).map(part =>
+  const convert = (parent: Recipe | Prep) =>
+    change(parent, {
+      lines: blendOf(parent, library).map(part =>
         namesIngredient(part.line, ingredient, library)
           ? convertToFreeText(part, library)
           : part.line,
       ),
     });
   const holders = [...recipes, ...preps].filter(
-    holder => holder.id !== ingredient.id && canCascade(ingredient, holder),
+    parent => parent.id !== ingredient.id && canCascade(ingredient, parent),
   );
   return [...holders.map(convert), remove(ingredient)];
 }

@@ -33,12 +33,12 @@ export const usedIn = (ingredient: Ingredient, library: Library): Usage =>
 /** The ids of `preps` and of every live prep that contains one of them, at any depth. */
 function collectContainingPrepIds(preps: readonly Prep[], library: Library) {
   const getLiveHolders = (prep: Prep) =>
-    holdersIn(library.prep)(prep).filter(holder => !holder.deleted);
+    holdersIn(library.prep)(prep).filter(parent => !parent.deleted);
   return new Set(deepestFirst(preps, getLiveHolders).map(prep => prep.id));
 }
 
 /** The recipes and preps that get it by way of a prep, at any depth. */
-export function usedThroughPreps(
+export function findUsageThroughPreps(
   ingredient: Ingredient,
   library: Library,
 ): Usage {

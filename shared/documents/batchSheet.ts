@@ -95,7 +95,7 @@ function serviceSection(batch: Batch, context: PrintContext) {
       ]);
 }
 
-function methodSection(recipe: Recipe, batch: Batch) {
+function renderMethodSection(recipe: Recipe, batch: Batch) {
   const method = prose(recipe.method);
   const diluted = note(describeBatchWater(batch));
   return passage('Method', method && [method, diluted]);
@@ -116,7 +116,7 @@ export function batchPage(recipe: Recipe, batch: Batch, context: PrintContext) {
     section('Batch', batchTable(batch, context)),
     withCosts && costNotes(batch.cost),
     serviceSection(batch, context),
-    methodSection(recipe, batch),
+    renderMethodSection(recipe, batch),
     allergenSection(allergensIn(recipe.lines, costing.library)),
     blanks('Batched by', 'Batched on', 'Use by'),
   ];

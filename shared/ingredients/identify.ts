@@ -98,7 +98,7 @@ const extendsTerm = (longer: Term, shorter: Term) =>
   shorter.tokens.every(token => longer.tokens.includes(token));
 
 /** "Jameson" narrows "whiskey". */
-const narrowsKind = (specific: Term, general: Term) =>
+const isSubtype = (specific: Term, general: Term) =>
   specific.ingredient !== general.ingredient &&
   specific.ingredient.kind === general.ingredient.name;
 
@@ -116,7 +116,7 @@ export function identifyIngredient(text: string): GenericIngredient | null {
     term => !terms.some(other => extendsTerm(other, term)),
   );
   const [bestTerm] = longestTerms
-    .filter(term => !longestTerms.some(other => narrowsKind(other, term)))
+    .filter(term => !longestTerms.some(other => isSubtype(other, term)))
     .sort(
       (a, b) => b.priority - a.priority || b.tokens.length - a.tokens.length,
     );

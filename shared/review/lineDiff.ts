@@ -28,7 +28,10 @@ export interface DiffRow {
 const UNIT_CONVERSION_TOLERANCE = 0.02;
 
 /** "Tequila" generalises "Tequila blanco". */
-const generalises = (general: IngredientProfile, other: IngredientProfile) =>
+const isGeneralisation = (
+  general: IngredientProfile,
+  other: IngredientProfile,
+) =>
   !!general.generic &&
   general.generic.name === other.generic?.kind &&
   includesAll(other.tokens, general.tokens);
@@ -39,7 +42,8 @@ const PAIRING_RULES: ((a: DiffLine, b: DiffLine) => boolean)[] = [
   (a, b) => !!a.recordId && a.recordId === b.recordId,
   (a, b) => !!a.profile.generic && a.profile.generic === b.profile.generic,
   (a, b) =>
-    generalises(a.profile, b.profile) || generalises(b.profile, a.profile),
+    isGeneralisation(a.profile, b.profile) ||
+    isGeneralisation(b.profile, a.profile),
 ];
 
 const getRelativeDifference = (a: Decimal, b: Decimal) =>

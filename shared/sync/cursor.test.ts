@@ -8,7 +8,7 @@ import {
 } from './cursor';
 
 const COUNTERS = new Map([['space', 100]]);
-const parse = text => parseCursor(text, 'epoch', COUNTERS);
+const parseTestCursor = text => parseCursor(text, 'epoch', COUNTERS);
 
 test('the position is the end of the contiguous prefix, whatever order ranges arrive in', () => {
   const range = fc.tuple(fc.nat(20), fc.nat(5));
@@ -20,7 +20,7 @@ test('the position is the end of the contiguous prefix, whatever order ranges ar
           start,
           end: start + length,
         }))
-        .reduce(addRange, parse(''));
+        .reduce(addRange, parseTestCursor(''));
       const isHeld = sequence =>
         ranges.some(
           ([start, length]) => start < sequence && sequence <= start + length,
@@ -29,9 +29,9 @@ test('the position is the end of the contiguous prefix, whatever order ranges ar
       while (isHeld(expected + 1)) {
         expected++;
       }
-      expect(getPosition(parse(serializeCursor(cursor)), 'space')).toBe(
-        expected,
-      );
+      expect(
+        getPosition(parseTestCursor(serializeCursor(cursor)), 'space'),
+      ).toBe(expected);
     }),
   );
 });
@@ -39,16 +39,16 @@ test('the position is the end of the contiguous prefix, whatever order ranges ar
 test('the cursors of concurrent pushes add up', () => {
   const afterFirst = replaceCursor('epoch', 'epoch', 'epoch~space.10.20');
   const afterSecond = replaceCursor(afterFirst, 'epoch', 'epoch~space.0.10');
-  expect(getPosition(parse(afterSecond), 'space')).toBe(20);
+  expect(getPosition(parseTestCursor(afterSecond), 'space')).toBe(20);
 });
 
 test('a space outside the counters is ignored', () => {
-  expect(parse('epoch~other.0.500').ranges).toEqual([]);
+  expect(parseTestCursor('epoch~other.0.500').ranges).toEqual([]);
 });
 
 test.each(['older~space.0.1', 'epoch~space.0.101'])(
   '%s signals a restored database',
   text => {
-    expect(parse(text)).toBeNull();
+    expect(parseTestCursor(text)).toBeNull();
   },
 );

@@ -34,7 +34,7 @@ function isNameOnly(line?: SourceLine) {
 }
 
 /** In alternating amounts and names, the amounts come first if a name follows the last one. */
-function precedesItsName(lines: SourceLine[], amountIndex: number) {
+function isAmountBeforeName(lines: SourceLine[], amountIndex: number) {
   const isSpaced = lines[amountIndex]?.startsParagraph;
   const isNameAt = (index: number) =>
     isNameOnly(lines[index]) && (isSpaced || !lines[index]?.startsParagraph);
@@ -71,7 +71,7 @@ function joinAmountsToNames(lines: SourceLine[]) {
       return;
     }
     if (!isAmountOnly(lines[index - 2])) {
-      isAmountFirst = precedesItsName(lines, index);
+      isAmountFirst = isAmountBeforeName(lines, index);
     }
     if (isNameOnly(lines[isAmountFirst ? index + 1 : index - 1])) {
       joinIndexes.add(isAmountFirst ? index + 1 : index);
@@ -81,7 +81,7 @@ function joinAmountsToNames(lines: SourceLine[]) {
 }
 
 /** A unit below its number, or a number below "Serves". */
-function continuesPrevious({ text }: SourceLine, previousText = '') {
+function isContinuationLine({ text }: SourceLine, previousText = '') {
   return (
     (UNIT_ONLY.test(text) && /\d$/.test(stripMarkup(previousText))) ||
     (/^\d{1,3}$/.test(text) &&
@@ -105,7 +105,7 @@ export function splitLines(text: string): SourceLine[] {
   });
   return joinAmountsToNames(
     joinLines(lines, ' ', (line, index) =>
-      continuesPrevious(line, lines[index - 1]?.text),
+      isContinuationLine(line, lines[index - 1]?.text),
     ),
   );
 }
