@@ -21,7 +21,7 @@ import { TeamShareSheet } from './teams/TeamShareSheet';
 interface Props {
   visible: boolean;
   /** Recipes that are already in, and so aren't offered. */
-  takenIds: readonly string[];
+  excludedIds: readonly string[];
   /** The target list's team. Recipes from outside it are shared before `onAdd` runs. */
   teamId?: string | null;
   /** Gets the ids in the order that they were ticked. False keeps the sheet open. */
@@ -34,15 +34,15 @@ interface ChoicesProps extends Pick<Props, 'takenIds'> {
   onChange(picked: string[]): void;
 }
 
-function Choices({ takenIds, picked, onChange }: ChoicesProps) {
+function Choices({ excludedIds, picked, onChange }: ChoicesProps) {
   const library = useLibrary();
   const hasRecipes = useRecords('recipe').length > 0;
   const [query, setQuery] = useState('');
   const results = useResultList<Recipe>(query);
   const recipes = useMemo(() => {
-    const taken = new Set(takenIds);
+    const taken = new Set(excludedIds);
     return searchRecipes(library, { query }).filter(({ id }) => !taken.has(id));
-  }, [library, query, takenIds]);
+  }, [library, query, excludedIds]);
   const whyNone = hasRecipes
     ? 'Every recipe that you have is already in.'
     : 'Write a recipe on the Recipes tab, then add it here.';
@@ -93,7 +93,7 @@ function Choices({ takenIds, picked, onChange }: ChoicesProps) {
 
 export function DrinkPicker({
   visible,
-  takenIds,
+  excludedIds,
   teamId,
   onAdd,
   onClose,
@@ -130,7 +130,7 @@ export function DrinkPicker({
         />
       }
     >
-      <Choices takenIds={takenIds} picked={picked} onChange={setPicked} />
+      <Choices excludedIds={excludedIds} picked={picked} onChange={setPicked} />
       {team && isSharing && (
         <TeamShareSheet
           team={team}

@@ -15,7 +15,7 @@ export function useRecipeBook() {
     const canSeeCosts = book.recipes.some(
       recipe => getAccess(recipe.teamId, teams).canSeeCosts,
     );
-    const print = (withCosts: boolean) =>
+    const exportBook = (withCosts: boolean) =>
       exportPdf(context =>
         recipeBook(book, { ...context, withCosts }, { teams, currency }),
       );
@@ -24,19 +24,19 @@ export function useRecipeBook() {
         label: 'Export recipe book',
         detail: 'A PDF of the specs and their preps, with no costs',
         icon: BookOpen,
-        onPress: () => print(false),
+        onPress: () => exportBook(false),
       },
       canSeeCosts && {
         label: 'Export with costs',
         detail: 'Adds what each drink and prep costs to make',
         icon: Coins,
-        onPress: () => print(true),
+        onPress: () => exportBook(true),
       },
     ];
   }
 
-  const offerBook = (book: Book, currency?: string) =>
+  const showBookMenu = (book: Book, currency?: string) =>
     showMenu('Recipe book', getBookOptions(book, currency));
 
-  return { getBookOptions, offerBook, exporting };
+  return { getBookOptions, showBookMenu, exporting };
 }

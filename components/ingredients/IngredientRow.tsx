@@ -18,7 +18,7 @@ import { QuantityField } from '../QuantityField';
 import { Text } from '../Text';
 import type { HasLineValues, LineValues } from './lineValues';
 
-interface Place {
+interface LineProps {
   index: number;
   line: LineValues['line'];
 }
@@ -30,7 +30,7 @@ interface FlagProps {
   onNoAlcohol(): void;
 }
 
-interface Props extends Place, FlagProps {
+interface Props extends LineProps, FlagProps {
   onPressName(): void;
 }
 
@@ -75,7 +75,7 @@ export function IngredientRow({
 }
 
 /** Until its amount can be read, a line is worked out for one of its unit, which shows its strength and flags. */
-function useLineFigures({ index, line }: Place) {
+function useLineFigures({ index, line }: LineProps) {
   const { quantity } = useFormFields();
   const { control } = useFormContext<HasLineValues>();
   const typed = useWatch({ control, name: `lines.${index}.quantity` });
@@ -90,9 +90,9 @@ function useLineFigures({ index, line }: Place) {
   return { figures, measured: !!read };
 }
 
-function LineFacts(place: Place) {
+function LineFacts(lineProps: LineProps) {
   const format = useFormat();
-  const { figures, measured } = useLineFigures(place);
+  const { figures, measured } = useLineFigures(lineProps);
   const { canSeeCosts } = useAccess(useEditedTeamId());
   if (!figures) {
     return null;
@@ -103,7 +103,7 @@ function LineFacts(place: Place) {
   const facts = dotted(
     strength.abv && (soft ? 'No alcohol' : format.abv(strength)),
     canSeeCosts && costed && format.cost(cost),
-    !!place.line.atService && 'At service',
+    !!lineProps.line.atService && 'At service',
   );
   return facts ? <Text variant="caption">{facts}</Text> : null;
 }
@@ -112,13 +112,13 @@ function LineProblems({
   hideFreeTextFlag,
   onFlag,
   onNoAlcohol,
-  ...place
-}: Place & FlagProps) {
-  const { index, line } = place;
+  ...lineProps
+}: LineProps & FlagProps) {
+  const { index, line } = lineProps;
   const { errors } = useFormState<HasLineValues>({
     name: `lines.${index}.quantity.amount`,
   });
-  const { figures } = useLineFigures(place);
+  const { figures } = useLineFigures(lineProps);
   const { canEdit } = useAccess(useEditedTeamId());
   const isHidden = (flag: Flag) =>
     hideFreeTextFlag && flag.kind === 'freeText' && !flag.inPrep;

@@ -29,7 +29,7 @@ export function MoreButton({ spec, onDelete }: Props) {
     }
   }
 
-  const choose = () =>
+  const showActions = () =>
     showMenu(spec.name, [
       {
         label: 'Duplicate',
@@ -44,5 +44,5 @@ export function MoreButton({ spec, onDelete }: Props) {
         onPress: onDelete,
       },
     ]);
-  return <IconButton icon={Ellipsis} label="More" onPress={choose} />;
+  return <IconButton icon={Ellipsis} label="More" onPress={showActions} />;
 }

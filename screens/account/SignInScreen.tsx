@@ -30,7 +30,7 @@ export function SignInScreen({ navigation, route }: RouteProps<'SignIn'>) {
     },
     ({ server, ...credentials }) => enter('login', server, credentials),
   );
-  const continueTo = (routeName: 'Register' | 'ResetPassword') => {
+  const navigateWithEmail = (routeName: 'Register' | 'ResetPassword') => {
     const { email, server } = form.getValues();
     navigation.navigate(routeName, { email, server });
   };
@@ -70,14 +70,14 @@ export function SignInScreen({ navigation, route }: RouteProps<'SignIn'>) {
           look="quiet"
           label="Forgot your password?"
           className="-mr-4 self-end"
-          onPress={() => continueTo('ResetPassword')}
+          onPress={() => navigateWithEmail('ResetPassword')}
         />
       </View>
       <ServerField control={control} name="server" />
       <Button
         look="secondary"
         label="Create an account"
-        onPress={() => continueTo('Register')}
+        onPress={() => navigateWithEmail('Register')}
       />
     </FormScreen>
   );

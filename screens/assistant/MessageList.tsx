@@ -39,11 +39,11 @@ export const MessageList = memo(
     /** Keeps the lowest visible line in view when the keyboard or the input takes more height. */
     function handleViewportLayout({ nativeEvent }: LayoutChangeEvent) {
       const list = listRef.current;
-      const lostHeight = viewportHeight.current - nativeEvent.layout.height;
+      const heightDecrease = viewportHeight.current - nativeEvent.layout.height;
       viewportHeight.current = nativeEvent.layout.height;
-      if (list && lostHeight > 0) {
+      if (list && heightDecrease > 0) {
         list.scrollToOffset({
-          offset: list.getAbsoluteLastScrollOffset() + lostHeight,
+          offset: list.getAbsoluteLastScrollOffset() + heightDecrease,
           animated: false,
         });
       }

@@ -36,11 +36,11 @@ export function useRestore() {
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  async function runStep(work: () => Promise<void>) {
+  async function runStep(task: () => Promise<void>) {
     setErrorMessage(undefined);
     setIsBusy(true);
     try {
-      await work();
+      await task();
     } catch (error) {
       setErrorMessage(messageOf(error));
     } finally {

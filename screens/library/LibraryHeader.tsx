@@ -21,7 +21,7 @@ import { NewListSheet } from '../lists/NewListSheet';
 export const LibraryHeader = memo(({ title }: { title: string }) => {
   const { navigate } = useNavigation();
   const [listForm, startList] = useNewList();
-  const offerAdditions = () =>
+  const showAddMenu = () =>
     showMenu('Add', [
       {
         label: 'New recipe',
@@ -85,7 +85,7 @@ export const LibraryHeader = memo(({ title }: { title: string }) => {
         icon={Plus}
         label="Add"
         look="primary"
-        onPress={offerAdditions}
+        onPress={showAddMenu}
       />
       <NewListSheet {...listForm} />
     </View>

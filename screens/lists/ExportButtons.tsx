@@ -19,9 +19,9 @@ interface BookProps {
 }
 
 export function RecipeBookButton({ list, drinks }: BookProps) {
-  const { offerBook, exporting } = useRecipeBook();
+  const { showBookMenu, exporting } = useRecipeBook();
   const offer = () =>
-    offerBook(
+    showBookMenu(
       { title: list.name, recipes: drinks.map(drink => drink.recipe) },
       list.kind === 'menu' ? list.currency : undefined,
     );

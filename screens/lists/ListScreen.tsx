@@ -38,7 +38,7 @@ function MoreActions({ list, onAdd }: { list: DrinkList; onAdd(): void }) {
   const deleteRecord = useDelete();
   const { canEdit } = useAccess(list.teamId);
   const otherKind = list.kind === 'menu' ? 'list' : 'menu';
-  const offer = () =>
+  const showActions = () =>
     showMenu(list.name, [
       canEdit && { label: 'Add drinks', icon: Plus, onPress: onAdd },
       list.kind === 'menu' && {
@@ -63,7 +63,7 @@ function MoreActions({ list, onAdd }: { list: DrinkList; onAdd(): void }) {
         onPress: () => deleteRecord(list, goBack),
       },
     ]);
-  return <IconButton icon={Ellipsis} label="More" onPress={offer} />;
+  return <IconButton icon={Ellipsis} label="More" onPress={showActions} />;
 }
 
 function OpenList({ list }: { list: DrinkList }) {
@@ -149,7 +149,7 @@ function OpenList({ list }: { list: DrinkList }) {
       <DrinkPicker
         visible={canEdit && sheet === 'drinks'}
         teamId={list.teamId}
-        takenIds={list.entries.map(entry => entry.id)}
+        excludedIds={list.entries.map(entry => entry.id)}
         onAdd={recipeIds => commit([addDrinks(list, recipeIds)])}
         onClose={close}
       />

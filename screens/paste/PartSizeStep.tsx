@@ -53,11 +53,13 @@ export function PartSizeStep({ recipe, header, onSubmit }: Props) {
   const { quantity } = useFormFields();
   const partLines = listPartLines(recipe);
   const isUnitless = partLines.every(line => line.unitlessAmount);
-  const usualPart = format.unit === 'oz' ? ONE_OUNCE : THIRTY_ML;
+  const defaultPartSize = format.unit === 'oz' ? ONE_OUNCE : THIRTY_ML;
   const form = useForm({
     resolver: zodResolver(z.object({ partSize: quantity })),
     defaultValues: {
-      partSize: isUnitless ? { ...usualPart, amount: '1' } : usualPart,
+      partSize: isUnitless
+        ? { ...defaultPartSize, amount: '1' }
+        : defaultPartSize,
     },
   });
   const typedSize = useWatch({ control: form.control, name: 'partSize' });

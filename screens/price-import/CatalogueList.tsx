@@ -21,7 +21,7 @@ import { CatalogueRow } from './CatalogueRow';
 
 interface Props {
   catalogue: Catalogue;
-  shownItems: readonly CatalogueItem[];
+  visibleItems: readonly CatalogueItem[];
   selection: Selection;
   onChange: Dispatch<SetStateAction<Selection>>;
 }
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
 
 export const CatalogueList = memo(function ShownItems({
   catalogue,
-  shownItems,
+  visibleItems,
   selection,
   onChange,
 }: Props) {
@@ -41,35 +41,36 @@ export const CatalogueList = memo(function ShownItems({
     (item: CatalogueItem) => onChange(current => toggleItem(current, item)),
     [onChange],
   );
-  const scope = shownItems.length === catalogue.items.length ? 'all' : 'shown';
+  const scope =
+    visibleItems.length === catalogue.items.length ? 'all' : 'shown';
   const isEmptyList = catalogue.items.length === 0;
 
   return (
     <>
       <View className="min-h-11 flex-row items-center border-b border-rim pl-4">
         <Text variant="caption" aria-live="polite" className="flex-1">
-          {format.count(shownItems.length, 'row')}
+          {format.count(visibleItems.length, 'row')}
         </Text>
-        {shownItems.some(item => isSelected(selection, item)) && (
+        {visibleItems.some(item => isSelected(selection, item)) && (
           <Button
             compact
             look="quiet"
             label={`Untick ${scope}`}
-            onPress={() => onChange(deselectItems(selection, shownItems))}
+            onPress={() => onChange(deselectItems(selection, visibleItems))}
           />
         )}
-        {shownItems.some(item => isBulkSelectable(selection, item)) && (
+        {visibleItems.some(item => isBulkSelectable(selection, item)) && (
           <Button
             compact
             look="quiet"
             label={`Tick ${scope}`}
-            onPress={() => onChange(selectItems(selection, shownItems))}
+            onPress={() => onChange(selectItems(selection, visibleItems))}
           />
         )}
       </View>
       <FlashList
-        {...useResultList<CatalogueItem>(shownItems)}
-        data={shownItems}
+        {...useResultList<CatalogueItem>(visibleItems)}
+        data={visibleItems}
         keyExtractor={item => item.id}
         ItemSeparatorComponent={Hairline}
         contentContainerStyle={styles.list}

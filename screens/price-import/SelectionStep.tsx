@@ -57,7 +57,7 @@ export function SelectionStep({
   const [filter, setFilter] = useState(filters[0]);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const shownItems = useMemo(
+  const visibleItems = useMemo(
     () => searchByName(filter.items, deferredQuery),
     [filter, deferredQuery],
   );
@@ -147,7 +147,7 @@ export function SelectionStep({
       </View>
       <CatalogueList
         catalogue={catalogue}
-        shownItems={shownItems}
+        visibleItems={visibleItems}
         selection={selection}
         onChange={setSelection}
       />

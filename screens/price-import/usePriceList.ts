@@ -93,9 +93,9 @@ export function usePriceList() {
       }
       const opened = openSheet(title, sheets, sheets[0]);
       const seenIds = findLayout(opened.table)?.questionIds;
-      const isFamiliar =
+      const isKnownLayout =
         seenIds && getQuestionIds(opened).every(id => seenIds.includes(id));
-      if (isFamiliar && sheets.length === 1) {
+      if (isKnownLayout && sheets.length === 1) {
         await acceptColumns(opened);
       }
     } catch (error) {

@@ -10,7 +10,7 @@ import { useRecipeBook } from '../../hooks/useRecipeBook';
 export function LibraryBook() {
   const format = useFormat();
   const recipes = useRecords('recipe');
-  const { offerBook, exporting } = useRecipeBook();
+  const { showBookMenu, exporting } = useRecipeBook();
   return (
     <Section title="Export">
       <Card>
@@ -20,7 +20,7 @@ export function LibraryBook() {
           look="secondary"
           busy={exporting}
           disabled={recipes.length === 0}
-          onPress={() => offerBook({ title: 'House specs', recipes })}
+          onPress={() => showBookMenu({ title: 'House specs', recipes })}
         />
         <Text variant="caption">
           {recipes.length > 0

@@ -86,7 +86,7 @@ export function MixFields() {
       )}
       <DrinkPicker
         visible={picking}
-        takenIds={rows.map(row => row.recipeId)}
+        excludedIds={rows.map(row => row.recipeId)}
         onAdd={add}
         onClose={() => setPicking(false)}
       />

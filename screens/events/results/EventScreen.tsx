@@ -29,7 +29,7 @@ function MoreButton({ event }: { event: BarEvent }) {
   const library = useLibrary();
   const commit = useCommit();
   const deleteRecord = useDelete();
-  const offer = () =>
+  const showActions = () =>
     showMenu(event.name, [
       {
         label: 'Duplicate',
@@ -47,7 +47,7 @@ function MoreButton({ event }: { event: BarEvent }) {
         onPress: () => deleteRecord(event, goBack),
       },
     ]);
-  return <IconButton icon={Ellipsis} label="More" onPress={offer} />;
+  return <IconButton icon={Ellipsis} label="More" onPress={showActions} />;
 }
 
 function OpenEvent({ event }: { event: BarEvent }) {
