@@ -13,7 +13,7 @@ describe.each(SERVERS)('teams on %s', (_name, start) => {
   });
   afterAll(() => server.close());
 
-  const pull = async (user, since = '') =>
+  const pullRecords = async (user, since = '') =>
     (await user.request('GET', `/sync?${new URLSearchParams({ since })}`)).body;
   const setRole = (caller, member, role) =>
     caller.request('PATCH', `/memberships/${member.membershipId}`, { role });
@@ -31,14 +31,14 @@ describe.each(SERVERS)('teams on %s', (_name, start) => {
     ['editor', '28'],
     ['viewer', null],
   ])('the %s pulls the team, with the price %s', async (role, price) => {
-    expect(await pull(fixture[role])).toMatchObject({
+    expect(await pullRecords(fixture[role])).toMatchObject({
       teams: [{ id: fixture.team.id, name: 'Main bar', role }],
       records: [{ name: 'Gin', price }, { name: 'Martini' }],
     });
   });
 
   test('a stranger pulls nothing', async () => {
-    expect(await pull(fixture.nonMember)).toMatchObject({
+    expect(await pullRecords(fixture.nonMember)).toMatchObject({
       teams: [],
       records: [],
     });
@@ -81,14 +81,16 @@ describe.each(SERVERS)('teams on %s', (_name, start) => {
   });
 
   test('a promoted viewer pulls the records again, with prices', async () => {
-    const { cursor } = await pull(fixture.viewer);
+    const { cursor } = await pullRecords(fixture.viewer);
     await setRole(fixture.owner, fixture.viewer, 'editor');
-    expect((await pull(fixture.viewer, cursor)).records[0].price).toBe('28');
+    expect((await pullRecords(fixture.viewer, cursor)).records[0].price).toBe(
+      '28',
+    );
   });
 
   test('handing the team over makes the previous owner an editor', async () => {
     await setRole(fixture.owner, fixture.editor, 'owner');
-    expect((await pull(fixture.owner)).teams[0].role).toBe('editor');
-    expect((await pull(fixture.editor)).teams[0].role).toBe('owner');
+    expect((await pullRecords(fixture.owner)).teams[0].role).toBe('editor');
+    expect((await pullRecords(fixture.editor)).teams[0].role).toBe('owner');
   });
 });

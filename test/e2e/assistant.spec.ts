@@ -14,14 +14,14 @@ import { shown, submitSignIn, test } from './support/account';
 const CHAT_URL = apiUrl + PATHS.chat;
 const PREP_REQUEST = 'Create a house prep: Ginger syrup';
 
-const messageBox = (page: Page) => textbox(page, 'Message');
-const replyReminder = (page: Page) =>
+const getMessageBox = (page: Page) => textbox(page, 'Message');
+const getReplyReminder = (page: Page) =>
   shown(page, /^Nothing is saved until you apply it/);
 const isChatPost = (request: Request) =>
   request.method() === 'POST' && request.url() === CHAT_URL;
 
 async function sendMessage(page: Page, text: string) {
-  await messageBox(page).fill(text);
+  await getMessageBox(page).fill(text);
   await button(page, 'Send').click();
 }
 
@@ -39,7 +39,7 @@ test('with 0 credits a message is blocked and nothing is sent @check-6', async (
   await expect(page.getByRole('alert')).toContainText(
     'Not enough credits. Confirm your email to get 20 credits.',
   );
-  await expect(messageBox(page)).toHaveValue(PREP_REQUEST);
+  await expect(getMessageBox(page)).toHaveValue(PREP_REQUEST);
   expect(requests.filter(isChatPost)).toEqual([]);
 });
 
@@ -54,10 +54,10 @@ test('signing in returns to the assistant, where a quick action costs one credit
   await button(page, 'Prep').click();
   await textbox(page, 'Prep').fill('Ginger syrup');
   await button(page, 'Write message').click();
-  await expect(messageBox(page)).toHaveValue(PREP_REQUEST);
+  await expect(getMessageBox(page)).toHaveValue(PREP_REQUEST);
   await button(page, 'Send').click();
 
-  await expect(replyReminder(page)).toBeVisible();
+  await expect(getReplyReminder(page)).toBeVisible();
   await button(page, '19 credits').click();
   await expect(shown(page, '−1')).toBeVisible();
 });
@@ -68,14 +68,14 @@ test('offline, the input is disabled and the last messages stay readable', async
   const page = await phoneOf(await registerUser());
   await button(page, 'Assistant').click();
   await sendMessage(page, PREP_REQUEST);
-  await expect(replyReminder(page)).toBeVisible();
+  await expect(getReplyReminder(page)).toBeVisible();
 
   await restart(page);
   await page.context().setOffline(true);
   await button(page, 'Assistant').click();
 
   await expect(shown(page, 'Assistant needs internet')).toBeVisible();
-  await expect(messageBox(page)).not.toBeEditable();
+  await expect(getMessageBox(page)).not.toBeEditable();
   await expect(shown(page, PREP_REQUEST)).toBeVisible();
 });
 
@@ -88,11 +88,11 @@ test('cancelling restores the text and costs nothing', async ({ phoneOf }) => {
 
   await button(page, 'Cancel').click();
 
-  await expect(messageBox(page)).toHaveValue('Plan an event #stall');
+  await expect(getMessageBox(page)).toHaveValue('Plan an event #stall');
   await restart(page);
   await button(page, 'Assistant').click();
   await expect(button(page, '20 credits')).toBeVisible();
-  await expect(messageBox(page)).toHaveValue('Plan an event #stall');
+  await expect(getMessageBox(page)).toHaveValue('Plan an event #stall');
 });
 
 test('a retry after a lost reply is charged once', async ({ phoneOf }) => {
@@ -116,8 +116,8 @@ test('a retry after a lost reply is charged once', async ({ phoneOf }) => {
   await button(page, 'Try again').click();
 
   expect(await (await retryResponse).json()).toMatchObject({ balance: 19 });
-  await expect(messageBox(page)).toBeEditable();
-  await expect(replyReminder(page)).toHaveCount(1);
-  await expect(messageBox(page)).toHaveValue('');
+  await expect(getMessageBox(page)).toBeEditable();
+  await expect(getReplyReminder(page)).toHaveCount(1);
+  await expect(getMessageBox(page)).toHaveValue('');
   await expect(button(page, '19 credits')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import type { ChangeResult } from '../../shared/sync/wire';
 import { memoryAccounts } from './accounts';
 import { memoryRecords } from './records';
 import { Refusal } from './refusal';
-import { memoryRoutes, type Reply, routeOf } from './routes';
+import { createMemoryRoutes, type Reply, routeOf } from './routes';
 import { createMemoryTeams } from './teams';
 
 /** A status to answer with, or a connection that drops before or after the work is done. */
@@ -29,7 +29,7 @@ export async function startMemoryApi() {
   const accounts = memoryAccounts();
   const teams = createMemoryTeams();
   const records = memoryRecords(verdicts, teams);
-  const answer = memoryRoutes(accounts, records, teams);
+  const handleRequest = createMemoryRoutes(accounts, records, teams);
   const handled: string[] = [];
 
   const server = createServer(async (request, response) => {
@@ -42,7 +42,7 @@ export async function startMemoryApi() {
     const [status, body] =
       typeof fault === 'number'
         ? asReply(new Refusal(fault, 'The server was set to fail.'))
-        : await answer(request).catch(asReply);
+        : await handleRequest(request).catch(asReply);
     const text = JSON.stringify(body);
     handled.push(route);
     await (typeof delay === 'number' ? sleep(delay) : delay);

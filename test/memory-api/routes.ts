@@ -27,7 +27,7 @@ export const routeOf = (request: IncomingMessage) =>
   `${request.method} ${addressOf(request).pathname}`;
 
 /** Gives what answers a request as a healthy server would. */
-export function memoryRoutes(
+export function createMemoryRoutes(
   { caller, ...accounts }: ReturnType<typeof memoryAccounts>,
   records: MemoryRecords,
   teams: MemoryTeams,
