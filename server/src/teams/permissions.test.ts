@@ -6,7 +6,7 @@ import { createTestTeam, createTestUser } from '../../../test/support/testTeam';
 const PURCHASE_PRICE = '31.4159';
 const CALLERS = [
   'signedOut',
-  'stranger',
+  'nonMember',
   'removed',
   'viewer',
   'editor',
