@@ -2,12 +2,12 @@ import Coins from 'lucide-react-native/icons/coins';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useCredits } from '../../hooks/useCredits';
 import { useOnline } from '../../hooks/useOnline';
 import type { RouteProps } from '../../navigation/types';
-import { QueryFallback } from '../teams/QueryFallback';
 import { CreditDetails } from './CreditDetails';
 
 export function CreditsScreen({ navigation }: RouteProps<'Credits'>) {

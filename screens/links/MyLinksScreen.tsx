@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Hairline } from '../../components/Card';
 import { LinkCode } from '../../components/links/LinkCode';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../hooks/useAccount';
@@ -15,7 +16,6 @@ import { useOnline } from '../../hooks/useOnline';
 import { useShareLinks } from '../../hooks/useShareLinks';
 import { useSheetResult } from '../../hooks/useSheetResult';
 import type { ShareLink } from '../../shared/api/shares';
-import { QueryFallback } from '../teams/QueryFallback';
 import { formatLinkExpiry } from './formatLinkExpiry';
 import { MyLinkRow } from './MyLinkRow';
 

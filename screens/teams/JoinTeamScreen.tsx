@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ServerGate } from '../../components/links/ServerGate';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useOnline } from '../../hooks/useOnline';
@@ -17,7 +18,6 @@ import { failedWith, NOT_FOUND } from '../../services/api';
 import { messageOf } from '../../shared/api/failure';
 import { INVITE_UNAVAILABLE_MESSAGE } from '../../shared/api/teams';
 import { getServerHost } from '../../shared/parsing/links';
-import { QueryFallback } from './QueryFallback';
 import { ROLE_LABELS } from './roleLabels';
 
 type InviteLink = RootRoutes['JoinTeam'];

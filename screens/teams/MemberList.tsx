@@ -5,13 +5,13 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { StyleSheet, View } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Hairline, RowCard } from '../../components/Card';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import type { Invite, Team, TeamDetails } from '../../shared/api/teams';
 import { useIsConnected } from './ConnectionNotice';
 import { formatExpiry } from './formatExpiry';
 import { MemberRow } from './MemberRow';
-import { QueryFallback } from './QueryFallback';
 import { ROLE_LABELS } from './roleLabels';
 import { useMemberMenu } from './useMemberMenu';
 

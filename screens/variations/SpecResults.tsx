@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { ActivityIndicator } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
-import { Button } from '../../components/Button';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../hooks/useOnline';
 import { useResultList } from '../../hooks/useResultList';
@@ -12,7 +10,6 @@ import type {
   PublishedSpec,
   VariationsQuery,
 } from '../../shared/api/variations';
-import { usePalette } from '../../theme/usePalette';
 import { SpecCard } from './SpecCard';
 import { usePublishedSpecs } from './usePublishedSpecs';
 
@@ -23,14 +20,9 @@ interface Props {
 }
 
 export function SpecResults({ query, recipeId, emptyMessage }: Props) {
-  const palette = usePalette();
   const isOnline = useOnline();
-  const {
-    data: specs,
-    error,
-    isPlaceholderData,
-    refetch,
-  } = usePublishedSpecs(query);
+  const specsQuery = usePublishedSpecs(query);
+  const { data: specs, isPlaceholderData } = specsQuery;
   const listProps = useResultList<PublishedSpec>(specs);
 
   if (!isOnline && (!specs || isPlaceholderData)) {
@@ -43,21 +35,7 @@ export function SpecResults({ query, recipeId, emptyMessage }: Props) {
     );
   }
   if (!specs) {
-    return error ? (
-      <BlankSlate
-        icon={TriangleAlert}
-        title="Couldn’t load published specs"
-        message={error.message}
-      >
-        <Button label="Try again" onPress={refetch} />
-      </BlankSlate>
-    ) : (
-      <ActivityIndicator
-        aria-label="Loading published specs"
-        color={palette.bitters}
-        className="py-12"
-      />
-    );
+    return <QueryFallback query={specsQuery} subject="published specs" />;
   }
   return (
     <FlashList

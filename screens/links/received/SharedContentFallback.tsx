@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { BlankSlate } from '../../../components/BlankSlate';
 import { Button } from '../../../components/Button';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { QueryFallback } from '../../../components/QueryFallback';
 import { useOnline } from '../../../hooks/useOnline';
 import { SHARE_UNAVAILABLE_MESSAGE } from '../../../shared/api/shares';
-import { QueryFallback } from '../../teams/QueryFallback';
 
 /** The unavailable, offline, loading or error state of `useSharedContent`. */
 export function SharedContentFallback({ query }: { query: UseQueryResult }) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { LinkCode } from '../../../components/links/LinkCode';
+import { QueryFallback } from '../../../components/QueryFallback';
 import { useAccount } from '../../../hooks/useAccount';
 import { useOnline } from '../../../hooks/useOnline';
 import {
@@ -10,7 +11,6 @@ import {
 } from '../../../hooks/useShareLinks';
 import type { ShareLink } from '../../../shared/api/shares';
 import type { DrinkList, Recipe } from '../../../shared/records/types';
-import { QueryFallback } from '../../teams/QueryFallback';
 import { formatLinkExpiry } from '../formatLinkExpiry';
 import { CreateLinkForm } from './CreateLinkForm';
 

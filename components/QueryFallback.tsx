@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ActivityIndicator } from 'react-native';
-import { BlankSlate } from '../../components/BlankSlate';
-import { Button } from '../../components/Button';
-import { messageOf } from '../../shared/api/failure';
-import { usePalette } from '../../theme/usePalette';
+import { messageOf } from '../shared/api/failure';
+import { usePalette } from '../theme/usePalette';
+import { BlankSlate } from './BlankSlate';
+import { Button } from './Button';
 
 interface Props {
   query: UseQueryResult;
