@@ -4,16 +4,12 @@ import type {
 } from '../../../shared/assistant/proposedRecipe';
 import { decimal, round } from '../../../shared/bar/decimal';
 import { USUAL_TARGET_PCT } from '../../../shared/bar/listEdits';
+import { capitalizeText } from '../../../shared/bar/text';
 import { identifyIngredient } from '../../../shared/ingredients/identify';
 import type { LineUnit } from '../../../shared/records/enums';
 import { findRecords, requireRecord } from './lookup';
 import { callTool, type Prompt, proposeAction, type Script } from './script';
-import {
-  capitalizeText,
-  findVolumeMl,
-  removeArticle,
-  removeQuantities,
-} from './text';
+import { findVolumeMl, removeArticle, removeQuantities } from './text';
 
 const MIN_SPIRIT_ABV = 30;
 const SAVED_DRINK_COUNT = 3;

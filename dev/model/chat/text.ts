@@ -44,9 +44,6 @@ export const removeQuantities = (text: string) =>
 export const removeArticle = (text: string) =>
   text.trim().replace(/^(?:an?|the|my|our) /i, '');
 
-export const capitalizeText = (text: string) =>
-  text.charAt(0).toUpperCase() + text.slice(1);
-
 export const formatBullets = (items: readonly string[]) =>
   items.map(item => `• ${item}`).join('\n');
 

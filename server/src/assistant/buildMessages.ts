@@ -1,15 +1,11 @@
 import type { MessageParam } from '@anthropic-ai/sdk/resources/messages';
 import type { ChatMessage } from '../../../shared/api/chat';
+import { truncateText } from '../../../shared/bar/text';
 
 /** Even, so that the history starts with a user message. */
 export const MAX_HISTORY_MESSAGES = 12;
 const MAX_HISTORY_TEXT_LENGTH = 2_000;
 const MAX_PROPOSAL_DETAIL_LENGTH = 12_000;
-
-const truncateText = (text: string) =>
-  text.length > MAX_HISTORY_TEXT_LENGTH
-    ? `${Array.from(text).slice(0, MAX_HISTORY_TEXT_LENGTH).join('')}…`
-    : text;
 
 /** Newest first. Once the length budget is spent, an action is reduced to its kind and name. */
 function summarizeProposals(history: readonly ChatMessage[]) {
@@ -46,7 +42,7 @@ export function buildMessages(
   return [
     ...recentHistory.map(({ role, text }) => ({
       role,
-      content: truncateText(text),
+      content: truncateText(text, MAX_HISTORY_TEXT_LENGTH),
     })),
     { role: 'user', content: blocks.map(text => ({ type: 'text', text })) },
   ];

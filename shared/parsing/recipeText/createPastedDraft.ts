@@ -1,5 +1,6 @@
 import type { Technique } from '../../api/variations';
 import { decimal, round, toStored } from '../../bar/decimal';
+import { capitalizeText } from '../../bar/text';
 import { positiveDecimal } from '../../records/fields';
 import {
   addIngredientFacts,
@@ -31,9 +32,6 @@ function findTechnique(method: string, lines: IngredientLine[]) {
   }
   return TECHNIQUE_PATTERNS.find(([, pattern]) => pattern.test(method))?.[0];
 }
-
-const capitalizeText = (text: string) =>
-  text.charAt(0).toUpperCase() + text.slice(1);
 
 export function toDraftLine(
   line: IngredientLine,
