@@ -8,18 +8,13 @@ import type { BarRecord } from '../../shared/records/types';
 import { redactUnownedPrices } from '../../shared/teams/redaction';
 import type { SharePlan } from '../../shared/teams/sharePlan';
 import { RowCard } from '../Card';
+import { formatNameList } from '../formatNameList';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
 const DISPLAY_ORDER = ['list', 'recipe', 'prep', 'product'] as const;
 const MAX_NAME_COUNT = 40;
-
-function joinNames(records: BarRecord[]) {
-  const names = records.slice(0, MAX_NAME_COUNT).map(({ name }) => name);
-  const omittedCount = records.length - names.length;
-  return names.join(', ') + (omittedCount ? ` and ${omittedCount} more` : '');
-}
 
 const listPriceCurrencies = (records: BarRecord[]) =>
   records.flatMap(record =>
@@ -60,7 +55,7 @@ export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
       )}
       {followedCopies.length > 0 && (
         <Notice
-          message={`Once shared, ${joinNames(followedCopies)} will stop updating from the original link.`}
+          message={`Once shared, ${formatNameList(followedCopies, MAX_NAME_COUNT, format)} will stop updating from the original link.`}
         />
       )}
       <RowCard>
@@ -71,7 +66,7 @@ export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
               <Row
                 key={entity}
                 title={format.count(group.length, entity)}
-                detail={joinNames(group)}
+                detail={formatNameList(group, MAX_NAME_COUNT, format)}
               />
             )
           );
@@ -80,7 +75,7 @@ export function SharePreview({ plan, team }: { plan: SharePlan; team: Team }) {
       {plan.copied.length > 0 && (
         <Text variant="caption">
           Copied from another team, which keeps its own:{' '}
-          {joinNames(plan.copied)}.
+          {formatNameList(plan.copied, MAX_NAME_COUNT, format)}.
         </Text>
       )}
     </>

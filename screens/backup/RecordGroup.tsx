@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { formatNameList } from '../../components/formatNameList';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,15 +11,11 @@ const MAX_NAME_COUNT = 3;
 /** Counts `records` by kind and names the first few. */
 export function RecordSummary({ records }: { records: BarRecord[] }) {
   const format = useFormat();
-  const names = records.slice(0, MAX_NAME_COUNT).map(record => record.name);
-  const hiddenCount = records.length - names.length;
-  const suffix =
-    hiddenCount > 0 ? ` and ${format.number(hiddenCount)} more` : '';
   return (
     <>
       <Text>{formatRecordCounts(records, format)}</Text>
       <Text variant="caption" numberOfLines={4}>
-        {names.join(', ') + suffix}
+        {formatNameList(records, MAX_NAME_COUNT, format)}
       </Text>
     </>
   );
