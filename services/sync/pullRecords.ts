@@ -1,4 +1,5 @@
 import type { Profile } from '../../shared/api/account';
+import { yieldToEventLoop } from '../../shared/parsing/task';
 import { type PullReply, SYNC_LIMITS } from '../../shared/sync/wire';
 import { afterPull } from '../../stores/sync/afterPull';
 import { PATHS } from '../routes';
@@ -13,9 +14,8 @@ const fetchPage = ({ api, signal }: SyncJob, cursor: string) =>
     timeoutMs: PAGE_TIMEOUT_MS,
   });
 
-/** Lets a pending request be sent, and touch events be handled, before synchronous work. */
-const yieldToEventLoop = () =>
-  new Promise<void>(resolve => setTimeout(resolve, 2));
+/** Lets a pending request be sent, and touch events be handled, before a page is stored. */
+const STORE_DELAY_MS = 2;
 
 /** Stores each page while the next one is being fetched. */
 export async function pullRecords(job: SyncJob): Promise<Profile> {
@@ -30,7 +30,9 @@ export async function pullRecords(job: SyncJob): Promise<Profile> {
     const currentPage = page;
     done += page.records.length;
     job.onProgress?.({ direction: 'down', done, total: done + page.remaining });
-    const storing = yieldToEventLoop().then(() => storePage(currentPage));
+    const storing = yieldToEventLoop(STORE_DELAY_MS).then(() =>
+      storePage(currentPage),
+    );
     [page] = await Promise.all([fetchPage(job, page.cursor), storing]).finally(
       () => storing,
     );

@@ -3,8 +3,8 @@ export type Task<Result> = Generator<number, Result, void>;
 
 const SLICE_MS = 40;
 
-const yieldToEventLoop = () =>
-  new Promise<void>(resolve => setTimeout(resolve, 0));
+export const yieldToEventLoop = (delayMs = 0) =>
+  new Promise<void>(resolve => setTimeout(resolve, delayMs));
 
 export function runTaskSync<Result>(task: Task<Result>): Result {
   let step = task.next();
