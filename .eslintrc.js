@@ -45,6 +45,30 @@ const impureImports = {
     'shared/ runs on the phone and the server: no React, Nest, Node or device code.',
 };
 
+const PHONE_RUNTIME_MESSAGE =
+  'Hermes or React Native lacks this API, or implements only part of it.';
+
+const unsupportedGlobals = [
+  'Buffer',
+  'DOMException',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+  'crypto',
+  'document',
+  'localStorage',
+  'structuredClone',
+  'window',
+].map(name => ({ name, message: PHONE_RUNTIME_MESSAGE }));
+
+const unsupportedMembers = [
+  'MemberExpression[object.name="AbortSignal"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[property.name=/^(formatRange|formatToParts|throwIfAborted|toSorted)$/]',
+  // These schemas rely on `URL` to throw for invalid input.
+  'MemberExpression[object.name="z"][property.name=/^(url|httpUrl)$/]',
+].map(selector => ({ selector, message: PHONE_RUNTIME_MESSAGE }));
+
 const forbid = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns }],
 });
@@ -88,6 +112,14 @@ module.exports = {
       files: ['*.js', '*.ts', '*.tsx'],
       excludedFiles: TOOLING,
       rules: forbid(toolingImports),
+    },
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: [...TOOLING, '.ci/**', 'server/**'],
+      rules: {
+        'no-restricted-globals': ['error', ...unsupportedGlobals],
+        'no-restricted-syntax': ['error', ...unsupportedMembers],
+      },
     },
     {
       files: ['shared/**/*.ts'],
