@@ -1,7 +1,7 @@
 import type { Profile } from '../../shared/api/account';
 import { yieldToEventLoop } from '../../shared/parsing/task';
 import { type PullReply, SYNC_LIMITS } from '../../shared/sync/wire';
-import { afterPull } from '../../stores/sync/afterPull';
+import { applyPullReply } from '../../stores/sync/applyPullReply';
 import { PATHS } from '../routes';
 import { getTimeoutMs, runTransaction, type SyncJob } from './syncJob';
 
@@ -21,7 +21,7 @@ const STORE_DELAY_MS = 2;
 export async function pullRecords(job: SyncJob): Promise<Profile> {
   const storePage = (page: PullReply) =>
     runTransaction(job, (contents, phoneTime) =>
-      afterPull(contents, page, phoneTime),
+      applyPullReply(contents, page, phoneTime),
     );
 
   let page = await fetchPage(job, job.store.getState().sync.cursor ?? '');

@@ -4,7 +4,7 @@ import {
   type PushRequest,
   SYNC_LIMITS,
 } from '../../shared/sync/wire';
-import { afterPush } from '../../stores/sync/afterPush';
+import { applyPushReply } from '../../stores/sync/applyPushReply';
 import { unsentChanges } from '../../stores/sync/queue';
 import { failedWith } from '../api';
 import { PATHS } from '../routes';
@@ -28,7 +28,7 @@ async function pushBatch(job: SyncJob, changes: Change[]) {
       timeoutMs: getTimeoutMs(changes.length),
     });
     runTransaction(job, (contents, phoneTime) =>
-      afterPush(contents, body, reply, phoneTime),
+      applyPushReply(contents, body, reply, phoneTime),
     );
   } catch (error) {
     if (!failedWith(error, PAYLOAD_TOO_LARGE) || changes.length === 1) {

@@ -53,7 +53,7 @@ function storePage(
 }
 
 /** What one page of a pull changes on the phone. An empty page changes nothing, so polling writes nothing. */
-export function afterPull(
+export function applyPullReply(
   contents: Contents,
   reply: PullReply,
   phoneTime: number,

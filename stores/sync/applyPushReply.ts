@@ -19,7 +19,7 @@ function editedSince(sent: ChangedPaths, queued: ChangedPaths = {}) {
 }
 
 /** What the server's answers to a push change on the phone. */
-export function afterPush(
+export function applyPushReply(
   contents: Contents,
   { changes, since }: PushRequest,
   reply: PushReply,
