@@ -1,6 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Coins from 'lucide-react-native/icons/coins';
-import { type Book, recipeBook } from '../shared/documents/recipeBook';
+import { type Book, buildRecipeBook } from '../shared/documents/recipeBook';
 import { getAccess } from '../shared/teams/access';
 import { showMenu } from '../stores/overlayStore';
 import { useTeams } from './useAccess';
@@ -17,7 +17,7 @@ export function useRecipeBook() {
     );
     const exportBook = (withCosts: boolean) =>
       exportPdf(context =>
-        recipeBook(book, { ...context, withCosts }, { teams, currency }),
+        buildRecipeBook(book, { ...context, withCosts }, { teams, currency }),
       );
     return [
       {

@@ -6,7 +6,7 @@ import {
 } from '../../test/support/barRecords';
 import type { Role } from '../api/teams';
 import { createFormat } from '../bar/format';
-import { recipeBook } from './recipeBook';
+import { buildRecipeBook } from './recipeBook';
 
 const rum = product('Rum');
 const gin = product('Gin', { teamId: 'team', currency: 'EUR' });
@@ -16,7 +16,7 @@ const recipes = [
 ];
 
 const renderBook = (role: Role) =>
-  recipeBook(
+  buildRecipeBook(
     { title: 'House specs', recipes },
     {
       costing: costingOf(rum, gin),

@@ -57,7 +57,7 @@ function getSpecContext(
   };
 }
 
-export function recipeBook(
+export function buildRecipeBook(
   { title, recipes }: Book,
   context: PrintContext,
   costOptions: CostOptions = {},

@@ -2,7 +2,7 @@ import { useExport } from '../../../hooks/useExport';
 import type { ExportSource } from '../../../shared/assistant/exportSource';
 import type { PrintContext } from '../../../shared/documents/document';
 import { prepSheet } from '../../../shared/documents/prepSheet';
-import { recipeBook } from '../../../shared/documents/recipeBook';
+import { buildRecipeBook } from '../../../shared/documents/recipeBook';
 import { specSheet } from '../../../shared/documents/specSheet';
 
 function buildDocument(source: ExportSource, context: PrintContext) {
@@ -12,7 +12,7 @@ function buildDocument(source: ExportSource, context: PrintContext) {
     case 'prepSheet':
       return prepSheet(source.prep, source.targetMl, context);
     case 'recipeBook':
-      return recipeBook(source, context);
+      return buildRecipeBook(source, context);
   }
 }
 
