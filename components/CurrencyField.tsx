@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -13,6 +12,7 @@ import { Row } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { VirtualList } from './VirtualList';
 
 interface Props {
   label: string;
@@ -30,7 +30,7 @@ function Currencies({ value, onChange }: Omit<Props, 'label'>) {
         value={query}
         onChangeText={setQuery}
       />
-      <FlashList
+      <VirtualList
         {...results}
         data={searchCurrencies(query, value)}
         keyExtractor={currency => currency}

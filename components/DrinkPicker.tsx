@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Martini from 'lucide-react-native/icons/martini';
 import { useMemo, useState } from 'react';
 import { useAccess } from '../hooks/useAccess';
@@ -17,6 +16,7 @@ import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { TeamBadge } from './TeamBadge';
 import { TeamShareSheet } from './teams/TeamShareSheet';
+import { VirtualList } from './VirtualList';
 
 interface Props {
   visible: boolean;
@@ -54,7 +54,7 @@ function Choices({ excludedIds, picked, onChange }: ChoicesProps) {
         value={query}
         onChangeText={setQuery}
       />
-      <FlashList
+      <VirtualList
         {...results}
         data={recipes}
         keyExtractor={recipe => recipe.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useEditedTeamId } from '../../contexts/EditedTeamContext';
@@ -13,6 +12,7 @@ import { Hairline } from '../Card';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { VirtualList } from '../VirtualList';
 import { IngredientOption } from './IngredientOption';
 
 export type Choice =
@@ -99,7 +99,7 @@ export function IngredientPicker({
         onChangeText={setQuery}
         onSubmitEditing={pickBestMatch}
       />
-      <FlashList
+      <VirtualList
         {...useResultList<Ingredient>(query)}
         data={matches}
         keyExtractor={item => item.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
@@ -7,6 +6,7 @@ import type { PriceAlert } from '../../shared/bar/priceAlerts';
 import type { ChangedDrink, PriceChange } from '../../shared/bar/priceChange';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
+import { VirtualList } from '../VirtualList';
 import { ChangedDrinkRow } from './ChangedDrinkRow';
 import { PriceAlertRow } from './PriceAlertRow';
 
@@ -63,7 +63,7 @@ export function PriceChangeList({ review }: { review: PriceReview }) {
     );
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { VirtualList } from '../../components/VirtualList';
 import type { ChatMessage } from '../../shared/api/chat';
 import { MessageRow, PendingExchange } from './MessageRow';
 
@@ -51,7 +52,7 @@ export const MessageList = memo(
 
     return (
       <View className="flex-1" onLayout={handleViewportLayout}>
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={messages}
           keyExtractor={message => message.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useTeams } from '../../hooks/useAccess';
 import { useFormat } from '../../hooks/useFormat';
 import { useLibrary } from '../../hooks/useLibrary';
@@ -45,7 +45,7 @@ export function CostGapsScreen({ navigation, route }: RouteProps<'CostGaps'>) {
         </View>
       }
     >
-      <FlashList
+      <VirtualList
         data={gaps}
         keyExtractor={gap => gap.key}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useTeams } from '../../hooks/useAccess';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useLibrary';
@@ -53,7 +53,7 @@ export function DuplicatesScreen({ navigation }: RouteProps<'Duplicates'>) {
 
   return (
     <Screen title="Duplicates" scrolls={false}>
-      <FlashList
+      <VirtualList
         data={entries}
         renderItem={renderEntry}
         keyExtractor={keyOf}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { Hairline } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useRecords } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { dayOf } from '../../shared/bar/calendar';
@@ -50,7 +50,7 @@ export function EventsScreen({ navigation }: RouteProps<'Events'>) {
       }
     >
       {events.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={[...under('Upcoming', upcoming), ...under('Past', past)]}
           renderItem={renderEntry}
           keyExtractor={entry => (typeof entry === 'string' ? entry : entry.id)}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -11,6 +11,7 @@ import { SearchField } from '../../components/SearchField';
 import { SetAsideNotice } from '../../components/SetAsideNotice';
 import { OnceFetched } from '../../components/sync/OnceFetched';
 import { SyncNotices } from '../../components/sync/SyncNotices';
+import { VirtualList } from '../../components/VirtualList';
 import { useResultList } from '../../hooks/useResultList';
 import { usePullToSync } from '../../hooks/useSync';
 import type { RecipeFilter } from '../../shared/bar/search';
@@ -60,7 +61,7 @@ export function LibraryPage<Item extends { id: string }>({
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
       >
         <LibraryHeader title={title} />
-        <FlashList
+        <VirtualList
           {...list}
           refreshControl={pullToSync}
           data={results}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useLibrary } from '../../hooks/useLibrary';
@@ -9,6 +8,7 @@ import type { Library, Prep, Recipe } from '../../shared/records/types';
 import { Hairline } from '../../components/Card';
 import { RecipeRow } from '../../components/RecipeRow';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { PrepRow } from '../preps/PrepRow';
 
 const styles = StyleSheet.create({
@@ -40,7 +40,7 @@ export function UsedInList({ ingredient, header }: Props) {
     [ingredient, library],
   );
   return (
-    <FlashList
+    <VirtualList
       data={uses}
       keyExtractor={use => use.id}
       getItemType={use => use.entity}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
+import { VirtualList } from '../../components/VirtualList';
 import { useAccount } from '../../hooks/useAccount';
 import { useOnline } from '../../hooks/useOnline';
 import { useShareLinks } from '../../hooks/useShareLinks';
@@ -70,7 +70,7 @@ function LinkList({ onSelect }: { onSelect(link: ShareLink): void }) {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={query.data}
       keyExtractor={link => link.token}
       ItemSeparatorComponent={Hairline}

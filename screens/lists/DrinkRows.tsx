@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import type { ListedDrink } from '../../shared/bar/menus';
+import { VirtualList } from '../../components/VirtualList';
 
 const NO_ANCHOR = { disabled: true };
 const styles = StyleSheet.create({ content: { paddingHorizontal: 16 } });
@@ -10,7 +11,7 @@ export function DrinkRows<Drink extends ListedDrink>(
   props: FlashListProps<Drink>,
 ) {
   return (
-    <FlashList
+    <VirtualList
       {...props}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { Hairline } from '../../components/Card';
+import { VirtualList } from '../../components/VirtualList';
 import { useRecords } from '../../hooks/useLibrary';
 import { useResultList } from '../../hooks/useResultList';
 import { usePullToSync } from '../../hooks/useSync';
@@ -36,7 +36,7 @@ export const ProductList = memo(function MatchingProducts({
     product => !category || product.category === category,
   );
   return (
-    <FlashList
+    <VirtualList
       {...useResultList<Product>(`${category} ${query}`)}
       refreshControl={usePullToSync()}
       data={matches}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type Dispatch, memo, type SetStateAction, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { Hairline } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useFormat } from '../../hooks/useFormat';
 import { useResultList } from '../../hooks/useResultList';
 import type { Catalogue, CatalogueItem } from '../../shared/imports/catalogue';
@@ -68,7 +68,7 @@ export const CatalogueList = memo(function ShownItems({
           />
         )}
       </View>
-      <FlashList
+      <VirtualList
         {...useResultList<CatalogueItem>(visibleItems)}
         data={visibleItems}
         keyExtractor={item => item.id}

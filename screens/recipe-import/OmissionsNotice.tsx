@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { VirtualList } from '../../components/VirtualList';
 import { useFormat } from '../../hooks/useFormat';
 import type { Omission } from '../../shared/parsing/barAssistant/types';
 
@@ -34,7 +34,7 @@ export function OmissionsNotice({ omissions }: Props) {
         scrolls={false}
         onClose={() => setIsSheetVisible(false)}
       >
-        <FlashList data={omissions} renderItem={renderOmission} />
+        <VirtualList data={omissions} renderItem={renderOmission} />
       </Sheet>
     </View>
   );

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CheckRow } from '../../components/CheckRow';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useFormat } from '../../hooks/useFormat';
 import { searchByName } from '../../shared/bar/search';
 import type {
@@ -83,7 +83,7 @@ export function RecipeChecklist({ pack, selection }: Props) {
           )}
         </View>
       </View>
-      <FlashList
+      <VirtualList
         data={results}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

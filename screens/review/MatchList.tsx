@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useFormat } from '../../hooks/useFormat';
 import { useLibrary } from '../../hooks/useLibrary';
 import {
@@ -50,7 +50,7 @@ export function MatchListItem({ ingredient, choices, onChange }: ItemProps) {
 /** Matches each distinct ingredient of an import once. It scrolls, so its parent must not. */
 export function MatchList({ ingredients, choices, onChange, header }: Props) {
   return (
-    <FlashList
+    <VirtualList
       data={ingredients}
       keyExtractor={item => item.key}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -8,6 +7,7 @@ import { Hairline, RowCard } from '../../components/Card';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { VirtualList } from '../../components/VirtualList';
 import type { Invite, Team, TeamDetails } from '../../shared/api/teams';
 import { useIsConnected } from './ConnectionNotice';
 import { formatExpiry } from './formatExpiry';
@@ -44,7 +44,7 @@ export function MemberList({ team, detailsQuery, onOpenInvite }: Props) {
 
   const { members, invites } = detailsQuery.data;
   return (
-    <FlashList
+    <VirtualList
       data={members}
       keyExtractor={member => member.id}
       renderItem={({ item: member }) => (

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import Martini from 'lucide-react-native/icons/martini';
 import { useMemo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Hairline } from '../../components/Card';
 import { RecipeRow } from '../../components/RecipeRow';
+import { VirtualList } from '../../components/VirtualList';
 import { useAccess } from '../../hooks/useAccess';
 import { useRecords } from '../../hooks/useLibrary';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -46,7 +46,7 @@ export function SharedRecords({ teamId, entity }: Props) {
     [allRecords, teamId],
   );
   return (
-    <FlashList
+    <VirtualList
       data={teamRecords}
       keyExtractor={record => record.id}
       renderItem={({ item }) => <SharedRecordRow record={item} />}

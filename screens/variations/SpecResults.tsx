@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { BlankSlate } from '../../components/BlankSlate';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useOnline } from '../../hooks/useOnline';
 import { useResultList } from '../../hooks/useResultList';
 import type {
@@ -38,7 +38,7 @@ export function SpecResults({ query, recipeId, emptyMessage }: Props) {
     return <QueryFallback query={specsQuery} subject="published specs" />;
   }
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       data={specs}
       keyExtractor={spec => spec.id}

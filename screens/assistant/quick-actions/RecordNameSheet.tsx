@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { BlankSlate } from '../../../components/BlankSlate';
@@ -7,6 +6,7 @@ import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { TeamBadge } from '../../../components/TeamBadge';
+import { VirtualList } from '../../../components/VirtualList';
 import { useRecords } from '../../../hooks/useLibrary';
 import { useResultList } from '../../../hooks/useResultList';
 import { useSheetResult } from '../../../hooks/useSheetResult';
@@ -44,7 +44,7 @@ export function RecordNameSheet({ kind, onDone }: Props) {
         value={query}
         onChangeText={setQuery}
       />
-      <FlashList
+      <VirtualList
         {...listProps}
         data={matches}
         keyExtractor={record => record.id}
