@@ -3,9 +3,9 @@ import { useEditedTeamId } from '../../contexts/EditedTeamContext';
 import { useAccess } from '../../hooks/useAccess';
 import { useCostingCurrency } from '../../hooks/useCosting';
 import type { Ingredient } from '../../shared/bar/ingredients';
-import { draftProduct } from '../../shared/records/drafts';
 import type { SizeUnit } from '../../shared/records/enums';
 import type { Product } from '../../shared/records/types';
+import { draftProductFromSource } from '../../shared/review/sourceProduct';
 import { ProductSheet } from '../products/ProductSheet';
 import { FreeTextSheet } from './FreeTextSheet';
 import { type Choice, IngredientPicker } from './IngredientPicker';
@@ -51,15 +51,13 @@ export function LineSheets({ kind, current, prepId, onDone }: Props) {
     if (choice.kind === 'freeText') {
       return onDone(known ?? { freeText: name });
     }
-    setNewProduct(
-      draftProduct({
-        name,
-        teamId,
+    setNewProduct({
+      ...draftProductFromSource(
+        { name, abv: known?.abv, allergens: known?.allergens },
         currency,
-        abv: known?.abv ?? null,
-        allergens: known?.allergens ?? [],
-      }),
-    );
+      ),
+      teamId,
+    });
   }
 
   if (team && ingredientToShare) {

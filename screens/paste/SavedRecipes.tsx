@@ -16,7 +16,7 @@ export function SavedRecipes({ recipeIds }: { recipeIds: string[] }) {
     return null;
   }
   return (
-    <Section title="Added to your Library">
+    <Section title="Added to your library">
       <RowCard>
         {recipes.map(recipe => (
           <Row

@@ -49,7 +49,7 @@ export function RecipeReview({
   header,
   actions,
   children,
-  reminder = 'Check the amounts and Pantry matches. The recipe joins your Library when you save.',
+  reminder = 'Check the amounts and Pantry matches. The recipe joins your library when you save.',
   onSaved,
 }: Props) {
   const format = useFormat();

@@ -29,6 +29,14 @@ test('lists each ingredient once, most used first', () => {
   expect(gaps.map(gap => gap.name)).toEqual(['Lime juice', 'Orgeat']);
 });
 
+test.each([
+  ['Freshly Squeezed Lime Juice', 1],
+  ['Kaffir lime juice', 2],
+])('lime juice and %s make %i gaps', (name, expectedCount) => {
+  const gaps = findGaps(recipe([line(25, 'Lime juice'), line(15, name)]));
+  expect(gaps).toHaveLength(expectedCount);
+});
+
 test('an ingredient inside a prep is listed in place of the prep', () => {
   const syrup = prep('Syrup', [line(500, 'Sugar', 'g')]);
   expect(findGaps(syrup, recipe([line(15, syrup)]))).toMatchObject([

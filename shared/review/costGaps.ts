@@ -18,6 +18,7 @@ import {
   type KeyedIngredient,
   toLineSource,
 } from './ingredientChoice';
+import { extractTokens } from './parseIngredientName';
 
 interface LineReference {
   entity: 'recipe' | 'prep';
@@ -63,7 +64,8 @@ export function findCostGaps(
       const name = nameOf(part.line, part.ingredient);
       const sizeUnit = measureOf(unit);
       const ingredientKey =
-        part.ingredient?.id ?? getIngredientKey({ name, abv });
+        part.ingredient?.id ??
+        getIngredientKey({ name: extractTokens(name).join(' '), abv });
       const key = [teamId, ingredientKey, sizeUnit].join('|');
       const gap = gapsByKey.get(key) ?? {
         key,
