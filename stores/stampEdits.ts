@@ -30,7 +30,8 @@ export function stampEdits(
   now: number,
 ): { delta: Delta; saved: Edit[] } {
   const stamp = stampFor(contents, edits, now);
-  const changeNumber = contents.clock.changes + 1;
+  // A system backup restores an old `clock.changes`, and the server ignores numbers that it has seen.
+  const changeNumber = Math.max(contents.clock.changes + 1, Math.floor(now));
   const saved = new Map<string, Edit>();
   const outbox = new Map<string, ChangedPaths>();
 

@@ -10,7 +10,7 @@ import type { ChangedPaths } from '../../shared/sync/wire';
 
 export const clockSchema = z.object({
   device: id,
-  /** How many commits this device has made. Each takes the next number. */
+  /** The number of this device's latest commit. Each commit takes a higher one. */
   changes: z.int().min(0),
   /** How far the server's clock is ahead of this phone's. */
   offsetMs: z.int(),
