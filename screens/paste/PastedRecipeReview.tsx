@@ -24,7 +24,7 @@ export function PastedRecipeReview({
   onSkip,
 }: Props) {
   const [partSize, setPartSize] = useState<StoredQuantity>();
-  const header = progressLabel && (
+  const header = !!progressLabel && (
     <QueueProgress label={progressLabel} onSkip={onSkip} />
   );
 
