@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { dequal } from 'dequal';
 import { nanoid } from 'nanoid';
 import { useEffect, useRef, useState } from 'react';
 import { ApiError, failedWith, PAYMENT_REQUIRED } from '../services/api';
@@ -21,7 +20,7 @@ interface Options {
   syncFirst?: boolean;
 }
 
-/** For a request whose retry must reuse its id after a restart. */
+/** Persists a request's id, so that a retry is charged once, even after a restart. */
 interface IdStorage {
   /** The id of an earlier attempt with the same body. */
   storedId?: string;
@@ -41,7 +40,6 @@ export function useAiRequest<Body extends object, Reply extends AiReply>(
   const hasEnoughCredits =
     (useCredits().data?.balance ?? 0) >= AI_COSTS[action];
   const activeController = useRef<AbortController | null>(null);
-  const unansweredRequest = useRef<{ id: string; body: Body } | null>(null);
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
@@ -69,29 +67,24 @@ export function useAiRequest<Body extends object, Reply extends AiReply>(
   async function postRequest(
     body: Body,
     signal: AbortSignal,
-    idStorage?: IdStorage,
+    { storedId, storeId }: IdStorage,
   ) {
-    let request = idStorage?.storedId
-      ? { id: idStorage.storedId, body }
-      : unansweredRequest.current;
+    const requestId = storedId ?? nanoid();
     // A retry skips the balance check, since its first attempt may have spent the last credit.
-    if (!request || !dequal(request.body, body)) {
+    if (!storedId) {
       await assertSufficientBalance();
-      request = { id: nanoid(), body };
     }
     if (syncFirst) {
       await syncLoop?.syncNow();
     }
     if (!signal.aborted) {
-      unansweredRequest.current = request;
-      idStorage?.storeId(request.id);
+      storeId(requestId);
     }
     const reply = await api.post<Reply>(PATHS[action], {
-      body: { ...body, requestId: request.id },
+      body: { ...body, requestId },
       timeoutMs: TIMEOUT_MS,
       signal,
     });
-    unansweredRequest.current = null;
     queryClient.setQueryData(
       creditsQuery.queryKey,
       credits => credits && { ...credits, balance: reply.balance },
@@ -99,13 +92,10 @@ export function useAiRequest<Body extends object, Reply extends AiReply>(
     return reply;
   }
 
-  /**
-   * Resolves to null if the request fails, is cancelled, or another is pending.
-   * Sending an equal `body` after that reuses the request id, so it is charged once.
-   */
+  /** Resolves to null if the request fails, is cancelled, or another is pending. */
   async function sendRequest(
     body: Body,
-    idStorage?: IdStorage,
+    idStorage: IdStorage,
   ): Promise<Reply | null> {
     if (activeController.current) {
       return null;

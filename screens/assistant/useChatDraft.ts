@@ -8,15 +8,22 @@ import {
   type ChatRequest,
   chatTextSchema,
 } from '../../shared/api/chat';
+import { RESULT_TTL_SECONDS } from '../../shared/api/credits';
 import { dayOf } from '../../shared/bar/calendar';
 import type { ChatHistory } from './useChatHistory';
 
-const draftSchema = z.string();
+const draftSchema = z.object({
+  text: z.string(),
+  /** Set once `text` has been sent. The id is valid for as long as the server may store its result. */
+  request: z.object({ id: z.string(), expiresAt: z.number() }).optional(),
+});
 
 /** The message being written. It stays stored on the phone until it has been answered. */
 export function useChatDraft(history: ChatHistory) {
   const { tag, decimalSeparator } = useDevice().locale;
-  const [text = '', setText] = useNote('chatDraft', draftSchema);
+  const [draft, saveDraft] = useNote('chatDraft', draftSchema);
+  const { text = '', request } = draft ?? {};
+  const setText = (newText: string) => saveDraft({ text: newText });
   const { sendRequest, cancelRequest, isPending, error } = useAiRequest<
     Omit<ChatRequest, 'requestId'>,
     ChatReply
@@ -29,14 +36,23 @@ export function useChatDraft(history: ChatHistory) {
       return;
     }
     Keyboard.dismiss();
-    const reply = await sendRequest({
-      message: parsedText.data,
-      today: dayOf(new Date()),
-      locale: { tag, decimalSeparator },
-    });
+    const retry = request && request.expiresAt > Date.now() ? request : null;
+    const expiresAt =
+      retry?.expiresAt ?? Date.now() + RESULT_TTL_SECONDS * 1_000;
+    const reply = await sendRequest(
+      {
+        message: parsedText.data,
+        today: dayOf(new Date()),
+        locale: { tag, decimalSeparator },
+      },
+      {
+        storedId: retry?.id,
+        storeId: id => saveDraft({ text, request: { id, expiresAt } }),
+      },
+    );
     if (reply) {
       history.addReply(reply);
-      setText(null);
+      saveDraft(null);
     } else {
       // The server may have answered, and charged, just before a cancel or a lost connection.
       history.query.refetch();

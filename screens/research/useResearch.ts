@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { z } from 'zod';
 import { useAiRequest } from '../../hooks/useAiRequest';
 import { useCostingCurrency } from '../../hooks/useCosting';
@@ -18,6 +19,11 @@ import { showToast } from '../../stores/overlayStore';
 const savedResultSchema = z.object({
   productName: z.string(),
   suggestions: z.array(suggestionSchema),
+});
+
+const unansweredRequestSchema = z.object({
+  requestId: z.string(),
+  product: researchProductSchema,
 });
 
 const useSavedResult = (product: Product) =>
@@ -42,17 +48,27 @@ export function useSavedSuggestions(product: Product) {
 export function useResearch(product: Product) {
   const [result, saveResult] = useSavedResult(product);
   const researchProduct = useResearchProduct(product);
+  const [unansweredRequest, saveUnansweredRequest] = useNote(
+    `researchRequest.${product.id}`,
+    unansweredRequestSchema,
+  );
   const { sendRequest, ...request } = useAiRequest<
     Omit<ResearchRequest, 'requestId'>,
     ResearchReply
   >('research');
 
   async function startResearch() {
-    const reply = await sendRequest({
-      product: researchProductSchema.parse(researchProduct),
+    const body = { product: researchProductSchema.parse(researchProduct) };
+    const isRetry = dequal(unansweredRequest?.product, body.product);
+    const reply = await sendRequest(body, {
+      storedId: isRetry ? unansweredRequest?.requestId : undefined,
+      storeId: requestId => saveUnansweredRequest({ ...body, requestId }),
     });
-    if (reply) {
-      saveResult({ productName: product.name, suggestions: reply.suggestions });
+    if (
+      reply &&
+      saveResult({ productName: product.name, suggestions: reply.suggestions })
+    ) {
+      saveUnansweredRequest(null);
     }
   }
 

@@ -13,6 +13,9 @@ export type CreditReason = (typeof CREDIT_REASONS)[number];
 /** The longest that a server may be set to wait for its model. The app waits slightly longer. */
 export const MAX_MODEL_TIMEOUT_SECONDS = 180;
 
+/** How long a server stores a result for retries with its `requestId`. */
+export const RESULT_TTL_SECONDS = 24 * 60 * 60;
+
 export const NOT_ENOUGH_CREDITS_MESSAGE = 'Not enough credits';
 export const MODEL_NOT_CONFIGURED_MESSAGE = 'AI isn’t set up on this server.';
 

@@ -4,6 +4,7 @@ import { DataSource, type EntityManager, IsNull, Raw } from 'typeorm';
 import {
   AI_COSTS,
   NOT_ENOUGH_CREDITS_MESSAGE,
+  RESULT_TTL_SECONDS,
 } from '../../../shared/api/credits';
 import { SignedOutException } from '../auth/signed-out.exception';
 import { ModelException } from '../model/model.exception';
@@ -13,7 +14,6 @@ import { addCreditEntry } from './ledger';
 
 /** A hold that is not renewed within this time expires, so a crash frees its credits. */
 export const HOLD_LEASE_SECONDS = 15;
-const RESULT_TTL_SECONDS = 24 * 60 * 60;
 
 export type RequestKey = Pick<
   AiRequestEntity,
