@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useCommit } from '../hooks/useCommit';
@@ -51,7 +52,12 @@ export function ListFormSheet({
   const format = useFormat();
   const { currency } = useSettings();
   const isMenu = kind === 'menu';
-  const start = list ?? {
+  // Frozen while the sheet is open, so a sync neither resets the form nor is overwritten by Save.
+  const [baseList, setBaseList] = useState(list);
+  if (!visible && baseList !== list) {
+    setBaseList(list);
+  }
+  const start = baseList ?? {
     name: '',
     currency,
     targetPourCostPct: isMenu ? USUAL_TARGET_PCT : null,
@@ -72,8 +78,8 @@ export function ListFormSheet({
   const chosenCurrency = useWatch({ control, name: 'currency' });
 
   const save = handleSubmit(values => {
-    const edit = list
-      ? change(list, values)
+    const edit = baseList
+      ? change(baseList, values)
       : add(newList({ ...values, kind }, recipeIds));
     if (visible && commit([edit])) {
       onClose();
