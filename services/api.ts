@@ -2,11 +2,11 @@ import type { Failure } from '../shared/api/failure';
 
 const TIMEOUT_MS = 20_000;
 const NO_CONTENT = 204;
-const UNAUTHORISED = 401;
 const BAD_GATEWAY = 502;
 
 /** The status of a request that got no reply. */
 export const UNREACHABLE = 0;
+export const UNAUTHORISED = 401;
 export const PAYMENT_REQUIRED = 402;
 export const NOT_FOUND = 404;
 

@@ -1,9 +1,12 @@
 import { useAccountStore } from '../../contexts/AccountContext';
-import { attempt } from '../../hooks/useCommit';
 import { useFormat } from '../../hooks/useFormat';
 import { ENTITIES } from '../../shared/records/enums';
 import type { Account } from '../../stores/account/savedAccount';
-import { askToConfirm, showToast } from '../../stores/overlayStore';
+import {
+  askToConfirm,
+  showFailure,
+  showToast,
+} from '../../stores/overlayStore';
 
 /** What was made on this phone without an account, and the offer to move it into the open one. */
 export function useLocalWork() {
@@ -18,7 +21,7 @@ export function useLocalWork() {
     }).join(', ');
 
   async function offerMove() {
-    const { account, library, loop, moveLocalWork } = store.getState();
+    const { account, requestLocalWorkMove } = store.getState();
     const work = describe(account);
     if (!account || !work) {
       return;
@@ -32,10 +35,15 @@ export function useLocalWork() {
     if (!agreed) {
       return;
     }
-    // The move omits restored records that the account already has, so it pulls first if it can.
-    await Promise.allSettled([loop?.syncNow()]);
-    if (store.getState().library === library && attempt(moveLocalWork)) {
-      showToast({ message: 'Moved into your account' });
+    try {
+      await requestLocalWorkMove();
+      showToast({
+        message: store.getState().account?.isMoveDeferred
+          ? 'Your work will move as soon as this phone can sync'
+          : 'Moved into your account',
+      });
+    } catch (error) {
+      showFailure(error);
     }
   }
 

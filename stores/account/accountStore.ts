@@ -7,7 +7,8 @@ import { PATHS } from '../../services/routes';
 import { createSyncLoop, type SyncLoop } from '../../services/sync/syncLoop';
 import type { Profile, SignedIn } from '../../shared/api/account';
 import { type LibraryStore, openLibraryStore } from '../libraryStore';
-import { countLocalWork, moveLocalRecords } from './localWork';
+import { countLocalWork, moveLocalRecords, readLocalWork } from './localWork';
+import { createLogoutQueue, type Session } from './logoutQueue';
 import { type Account, savedAccount, storeNameOf } from './savedAccount';
 
 export interface AccountState {
@@ -32,6 +33,8 @@ export interface AccountState {
   deleteAccount(password: string): Promise<void>;
   setProfile(profile: Profile): void;
   moveLocalWork(): void;
+  /** Moves at once, unless a restored backup may duplicate the account's records: then after the next pull. */
+  requestLocalWorkMove(): Promise<void>;
 }
 
 export type AccountStore = StoreApi<AccountState>;
@@ -42,6 +45,8 @@ export function openAccountStore(
 ): AccountStore {
   const { storage, network, locale } = device;
   const saved = savedAccount(device);
+  const logoutQueue = createLogoutQueue(device.secrets);
+  let session: Session | undefined;
   let stopLoop: (() => void) | undefined;
 
   function libraryOf(account: Account | null) {
@@ -56,6 +61,7 @@ export function openAccountStore(
     function disconnect(changes?: Partial<AccountState>) {
       stopLoop?.();
       stopLoop = undefined;
+      session = undefined;
       set({
         ...changes,
         loop: null,
@@ -63,11 +69,24 @@ export function openAccountStore(
       });
     }
 
+    function saveAccount(account: Account) {
+      saved.write(account);
+      set({ account });
+    }
+
+    function handleSynced(profile: Profile) {
+      const { account, setProfile, moveLocalWork } = get();
+      setProfile(profile);
+      if (account?.isMoveDeferred) {
+        moveLocalWork();
+      }
+    }
+
     function connect(token: string) {
-      const { server, library, setProfile } = get();
+      const { server, library } = get();
+      session = { baseUrl: server, token };
       const api: Api = createApi({
-        baseUrl: server,
-        token,
+        ...session,
         onUnauthorised() {
           // A late reply to an earlier sign-in says nothing about this one.
           if (get().api === api) {
@@ -80,7 +99,7 @@ export function openAccountStore(
         store: library,
         api,
         network,
-        onProfile: setProfile,
+        onProfile: handleSynced,
       });
       set({ api, loop });
       stopLoop = loop.start();
@@ -124,7 +143,13 @@ export function openAccountStore(
           // iOS keeps the keychain when the app is deleted.
           saved.forgetToken();
         }
-        return () => disconnect();
+        const stopWatching = network.watch(
+          isOnline => isOnline && logoutQueue.flushSessions(),
+        );
+        return () => {
+          stopWatching();
+          disconnect();
+        };
       },
 
       async signIn(server, { token, profile }, justRegistered = false) {
@@ -145,11 +170,10 @@ export function openAccountStore(
       },
 
       signOut() {
-        const { api, loop } = get();
+        const endedSession = session;
         leave();
-        if (loop) {
-          // Signing out works offline too: the only copy of the token is gone.
-          api.post(PATHS.logout).catch(() => {});
+        if (endedSession) {
+          logoutQueue.enqueueSession(endedSession);
         }
       },
 
@@ -171,20 +195,32 @@ export function openAccountStore(
           account?.profile.id === profile.id &&
           !dequal(account.profile, profile)
         ) {
-          const next = { ...account, profile };
-          saved.write(next);
-          set({ account: next });
+          saveAccount({ ...account, profile });
         }
       },
 
       moveLocalWork() {
         const { account, library } = get();
         if (account) {
-          const moved = { ...account, localWork: {}, moving: false };
           saved.write({ ...account, moving: true });
           moveLocalRecords(storage, storeNameOf(account), library);
-          saved.write(moved);
-          set({ account: moved });
+          saveAccount({
+            ...account,
+            localWork: {},
+            moving: false,
+            isMoveDeferred: false,
+          });
+        }
+      },
+
+      async requestLocalWorkMove() {
+        const { account, library, loop, moveLocalWork } = get();
+        if (account && readLocalWork(storage, library).hasRestoredBackup) {
+          saveAccount({ ...account, isMoveDeferred: true });
+          // The loop reports a failure and retries.
+          await Promise.allSettled([loop?.syncNow()]);
+        } else {
+          moveLocalWork();
         }
       },
     };

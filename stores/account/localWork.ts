@@ -4,17 +4,23 @@ import { omitRestoredDuplicates } from '../../shared/backup/omitRestoredDuplicat
 import { add } from '../../shared/records/edits';
 import { recordsIn } from '../../shared/records/library';
 import { latestStamp } from '../../shared/sync/cells';
+import { HAS_RESTORED_NOTE } from '../backup/commitRestore';
 import { PREFIXES } from '../disk/keys';
 import { type LibraryStore, openLibraryStore } from '../libraryStore';
 import { type Account, LOCAL_STORE } from './savedAccount';
 
 /** What was made on this phone without an account, deleted records included. */
-function readLocalWork(storage: DeviceStorage, beside: LibraryStore) {
-  const { library, setAside, clock } = openLibraryStore(
+export function readLocalWork(storage: DeviceStorage, beside: LibraryStore) {
+  const { library, setAside, clock, notes } = openLibraryStore(
     storage.open(LOCAL_STORE),
     beside.getState().settings,
   ).getState();
-  return { records: recordsIn(library), setAside, deviceId: clock.device };
+  return {
+    records: recordsIn(library),
+    setAside,
+    deviceId: clock.device,
+    hasRestoredBackup: notes[HAS_RESTORED_NOTE] === true,
+  };
 }
 
 export function countLocalWork(storage: DeviceStorage, beside: LibraryStore) {

@@ -12,6 +12,8 @@ export interface Account {
   localWork?: Partial<Record<Entity, number>>;
   /** Set while local-only work is on its way in, so that a restart finishes the move. */
   moving?: boolean;
+  /** Set while a move of local-only work waits for the next successful sync. */
+  isMoveDeferred?: boolean;
 }
 
 const accountSchema: z.ZodType<Account> = z.object({
@@ -24,6 +26,7 @@ const accountSchema: z.ZodType<Account> = z.object({
   }),
   localWork: z.partialRecord(z.enum(ENTITIES), z.int()).optional(),
   moving: z.boolean().optional(),
+  isMoveDeferred: z.boolean().optional(),
 });
 
 export const LOCAL_STORE = 'local';

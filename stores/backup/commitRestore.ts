@@ -11,6 +11,9 @@ import type { Settings } from '../../shared/records/settings';
 import type { LibraryStore } from '../libraryStore';
 import { getBackupContext } from './getBackupContext';
 
+/** True in a store into which a backup has been restored. */
+export const HAS_RESTORED_NOTE = 'hasRestoredBackup';
+
 interface RestoreOptions {
   accountId: string | null;
   includesVersionCopies: boolean;
@@ -43,7 +46,10 @@ export function* commitRestore(
   }));
   const savedEdits = store
     .getState()
-    .commit(edits, { settings: plan.settings });
+    .commit(edits, {
+      settings: plan.settings,
+      notes: { [HAS_RESTORED_NOTE]: true },
+    });
   return {
     savedEdits,
     previousSettings: context.settings,
