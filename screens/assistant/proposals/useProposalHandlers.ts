@@ -56,12 +56,16 @@ export function useProposalHandlers(
   }
 
   async function handleUndo() {
+    const names = createdRecords.map(({ name }) => name).join(', ');
+    const isShared = createdRecords.some(({ teamId }) => teamId !== null);
     const isConfirmed =
       createdRecords.length === 0 ||
       (await askToConfirm({
         title: 'Undo this suggestion?',
-        message: `This removes ${createdRecords.map(({ name }) => name).join(', ')}. You can apply it again.`,
-        confirmLabel: 'Remove',
+        message: isShared
+          ? `This removes ${names}. What you have shared will be gone for everyone in the team.`
+          : `This removes ${names}. You can apply it again.`,
+        confirmLabel: isShared ? 'Remove for everyone' : 'Remove',
         danger: true,
       }));
     if (isConfirmed && undoEdits()) {
