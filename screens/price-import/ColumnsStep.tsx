@@ -109,11 +109,11 @@ export function ColumnsStep({
           />
         ) : (
           <RowCard>
-            {previewRows.map(row => {
+            {previewRows.map((row, index) => {
               const product = draftProductFromRow(row, currency);
               return (
                 <Row
-                  key={row.rowNumber}
+                  key={index}
                   title={product.name}
                   detail={describeProduct(product, format)}
                   trailing={<PriceAndSize product={product} />}

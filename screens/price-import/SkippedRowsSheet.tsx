@@ -29,7 +29,7 @@ export function SkippedRowsSheet({ rows, visible, onClose }: Props) {
       <FlashList
         data={rows}
         renderItem={renderRow}
-        keyExtractor={row => String(row.rowNumber)}
+        keyExtractor={(_, index) => String(index)}
         ItemSeparatorComponent={Hairline}
       />
     </Sheet>

@@ -124,7 +124,7 @@ function createItems(
 
   return listing.rows.flatMap(row =>
     matchGroups.map((matches, index) => ({
-      id: `${row.rowNumber}-${index}`,
+      id: `${row.rowNumber}-${index}-${row.name}-${row.size}-${row.price}`,
       name: `${row.name} ${listing.sizeKey}`,
       row,
       products: [...new Set(matches.map(match => match.product))],

@@ -11,11 +11,17 @@ const NOT_PRINTABLE_ASCII = /[^ -~]/;
 // eslint-disable-next-line no-control-regex
 const SPACING = /[\0-\x1f\x7f\u00a0\u2000-\u200a\u2028\u2029\u202f]+/g;
 const ZERO_WIDTH = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const FULL_WIDTH_FIGURE = /[０-９．％]+/g;
 
 /** Trims `text` and makes it one line, without invisible characters. */
 export function cleanText(text: string): string {
   return NOT_PRINTABLE_ASCII.test(text)
-    ? text.replace(SPACING, ' ').replace(ZERO_WIDTH, '').normalize().trim()
+    ? text
+        .replace(SPACING, ' ')
+        .replace(ZERO_WIDTH, '')
+        .replace(FULL_WIDTH_FIGURE, figure => figure.normalize('NFKC'))
+        .normalize()
+        .trim()
     : text.trim();
 }
 

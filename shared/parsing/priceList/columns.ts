@@ -1,5 +1,4 @@
 import { memoByIdentity } from '../../bar/memo';
-import { fold } from '../../records/names';
 import { getCell, getShare, rankByScore } from './cells';
 import { type Scorer, hasTerm } from './columnEvidence';
 import {
@@ -9,6 +8,8 @@ import {
   scoreSize,
   scoreStrength,
 } from './figureColumnScores';
+import { findDistinguishingProducer, includesBrand } from './names';
+import { listShippingWeightColumns } from './shippingWeights';
 import { getColumn } from './table';
 import {
   scoreBarcode,
@@ -23,11 +24,6 @@ import type { ColumnField, ColumnIndexes, Table } from './types';
 const getRanker = memoByIdentity((table: Table) =>
   memoByIdentity((scorer: Scorer) => rankByScore(table.columns, scorer)),
 );
-
-export function includesBrand(name: string, brand: string): boolean {
-  const [firstWord = ''] = fold(brand).replace(/^the /, '').split(/[ ']/);
-  return fold(name).includes(firstWord);
-}
 
 /** Gives each field that `overrides` omits its best unclaimed column. */
 export function suggestColumns(
@@ -48,9 +44,13 @@ export function suggestColumns(
     return columnIndex;
   }
 
+  const name = claimColumn('name', scoreName);
+  for (const { index } of listShippingWeightColumns(table, name)) {
+    claimedIndexes.add(index);
+  }
   // Fields with more distinctive values claim first.
   const columns = {
-    name: claimColumn('name', scoreName),
+    name,
     barcode: claimColumn('barcode', scoreBarcode),
     size: claimColumn('size', scoreSize),
     abv: claimColumn('abv', scoreStrength),
@@ -61,12 +61,18 @@ export function suggestColumns(
     brand: claimColumn('brand', scoreBrand),
     currency: claimColumn('currency', scoreCurrency),
   };
-  const priceColumn = getColumn(table, columns.price);
-  if (priceColumn && hasTerm(priceColumn, 'pack')) {
+  const priceColumns = [
+    getColumn(table, columns.price),
+    ...listPriceColumns(table, columns),
+  ];
+  if (priceColumns.some(column => column && hasTerm(column, 'pack'))) {
     columns.packCount ??= claimColumn('packCount', scoreImpliedPackCount);
   }
+  if (overrides.brand !== undefined) {
+    return columns;
+  }
+  columns.brand ??= findDistinguishingProducer(table, name);
   const isBrandRedundant =
-    overrides.brand === undefined &&
     columns.brand !== null &&
     getShare(table.sampleRows, row =>
       includesBrand(

@@ -17,12 +17,16 @@ import type {
   Row,
   Table,
 } from './types';
+import { completeVariant, hasVariantRows } from './variantRows';
 
 const MAX_SKIPPED_TEXT_LENGTH = 120;
 
 type RowResult = { product: PriceListProduct } | { skipReason: string };
 
-/** The returned function tracks the current section, so it must get rows in order. */
+const getRowNumber = (table: Table, rowIndex: number) =>
+  table.rowNumbers?.[rowIndex] ?? rowIndex + 1;
+
+/** The returned function tracks the current section and product, so it must get rows in order. */
 function createRowConverter(table: Table, mapping: Mapping) {
   const { columns } = mapping;
   const headerRowIndex = table.headerRowIndex ?? -1;
@@ -32,12 +36,18 @@ function createRowConverter(table: Table, mapping: Mapping) {
     parseSectionCategory(getColumn(table, columns.name)?.heading ?? '') ??
     parseSectionCategory(table.name);
   let isLayoutKnown = true;
+  const readsVariants = hasVariantRows(table, columns);
+  let previousProduct: PriceListProduct | undefined;
 
   return (row: Row, rowIndex: number): RowResult => {
     if (rowIndex < headerRowIndex) {
       return { skipReason: SKIP_REASONS.title };
     }
-    const product = readProduct(row, rowIndex + 1, sectionCategory);
+    const rowNumber = getRowNumber(table, rowIndex);
+    let product = readProduct(row, rowNumber, sectionCategory);
+    if (readsVariants && previousProduct?.rowNumber === rowNumber - 1) {
+      product = completeVariant(product, previousProduct);
+    }
     const skipReason = findSkipReason(row, product, columns);
     if (
       skipReason !== SKIP_REASONS.total &&
@@ -46,7 +56,7 @@ function createRowConverter(table: Table, mapping: Mapping) {
       sectionCategory = parseSectionCategory(String(row.find(isFilled)));
       return { skipReason: SKIP_REASONS.section };
     }
-    if (product.price === null && isHeaderRow(row, table)) {
+    if (product.price === null && isHeaderRow(row, table, columns)) {
       isLayoutKnown = hasSameLayout(row, table, columns);
       // A header such as "Rum, Size, Price" also names its section.
       sectionCategory = parseSectionCategory(product.name) ?? sectionCategory;
@@ -58,7 +68,11 @@ function createRowConverter(table: Table, mapping: Mapping) {
     if (table.hasUnevenCommas && row.slice(headerLength).some(isFilled)) {
       return { skipReason: SKIP_REASONS.extraCells };
     }
-    return skipReason ? { skipReason } : { product };
+    if (skipReason) {
+      return { skipReason };
+    }
+    previousProduct = product;
+    return { product };
   };
 }
 
@@ -86,7 +100,7 @@ export function* convertRows(
     } else {
       const text = row.filter(isFilled).join(' · ');
       conversion.skippedRows.push({
-        rowNumber: rowIndex + 1,
+        rowNumber: getRowNumber(table, rowIndex),
         text: truncateText(text, MAX_SKIPPED_TEXT_LENGTH),
         reason: result.skipReason,
       });

@@ -19,6 +19,9 @@ import { isStandardBottle } from './units';
 
 const COMMON_PACK_COUNT = /^(1|3|4|6|8|12|20|24|48)$/;
 const COMMON_ABV = /^(37[.,]5|38|40|43|45|46|47|4\d[.,][1-9])$/;
+const COMMON_PROOF = /^(80|86|90|94|100)$/;
+const MIN_PROOF_SAMPLE_COUNT = 5;
+const MAX_PROOF = 200;
 
 const getStandardSizeShare = (column: TableColumn) =>
   getTextShare(
@@ -30,11 +33,11 @@ const getStandardSizeShare = (column: TableColumn) =>
   );
 
 export const scoreSize: Scorer = column => {
-  if (hasTerm(column, 'price', 'strength', 'nutrient', 'stock')) {
+  if (hasTerm(column, 'price', 'strength', 'nutrient', 'stock', 'serving')) {
     return 0;
   }
   const isSizeHeading =
-    hasTerm(column, 'size') ||
+    hasTerm(column, 'size', 'weight') ||
     (!!findHeadingUnit(column.normalizedHeading) &&
       !hasTerm(column, 'priceHint'));
   const headingScore =
@@ -59,10 +62,16 @@ export const scoreSize: Scorer = column => {
   return canBeSize && areValuesSizes ? standardShare : 0;
 };
 
+const hasCommonStrengths = (column: TableColumn) =>
+  getMatchShare(column, COMMON_ABV) > 0.5 ||
+  (column.samples.length >= MIN_PROOF_SAMPLE_COUNT &&
+    getMatchShare(column, /^80$/) > 0.25 &&
+    getMatchShare(column, COMMON_PROOF) > 0.4);
+
 export const scoreStrength: Scorer = column => {
   const figureShare = getTextShare(
     column,
-    text => parseStrengthFigure(text) >= 0,
+    text => parseStrengthFigure(text) <= MAX_PROOF,
   );
   if (hasTerm(column, 'price', 'tax')) {
     return 0;
@@ -76,15 +85,15 @@ export const scoreStrength: Scorer = column => {
       ? 2 + figureShare - Number(hasTerm(column, 'proof')) / 2
       : 0;
   }
-  if (!isUnlabelled(column) || figureShare < 0.8) {
+  const canBeStrength = isUnlabelled(column) || hasTerm(column, 'attribute');
+  if (!canBeStrength || figureShare < 0.8) {
     return 0;
   }
   // A column of one or two repeated percentages is more likely a tax rate.
   const hasPercentages =
     getMatchShare(column, /%/) >= 0.8 &&
     (new Set(column.samples).size > 2 || getMatchShare(column, /^[34]\d/) > 0);
-  const hasCommonValues =
-    !column.heading && getMatchShare(column, COMMON_ABV) > 0.5;
+  const hasCommonValues = !column.heading && hasCommonStrengths(column);
   return Number(hasPercentages || hasCommonValues);
 };
 
@@ -101,7 +110,7 @@ export const scorePackCount: Scorer = column => {
     const isCount =
       column.normalizedHeading !== 'cases' &&
       getTextShare(column, parsePackCount) > 0 &&
-      getMatchShare(column, /[$£€]|^\d+[.,](?!0+$)\d+$/) === 0;
+      getMatchShare(column, /[$£€]|^\d+[.,](?!0+$)\d+$|\d ?cases/i) === 0;
     return isCount ? 1 + commonShare : 0;
   }
   return Number(!column.heading && hasCaseSizes(column));
@@ -134,7 +143,7 @@ export const scorePrice: Scorer = column => {
   const basis = findStatedBasis(column.normalizedHeading);
   const isHinted =
     (hasTerm(column, 'priceHint') || (basis !== null && moneyShare > 0)) &&
-    !hasTerm(column, 'size', 'strength', 'stock', 'quantity') &&
+    !hasTerm(column, 'size', 'weight', 'strength', 'stock', 'quantity') &&
     (!hasTerm(column, 'tax') || hasTerm(column, 'purchasePrice', 'salePrice'));
   if (hasTerm(column, 'price') || isHinted) {
     const basisScore = { bottle: 0.4, each: 0.4, pack: 0, none: 0.2 };

@@ -1,5 +1,9 @@
 import { getCell, isFilled, rankByScore } from './cells';
-import { classifyHeading, normalizeHeading } from './headings';
+import {
+  classifyHeading,
+  includesPriceHeading,
+  normalizeHeading,
+} from './headings';
 import { isNumeric } from './prices';
 import { parseSizeCell } from './sizes';
 import type { Cell, Row } from './types';
@@ -10,24 +14,24 @@ export interface Header {
   headings: string[];
 }
 
-const SEARCH_ROW_COUNT = 60;
+export const SEARCH_ROW_COUNT = 60;
 const NAME_KINDS = new Set(['name', 'item', 'description']);
 
 const classifyCell = (cell: Cell) =>
   isFilled(cell) ? classifyHeading(normalizeHeading(cell)) : null;
 
-/** A year can head a price column, so it is not a figure. */
-function isFigure(cell: Cell): boolean {
-  const text = String(cell);
-  return (
-    !/^20\d\d$/.test(text) &&
-    (isNumeric(cell) || (/^\d/.test(text) && !!parseSizeCell(text, null)))
-  );
-}
+/** A year can head a price column, so it is not an amount. */
+const isAmount = (cell: Cell) =>
+  !/^20\d\d$/.test(String(cell)) && isNumeric(cell);
 
-/** Positive for a row with at least two kinds of known heading and no figures. */
+const isSize = (cell: Cell) =>
+  /^\d/.test(String(cell)) && !!parseSizeCell(String(cell), null);
+
+const isFigure = (cell: Cell) => isAmount(cell) || isSize(cell);
+
+/** Positive for a row with at least two kinds of known heading. Beside a price heading, "175ml" is a heading too. */
 export function scoreHeaderRow(row: Row): number {
-  if (row.some(isFigure)) {
+  if (row.some(isAmount) || (row.some(isSize) && !includesPriceHeading(row))) {
     return 0;
   }
   return new Set(row.map(classifyCell).filter(Boolean)).size - 1;
@@ -46,17 +50,32 @@ function isSubheader(upper: Row, lower: Row): boolean {
   );
 }
 
+/** A merged cell has its text in its first column only. */
+const findGroupHeading = (upper: Row, index: number) =>
+  upper
+    .slice(0, index + 1)
+    .filter(isFilled)
+    .pop() ?? '';
+
+/** Distinguishes equal headings by the row above: "Bottle" and "Case" over "Size" and "Size". */
+function qualifyDuplicateHeadings(upper: Row, headerRow: Row): string[] {
+  const hasGroups = upper.filter(isFilled).length > 1;
+  return headerRow.map((heading, index) => {
+    const isDuplicate =
+      isFilled(heading) &&
+      headerRow.indexOf(heading) !== headerRow.lastIndexOf(heading);
+    return hasGroups && isDuplicate
+      ? `${findGroupHeading(upper, index)} ${heading}`.trim()
+      : String(heading);
+  });
+}
+
 function mergeHeaderRows(upper: Row, lower: Row): string[] {
   const columnCount = Math.max(upper.length, lower.length);
   return Array.from({ length: columnCount }, (_, index) => {
     const subheading = getCell(lower, index);
-    const groupHeading =
-      upper
-        .slice(0, index + 1)
-        .filter(isFilled)
-        .pop() ?? '';
     return isFilled(subheading)
-      ? `${groupHeading} ${subheading}`
+      ? `${findGroupHeading(upper, index)} ${subheading}`
       : String(getCell(upper, index));
   });
 }
@@ -90,12 +109,12 @@ export function findHeader(allRows: readonly Row[]): Header | null {
     row.some(cell => classifyCell(cell) === 'price') &&
     (rows[index + 1] ?? []).filter(isFigure).length > 1;
   // A later section's header may score higher than the one that the list starts with.
+  const isFirstHeader = (row: Row, index: number) =>
+    hasDataBelow(row, index) ||
+    (row === candidates[0] && !hasDataBelow(rows[index + 1] ?? [], index + 1));
   const index =
     candidates.length > 0
-      ? rows.findIndex(
-          (row, rowIndex) =>
-            row === candidates[0] || hasDataBelow(row, rowIndex),
-        )
+      ? rows.findIndex(isFirstHeader)
       : findIndexByShape(rows);
   const headerRow = rows[index];
   if (!headerRow) {
@@ -109,6 +128,6 @@ export function findHeader(allRows: readonly Row[]): Header | null {
       return { rowIndex: offset + lowerIndex, headings };
     }
   }
-  const headings = headerRow.map(String);
+  const headings = qualifyDuplicateHeadings(rows[index - 1] ?? [], headerRow);
   return { rowIndex: offset + index, headings };
 }

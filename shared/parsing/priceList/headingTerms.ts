@@ -17,13 +17,15 @@ export const TERMS = {
   nameQualifier: compileTerms('long short full display english trade'),
   item: compileTerms(`products? items? articles? artikel artikeltext produkt
     produits? productos? prodott[oi] produto articol[oi] articulos? artigo vare
-    vara tuote towar ingredients?`),
+    vara tuote towar ingredients? title titel titulo titolo`),
   description: compileTerms(`desc descr* *omschrijving beschreibung beskrivning
     beskrivelse varetekst kuvaus opis concepto details`),
   drink:
     compileTerms(`wines? spirits? liquors? drinks? beers? beverages? bottles?
     label wein vins? vino getrank* boissons? bebidas? cuvee`),
   brand: compileTerms('brand marke marque marca marchio merk varumarke marka'),
+  producer: compileTerms(`producer produ[sc]ent* product(eur|or) produttore
+    distillery winery hersteller*`),
   company: compileTerms(`vendor supplier distribut* producer produ[sc]ent*
     manufacturer importer hersteller* lieferant* fournisseur proveedor fornitore
     leveran* owner customer country region`),
@@ -39,8 +41,10 @@ export const TERMS = {
   ),
   size: compileTerms(`*size vol *volum* volym *inhalt *inhoud in[dn]hold
     innehall conten* formato? capaci* *grosse groesse fullmenge *koko
-    tilavuus storlek storrelse pojemnosc objem taille tamano centilisation
-    weight gewicht poids peso`),
+    tilavuus storlek storrelse pojemnosc objem taille tamano centilisation`),
+  weight: compileTerms('weight *gewicht poids peso vikt vekt grams? kg lbs?'),
+  serving: compileTerms('pours? serves? servings? shots? portions? nips?'),
+  attribute: compileTerms('attribute option'),
   unit: compileTerms(`units? uom u_m um einheit me unite unidad unita eenheid
     enhe[td] yksikko per sold_(by|as|in) measure`),
   strength: compileTerms(`abv a_b_v alc alk alco* alko* strength degres? deg
@@ -48,7 +52,7 @@ export const TERMS = {
     proof °`),
   proof: compileTerms('proof prf pf'),
   price:
-    compileTerms(`*prices? *pris *preise? prix precios? prezz[oi] *prijs *hinta
+    compileTerms(`*prices? *pris pris(inkl|exkl|ekskl)* *preise? prix precios? prezz[oi] *prijs *hinta
     cena preco costs? kosten kostnad cout cost[eo] custo tarif* listino pvp
     pvd pu p_u puht ek vk uvp rrp rsp msrp srp luc wholesale frontline inkoop`),
   /** These head a price only when the values look like money. */
@@ -58,7 +62,8 @@ export const TERMS = {
     usd aud cad nzd chf sek nok dkk kr`),
   notPrice: compileTerms(`lit(er|re|ra|ro)* ltr lt grundpreis *jamfor* jmf kilo*
     (per|pro|par|por|al|au|je|price|cost|preis|prix|precio|prezzo|prijs|pris|eur|kr|[$£€])_(\\d+_)?(l|ml|cl|oz|kg|g)
-    ounce oz shot serve serving pour glass nip measure change diff* increase
+    ounce oz shot serve serving pour glass nip measure per_drink rating score rank
+    change diff* increase
     decrease *anderung variation variacion deposit crv pfand* pant pantti
     statiegeld consigne cauzione total* totaal* subtotal extended ext value gesamt*
     summ[ae] montant discount saving* rabatt remise descuento dto sconto korting
@@ -68,14 +73,15 @@ export const TERMS = {
     conf confezione doos* krat* omdoos colli kolli* kartong* lada kasse caixa
     dozen doz`),
   packCount: compileTerms(`colisage pcb bpc uxc imballo conditionnement cond cdt
-    verpakking verpackung* forpackning* forp packing casepack packsize`),
+    verpakking verpackung* forpackning* forp packing casepack packsize
+    (containers?|bottles|cans)_per`),
   bottle: compileTerms(`bottles? btls? bt bott? single split flasche* fl einzel*
     stuck* bouteilles? btle col botellas? bottigli[ae] fles* flask* pullo* garrafa`),
   each: compileTerms(`unit each ea unitaire unite unitario unidad ud pu p_u puht luc
     stuk* styck* st stk pz`),
   stock: compileTerms(`stock on_hand par_level order* reorder min minimum moq
     *bestand lager* voorraad existencias giacenza inner pallet* palette layer sold
-    counted total`),
+    counted total invent(ory|aire|ario)`),
   quantity:
     compileTerms(`qty quantity count par menge anzahl qte quantite cantidad
     quantita qta aantal antall? age year vintage jahrgang millesime`),
@@ -89,10 +95,10 @@ export const TERMS = {
   salePrice:
     compileTerms(`retail rrp rsp msrp srp uvp pvp sell* menu shelf gross
     brutto* inc incl inkl ttc vk verkauf* vente venta vendita verkoop* advies* con
-    inclusa ivato promo* sale offer deal aktion*`),
+    inclusa ivato promo* sale offer deal aktion* drink`),
   oldPrice:
     compileTerms(`old previous prev was last prior alte?r? ancien anterior
-    precedente vecchio oude? gammalt? gammel`),
+    precedente vecchio oude? gammalt? gammel compare`),
   newPrice: compileTerms(
     'new current neue?r? nouveau nuevo nuovo nieuwe? nytt?',
   ),

@@ -1,7 +1,7 @@
 import { fold } from '../../records/names';
 import { TERMS } from './headingTerms';
 import { parseUnit } from './units';
-import type { Cell, ListUnit } from './types';
+import type { Cell, ListUnit, Row } from './types';
 
 const MAX_HEADING_LENGTH = 80;
 const HEADING_PACK_COUNT =
@@ -9,6 +9,8 @@ const HEADING_PACK_COUNT =
 /** "incl. 19% VAT" and "excl. deposit" qualify a price, and do not head a rate or a deposit. */
 const PRICE_QUALIFIER =
   /\b(inc|incl|inkl|ex|excl|exkl|zzgl|ohne|after|before) (\d+ %|deposit|pfand|pant|statiegeld|discount)/;
+const PRICE_ON_REQUEST =
+  /request|application|call|ask\b|market|anfrage|demande|aanvraag|consultar|richiesta/;
 
 /** Folded words separated by single spaces: "BottlePrice(£)" gives "bottle price £". */
 export const normalizeHeading = (cell: Cell) =>
@@ -29,6 +31,11 @@ export const isExcludedFromPrice = (heading: string) =>
 export const isPriceHeading = (heading: string) =>
   (TERMS.price.test(heading) || TERMS.priceHint.test(heading)) &&
   !isExcludedFromPrice(heading);
+
+export const includesPriceHeading = (row: Row) =>
+  row
+    .map(normalizeHeading)
+    .some(text => isPriceHeading(text) && !PRICE_ON_REQUEST.test(text));
 
 export const findHeadingUnit = (heading: string): ListUnit | null =>
   heading
@@ -63,6 +70,7 @@ const HEADING_KINDS = [
   'category',
   'strength',
   'size',
+  'weight',
   'name',
   'item',
   'description',

@@ -4,6 +4,7 @@ import { listPriceColumns } from './columns';
 import { scorePriceKind } from './figureColumnScores';
 import { findStatedBasis } from './headings';
 import type { Inference } from './inference';
+import { createNameReader } from './names';
 import { createPackagingReader } from './packaging';
 import { parsePrice } from './prices';
 import { findStrengthInName, parseStrengthCell } from './strengths';
@@ -34,20 +35,18 @@ const DEFAULT_BOTTLE_ML = 700;
 /** The sampled rows with several bottles, a price and no selling unit of their own. */
 function listMultipacks(table: Table, mapping: PartialMapping): Multipack[] {
   const { columns, sizeUnit, strengthScale, decimalSeparator } = mapping;
+  const readName = createNameReader(table, columns);
   const readPackaging = createPackagingReader(columns, sizeUnit);
   // The table's own sample can miss the few multipacks in a long list.
-  const hintedRows =
+  const hintedRows = table.rows.filter(row =>
     columns.packCount === null
-      ? table.rows.filter(row =>
-          MULTIPACK_HINT.test(
-            `${getCell(row, columns.name)} ${getCell(row, columns.size)}`,
-          ),
-        )
-      : [];
+      ? MULTIPACK_HINT.test(`${readName(row)} ${getCell(row, columns.size)}`)
+      : Number(getCell(row, columns.packCount)) > 1,
+  );
   return [
     ...new Set([...table.sampleRows, ...sampleEvenly(hintedRows)]),
   ].flatMap(row => {
-    const name = String(getCell(row, columns.name));
+    const name = readName(row);
     const { size, packCount, soldBy } = readPackaging(row, name);
     const price = Number(
       parsePrice(getCell(row, columns.price), decimalSeparator),

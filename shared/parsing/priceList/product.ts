@@ -3,7 +3,7 @@ import type { Category } from '../../records/enums';
 import { parseBarcode } from './barcodes';
 import { parseCategory } from './categories';
 import { describeUnreadCell, getCell, isFilled } from './cells';
-import { includesBrand } from './columns';
+import { createNameReader } from './names';
 import { createPackagingReader, isFullyMapped } from './packaging';
 import { createPricingReader } from './pricing';
 import { findStrengthInName, parseStrengthCell } from './strengths';
@@ -16,14 +16,6 @@ import type {
 } from './types';
 import { convertSize, parseUnit } from './units';
 
-function readName(row: Row, columns: ColumnIndexes): string {
-  const name = String(getCell(row, columns.name));
-  const brand = String(getCell(row, columns.brand));
-  return !brand || includesBrand(name, brand)
-    ? name
-    : `${brand} ${name}`.trim();
-}
-
 /** The unit that a row without a size would be measured in. */
 function readSizeUnit(row: Row, columns: ColumnIndexes) {
   const unit = parseUnit(String(getCell(row, columns.unit)));
@@ -34,6 +26,7 @@ function readSizeUnit(row: Row, columns: ColumnIndexes) {
 export function createProductReader(table: Table, mapping: Mapping) {
   const { columns, sizeUnit, strengthScale } = mapping;
   const readsNames = !isFullyMapped(columns);
+  const readName = createNameReader(table, columns);
   const readPackaging = createPackagingReader(columns, sizeUnit);
   const readPricing = createPricingReader(table, mapping);
   const readCategory = memoByValue(parseCategory);
@@ -46,7 +39,7 @@ export function createProductReader(table: Table, mapping: Mapping) {
     rowNumber: number,
     sectionCategory: Category | null,
   ): PriceListProduct => {
-    const name = readName(row, columns);
+    const name = readName(row);
     const packaging = readPackaging(row, name);
     const { size } = packaging;
     const { price, packPrice, packCount, currency, warning } = readPricing(

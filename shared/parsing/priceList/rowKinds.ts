@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import { getCell, isFilled } from './cells';
 import { scoreHeaderRow } from './header';
-import { isPriceHeading, normalizeHeading } from './headings';
+import { includesPriceHeading, normalizeHeading } from './headings';
 import { isFullyMapped } from './packaging';
 import {
   COLUMN_FIELDS,
@@ -23,16 +23,15 @@ export const SKIP_REASONS = {
 };
 
 const TOTAL =
-  '(?:sub|sous|grand)?[ -]?tota(?:l|ls|le|al|ux)|(?:zwischen|gesamt)?summe|gesamt|summa|sum|totalt|yhteensä|razem';
+  '(?:sub|sous|grand)?[ -]?tota(?:l|ls|le|al|ux)|(?:zwischen|gesamt)?summe|gesamt|summa|sum|totalt|yhteensä|razem|average';
 const CHARGE =
   'vat|gst|tax|mwst|tva|iva|btw|moms|delivery|shipping|freight|carriage|deposit|pfand|discount';
+const FEE = 'surcharge|(?:case|service|fuel|handling|delivery) (?:charge|fee)';
 const TOTAL_LABEL = new RegExp(`^(?:${TOTAL}) ?:?$`, 'i');
 const TOTAL_PHRASE = new RegExp(
-  `^(?:${TOTAL}|${CHARGE})(?:[ :.]|$)| (?:${TOTAL}):?$`,
+  `^(?:${TOTAL}|${CHARGE})(?:[ :.]|$)|(?:^| )(?:${TOTAL}|${FEE}):?$`,
   'i',
 );
-const PRICE_ON_REQUEST =
-  /request|application|call|ask\b|market|anfrage|demande|aanvraag|consultar|richiesta/;
 const DETAIL_FIELDS = COLUMN_FIELDS.filter(
   field => field !== 'name' && field !== 'brand',
 );
@@ -57,16 +56,18 @@ export function isSectionRow(
 }
 
 /** Whether `row` repeats the table's header, or starts another table with prices. */
-export function isHeaderRow(row: Row, table: Table): boolean {
-  const repeatCount = row.filter(
-    (cell, index) => isFilled(cell) && cell === table.columns[index]?.heading,
-  ).length;
+export function isHeaderRow(
+  row: Row,
+  table: Table,
+  columns: ColumnIndexes,
+): boolean {
+  const repeatedColumns = table.columns.filter(
+    ({ heading, index }) => heading && heading === row[index],
+  );
   return (
-    repeatCount > 1 ||
-    (scoreHeaderRow(row) > 1 &&
-      row
-        .map(normalizeHeading)
-        .some(text => isPriceHeading(text) && !PRICE_ON_REQUEST.test(text)))
+    repeatedColumns.length > 1 ||
+    repeatedColumns.some(({ index }) => index === columns.price) ||
+    (scoreHeaderRow(row) > 1 && includesPriceHeading(row))
   );
 }
 

@@ -10,7 +10,9 @@ import { assertRowCount, isFilled, rankByScore } from './cells';
 import { readDelimitedText } from './delimitedText';
 import { findHeader } from './header';
 import { isPriceHeading, normalizeHeading } from './headings';
+import { stackTables } from './stackTables';
 import type { Sheet } from './types';
+import { unpivotSizes } from './unpivotSizes';
 import { readWorkbook } from './workbook';
 
 const UNSUPPORTED_FORMATS = [
@@ -60,7 +62,9 @@ export function* readSheets(
 ): Task<[Sheet, ...Sheet[]]> {
   assertFileSize(source.length);
   yield 0;
-  const sheets = yield* parseSource(source);
+  const sheets = (yield* parseSource(source)).map(
+    sheet => unpivotSizes(sheet) ?? stackTables(sheet) ?? sheet,
+  );
   assertRowCount(
     sheets.reduce((total, sheet) => total + countFilledRows(sheet), 0),
   );

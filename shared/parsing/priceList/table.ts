@@ -37,12 +37,14 @@ export function detectTable(sheet: Sheet): Table {
   );
   const columns = Array.from({ length: columnCount }, (_, index) => {
     const heading = headings[index] ?? '';
+    const samples = sampleRows.map(row => getCell(row, index)).filter(isFilled);
     return {
       index,
       heading,
       normalizedHeading: normalizeHeading(heading),
       label: heading || `Column ${utils.encode_col(index)}`,
-      samples: sampleRows.map(row => getCell(row, index)).filter(isFilled),
+      samples,
+      filledShare: samples.length / (sampleRows.length || 1),
     };
   });
   return {

@@ -1,5 +1,5 @@
 import { isRetailBarcode } from './barcodes';
-import { parseCategory } from './categories';
+import { parseCategory, parseSectionCategory } from './categories';
 import { getShare } from './cells';
 import {
   type Scorer,
@@ -18,6 +18,7 @@ const isWords = (text: string) =>
   /[^\s!-@]{2}/.test(text) &&
   (text.includes(' ') || !/\d/.test(text)) &&
   !/^[\d .,x/]+[a-z]{0,3}$/i.test(text) &&
+  !/^https?:/.test(text) &&
   !isNumeric(text);
 
 /** "Depot name" names something other than the product, unlike "Name" and "Full name". */
@@ -30,7 +31,7 @@ function scoreNameHeading(column: TableColumn): number {
     return 0;
   }
   // "Supplier's product name" and "Description and size" can be names, but "Supplier name" cannot.
-  if (hasTerm(column, 'company', 'size', 'price')) {
+  if (hasTerm(column, 'company', 'size', 'weight', 'price')) {
     return hasTerm(column, 'item', 'description') ? 1 : 0;
   }
   if (hasTerm(column, 'brand')) {
@@ -55,7 +56,10 @@ export const scoreName: Scorer = column => {
     column,
     text => text.length > MIN_PROSE_LENGTH,
   );
-  return headingScore + 2 * distinctShare * (1 - 0.9 * proseShare);
+  return (
+    headingScore +
+    2 * column.filledShare * distinctShare * (1 - 0.9 * proseShare)
+  );
 };
 
 export const scoreCategory: Scorer = column => {
@@ -64,9 +68,12 @@ export const scoreCategory: Scorer = column => {
     return 0;
   }
   const knownShare = getTextShare(column, parseCategory);
-  return isLabelled
-    ? knownShare + getTextShare(column, isWords) / 10
-    : knownShare - 0.7;
+  if (!isLabelled) {
+    return knownShare - 0.7;
+  }
+  // A category's name outweighs an ingredient's: a shop's product type "simple" is not a syrup.
+  const namedShare = getTextShare(column, parseSectionCategory);
+  return knownShare + namedShare + getTextShare(column, isWords) / 10;
 };
 
 export const scoreBarcode: Scorer = column => {

@@ -9,6 +9,8 @@ export interface Sheet {
   rows: readonly Row[];
   /** Set for CSV whose lines differ in field count, as an unquoted comma causes. */
   hasUnevenCommas?: boolean;
+  /** Each row's one-based number in the file. Set where a row of the file holds several products. */
+  rowNumbers?: readonly number[];
 }
 
 export const COLUMN_FIELDS = [
@@ -59,6 +61,8 @@ export interface TableColumn {
   label: string;
   /** Non-empty cells, sampled evenly from the whole table. */
   samples: Cell[];
+  /** The fraction of the sampled rows that fill this column. */
+  filledShare: number;
 }
 
 export interface Table extends Sheet {
@@ -96,7 +100,7 @@ export interface Suggestion {
 
 /** Figures are decimal strings, and null where the row does not state them. */
 export interface PriceListProduct {
-  /** One-based, as a spreadsheet shows it. */
+  /** One-based, as a spreadsheet shows it. Several products can share a row. */
   rowNumber: number;
   name: string;
   /** `size` when `sizeUnit` is ml. */
