@@ -40,7 +40,7 @@ export const stripMarkup = (line: string) =>
 /** As `stripMarkup`, with the amount in digits and next to its unit. */
 export function normalizeLine(line: string): string {
   return convertNumberWords(stripMarkup(line))
-    .replace(/^(?:about|approx(?:\.|imately)?|around|ca\.) (?=[\d.])/i, '')
+    .replace(/^(?:add|about|approx(?:\.|imately)?|around|ca\.) (?=[\d.])/i, '')
     .replace(/([a-zà-ÿ]),(?=\d)/gi, '$1, ')
     .replace(/\( /g, '(')
     .replace(NUMBER_THEN_UNIT_CELL, '$1 $2')

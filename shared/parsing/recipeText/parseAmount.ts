@@ -49,7 +49,8 @@ function toQuantityUnit(spelling: string) {
 
 /** An amount for the user to supply, in the unit that `amountText` ends with. */
 export function createOpenAmount(amountText: string): ParsedAmount {
-  const spelling = FINAL_UNIT.exec(amountText)?.[0] ?? '';
+  const spelling =
+    FINAL_UNIT.exec(amountText.replace(/([a-z.]) each$/i, '$1'))?.[0] ?? '';
   const { unit } = parseMeasure({
     amount: null,
     unit: toQuantityUnit(spelling),

@@ -5,6 +5,9 @@ test.each([
   ['1-1/2 oz rye', '1.5', 'oz', 'rye'],
   ['1½oz. rye', '1.5', 'oz', 'rye'],
   ['¾ oz yuzu juice', '0.75', 'oz', 'yuzu juice'],
+  ['1.125 oz rye', '1.125', 'oz', 'rye'],
+  ['1.125 l cold tea', '1125', 'ml', 'cold tea'],
+  ['Add 250 ml tonic', '250', 'ml', 'tonic'],
   ['4.5 cl aquavit', '45', 'ml', 'aquavit'],
   ['1 dl oat milk', '100', 'ml', 'oat milk'],
   ['.5 c cold tea', '120', 'ml', 'cold tea'],
@@ -77,6 +80,8 @@ test.each([
   ['scant 1 oz gin', 'scant 1 oz', 'gin'],
   ['1 oz plus 1 tsp gin', '1 oz plus 1 tsp', 'gin'],
   ['1,000 ml water', '1,000 ml', 'water'],
+  ['1.500 ml water', '1.500 ml', 'water'],
+  ['1 fifth rye', '1 fifth', 'rye'],
   ['2 bottles cava', '2 bottles', 'cava'],
   ['Havana Club 3 1/2 oz', '3 1/2 oz', 'Havana Club'],
   ['2 gin', '2', 'gin'],
@@ -88,15 +93,24 @@ test.each([
   });
 });
 
-test.each(['2 x 200 ml tonic', '1 .5 oz gin', 'one point five oz gin'])(
-  'the ambiguous %j is kept whole, with no amount',
-  line => {
-    expect(parseIngredientLine(line)).toMatchObject({
-      amount: null,
-      name: line,
-    });
-  },
-);
+test.each([
+  '2 x 200 ml tonic',
+  '1 .5 oz gin',
+  '2 oz tonic, 1 oz',
+  'one point five oz gin',
+])('the ambiguous %j is kept whole, with no amount', line => {
+  expect(parseIngredientLine(line)).toMatchObject({
+    amount: null,
+    name: line,
+  });
+});
+
+test('"1 oz each" asks for an amount in ounces', () => {
+  expect(parseIngredientLine('1 oz each gin and rum')).toMatchObject({
+    amount: null,
+    unit: 'oz',
+  });
+});
 
 test('an optional line is flagged', () => {
   expect(parseIngredientLine('2 drops saline (optional)')).toMatchObject({

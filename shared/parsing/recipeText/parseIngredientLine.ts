@@ -35,6 +35,8 @@ const EQUIVALENT_MEASURE = compilePattern(
   String.raw`^ ?(?:[([](?:about |approx\.? |~)?(${MEASURE})(?: ?[/,] ?${MEASURE})?[)\]]|(?:[/|=]|or) ?(${MEASURE}))`,
 );
 const TRAILING_EQUIVALENT = compilePattern(String.raw` \(${MEASURE}\)$`);
+/** A second amount, as in "2 oz ginger beer, 1 oz". */
+const TRAILING_MEASURE = compilePattern(`(?:,| and) ${MEASURE}$`);
 /** Follows a measure that is not the whole amount: "1 oz plus 1 tsp", "1 oz to 2 oz". */
 const AMOUNT_CONTINUATION = compilePattern(
   String.raw`^ ?(?:(?:\+|plus|minus|and|&|-|to)? ?${MEASURE}|and an? (?:half|quarter)|each\b|[x×] ?\d+|\d/\d+)`,
@@ -126,7 +128,10 @@ const parseMeasuredLine: LayoutParser = (text, masked) => {
   const prefix = text.slice(0, start);
   const measureText = text.slice(start, end);
   const { amount, remainder } = parseFullAmount(measureText, text.slice(end));
-  if (AMBIGUOUS_PREFIX.test(prefix.replace(/([a-z] \d+): $/i, '$1 '))) {
+  if (
+    AMBIGUOUS_PREFIX.test(prefix.replace(/([a-z] \d+): $/i, '$1 ')) ||
+    TRAILING_MEASURE.test(remainder)
+  ) {
     return { amount: null, unit: 'ml', name: text };
   }
   if (LEADING_NUMBER.test(masked.slice(0, start))) {

@@ -14,6 +14,9 @@ type Measure = Pick<DraftLine, 'amount' | 'unit' | 'amountText'>;
 const FRACTION = /(\d+)\s?[/⁄]\s?(\d+)/;
 const COMMON_FRACTION = /^(2\/3|3\/4|[357]\/8|\d\/10)$/;
 const INDIVISIBLE_UNITS: DraftLine['unit'][] = ['piece', 'dash', 'drop'];
+/** No recipe has thousands of these units, so the point in "1.125 oz" is a decimal point. */
+const DECIMAL_IN_LARGE_UNIT =
+  /^\d+\.\d{3} ?(?:fl|oz|ounce|cup|t[bs]|tea|table|b(?:ar|sp)|l|kg|kilo)/i;
 
 /** "11/2" is probably "1 1/2" without its space, and "6/8 leaves" or "2/3 dashes" a range. */
 function isAmbiguousFraction(amount: string, unit: DraftLine['unit']) {
@@ -30,7 +33,9 @@ function isAmbiguousFraction(amount: string, unit: DraftLine['unit']) {
 /** The source's locale is unknown, so text that depends on it, such as "1.500", returns null. */
 function parseUnambiguousQuantity(text: string) {
   const withPoint = parseQuantity(text, '.', 'piece');
-  const withComma = parseQuantity(text, ',', 'piece');
+  const withComma = DECIMAL_IN_LARGE_UNIT.test(text)
+    ? withPoint
+    : parseQuantity(text, ',', 'piece');
   return withPoint.ok &&
     withComma.ok &&
     withPoint.value.amount === withComma.value.amount &&

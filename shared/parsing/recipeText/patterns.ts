@@ -14,7 +14,7 @@ export const PART_UNIT =
 export const EXACT_UNIT = String.raw`(?:(?:us )?(?:fl\.? ?|fluid )?(?:oz|ounce)s?|[mcd]ls?|cc|(?:milli|centi|deci)?lit(?:re|er)s?|ltrs?|l|dash(?:es|\(es\))?|ds|drops?|bar[ -]?spoons?|bspn?s?|tea ?spoons?|tsps?|table ?spoons?|tbl?sp?s?|cups?|c(?!\.? ?[àa] |\.[a-z])|(?:kilo)?gram(?:me)?s?|kilos?|kg|gr?|pieces?|pcs?|each|ea|${PART_UNIT})${WORD_END}(?!-[a-z])(?:\(s\)|\.(?!\d))?`;
 
 /** Units whose size depends on the bar or the country. */
-export const VAGUE_UNIT = String.raw`(?:(?:splash|pinch|glass)(?:es)?|(?:top|fill|float|rinse|mist|spray|squeeze|drizzle|sprinkle|dollop|handful|shot|jigger|bottle|can|pint|pt|quart|qt|gallon|gal|pound|lb|count|pump|tincture|microdrop|dropper|package|pkg|spoonful|(?:coffee |dessert ?)?spoon)s?|inch(?:es)?|in|cm|mg|tl|el(?! dorado| jimador)|bl|t)${WORD_END}(?!-[a-z])`;
+export const VAGUE_UNIT = String.raw`(?:(?:splash|pinch|glass)(?:es)?|(?:top|fill|float|rinse|mist|spray|squeeze|drizzle|sprinkle|dollop|handful|shot|jigger|bottle|can|fifth|pint|pt|quart|qt|gallon|gal|pound|lb|count|pump|tincture|microdrop|dropper|package|pkg|spoonful|(?:coffee |dessert ?)?spoon)s?|inch(?:es)?|in|cm|mg|tl|el(?! dorado| jimador)|bl|t)${WORD_END}(?!-[a-z])`;
 
 /** Words that make a stated amount inexact. */
 export const QUALIFIER = String.raw`(?:scant|heaped|heaping|heavy|fat|generous|(?:big|large|small)(?! piece)|up to|at least|(?:just )?(?:over|under)|(?:less|more) than)`;
