@@ -1,14 +1,19 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useLibrary } from '../../hooks/useLibrary';
+import { useNewList } from '../../hooks/useNewList';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { NewListSheet } from '../lists/NewListSheet';
 
+/** `recipeIds` is newest first. */
 export function SavedRecipes({ recipeIds }: { recipeIds: string[] }) {
   const library = useLibrary();
   const openRecord = useOpenRecord();
+  const [listForm, startList] = useNewList();
   const recipes = recipeIds
     .flatMap(recipeId => library.recipe.get(recipeId) ?? [])
     .filter(recipe => !recipe.deleted);
@@ -17,6 +22,13 @@ export function SavedRecipes({ recipeIds }: { recipeIds: string[] }) {
   }
   return (
     <Section title="Added to your library">
+      {recipes.length > 1 && (
+        <Button
+          label="Make a menu of these"
+          look="secondary"
+          onPress={() => startList('menu')}
+        />
+      )}
       <RowCard>
         {recipes.map(recipe => (
           <Row
@@ -27,6 +39,10 @@ export function SavedRecipes({ recipeIds }: { recipeIds: string[] }) {
           />
         ))}
       </RowCard>
+      <NewListSheet
+        {...listForm}
+        recipeIds={recipes.map(recipe => recipe.id).reverse()}
+      />
     </Section>
   );
 }

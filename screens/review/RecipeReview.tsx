@@ -20,6 +20,7 @@ import { LiveFigures } from '../recipe-editor/LiveFigures';
 import { RecipeFields } from '../recipe-editor/RecipeFields';
 import { useRecipeForm } from '../recipe-editor/useRecipeForm';
 import { toLineValues } from './draftLineValues';
+import { DuplicateNameNotice } from './DuplicateNameNotice';
 import { LineMatch } from './LineMatch';
 import { usePantryMatcher } from './usePantryMatcher';
 
@@ -91,6 +92,7 @@ export function RecipeReview({
       >
         {header}
         <Notice message={reminder} />
+        <DuplicateNameNotice recipeId={recipe.id} />
         <RecipeFields renderRowFooter={renderLineMatch} />
         {children}
       </Screen>
