@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type Accent, TINTS } from '../theme/usePalette';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ interface Props {
 /** A banner: tonic for notes and offline, amber for what is incomplete, cherry for errors. */
 export function Notice({ message, accent = 'tonic', icon, action }: Props) {
   const warns = accent === 'amber' || accent === 'cherry';
+  useAnnouncement(accent === 'cherry' ? message : undefined);
   return (
     <View
       role={accent === 'cherry' ? 'alert' : undefined}

@@ -35,13 +35,19 @@ interface OverlayState {
   sheets: { id: string; leaving: boolean }[];
   prompt: (Prompt & { key: number; host: Host }) | null;
   toast: Toast | null;
+  /** Of the focused screen, or 0 if it has no footer. */
+  footerHeight: number;
 }
 
 export const useOverlays = create<OverlayState>(() => ({
   sheets: [],
   prompt: null,
   toast: null,
+  footerHeight: 0,
 }));
+
+export const setFooterHeight = (footerHeight: number) =>
+  useOverlays.setState({ footerHeight });
 
 export const topHost = ({ sheets }: Pick<OverlayState, 'sheets'>): Host =>
   sheets.filter(sheet => !sheet.leaving).pop()?.id ?? null;

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useId } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -31,11 +31,13 @@ export interface SheetProps {
 }
 
 interface Props extends SheetProps {
-  above?(sheetId: string): ReactNode;
+  above?(sheetId: string, toastClearance: number): ReactNode;
 }
 
 const ENTER_MS = 200;
 const LEAVE_MS = 130;
+/** The free height that a toast needs above the sheet. */
+const TOAST_SPACE = 120;
 const NATIVE_DRIVER = Platform.OS !== 'web';
 const styles = StyleSheet.create({ modal: { margin: 0 } });
 
@@ -53,6 +55,8 @@ export function SheetFrame({
   const { presented, leaving } = useSheetPresentation(id, visible);
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const toastFitsAbove = height - top - sheetHeight >= TOAST_SPACE;
   if (!presented) {
     return null;
   }
@@ -96,6 +100,9 @@ export function SheetFrame({
             <View
               className={`w-full max-w-page shrink self-center rounded-t-sheet border-t border-rim bg-paper ${scrolls ? '' : 'flex-1'}`}
               style={{ paddingBottom: bottom }}
+              onLayout={event =>
+                setSheetHeight(event.nativeEvent.layout.height)
+              }
             >
               <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5 pt-2.5">
                 <Text
@@ -128,7 +135,7 @@ export function SheetFrame({
                 <View className="gap-2.5 px-4 pb-4 pt-1">{footer}</View>
               )}
             </View>
-            {above?.(id)}
+            {above?.(id, toastFitsAbove ? sheetHeight - bottom : 0)}
           </View>
         </KeyboardAvoidingView>
       </Modal>

@@ -1,28 +1,32 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { showToast, type Toast } from '../../stores/overlayStore';
 import { lift } from '../../theme/shadows';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
-/** Clears the tab bar, and a screen's footer buttons. */
-const CLEARANCE = 84;
+/** Clears the tab bar, or one row of footer buttons. */
+const MIN_CLEARANCE = 84;
+const GAP = 8;
 
-export function ToastBar({ toast }: { toast: Toast }) {
+interface Props {
+  toast: Toast;
+  /** The height above the safe area that the toast must leave uncovered. */
+  clearance: number;
+}
+
+export function ToastBar({ toast, clearance }: Props) {
   const { bottom } = useSafeAreaInsets();
   const { message, failed, action } = toast;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center"
-      style={{ bottom: bottom + CLEARANCE }}
+      style={{ bottom: bottom + Math.max(MIN_CLEARANCE, clearance + GAP) }}
     >
       <View
         role={failed ? 'alert' : 'status'}
