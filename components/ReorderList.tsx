@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
@@ -27,6 +28,8 @@ interface Props<Item> {
 
 type Drag = { from: number; to: number; by: number; height: number } | null;
 
+/** A drag does not scroll, so longer lists also offer every position in a menu. */
+const MIN_ITEMS_FOR_DESTINATIONS = 4;
 const MAKE_WAY = { duration: 140 };
 
 /** Rows to put in order, by dragging a grip or from its menu. It fills a card that has no side padding. */
@@ -63,6 +66,18 @@ export function ReorderList<Item extends { id: string }>({
     requestAnimationFrame(() => drag.set(null));
   }
 
+  const showDestinations = (item: Item, fromIndex: number) =>
+    showMenu(
+      `Move ${nameOf(item)}`,
+      items.map(
+        (target, toIndex) =>
+          toIndex !== fromIndex && {
+            label: `${toIndex < fromIndex ? 'Before' : 'After'} ${nameOf(target)}`,
+            onPress: () => onMove(fromIndex, toIndex),
+          },
+      ),
+    );
+
   const offerActions = (item: Item, index: number) =>
     showMenu(nameOf(item), [
       index > 0 && {
@@ -74,6 +89,11 @@ export function ReorderList<Item extends { id: string }>({
         label: 'Move down',
         icon: ArrowDown,
         onPress: () => onMove(index, index + 1),
+      },
+      items.length >= MIN_ITEMS_FOR_DESTINATIONS && {
+        label: 'Choose a position',
+        icon: ArrowUpDown,
+        onPress: () => showDestinations(item, index),
       },
       ...(actionsFor?.(item, index) ?? []),
     ]);
