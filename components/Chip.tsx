@@ -35,7 +35,7 @@ export function Chip({
       className={`max-w-full py-1 active:opacity-60 ${isDisabled ? 'opacity-40' : ''}`}
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${selected ? 'border-stout bg-stout' : 'border-rim bg-card'}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${selected ? 'border-stout bg-stout' : 'border-rim bg-card'}`}
       >
         <Text variant="label" tone={tone} className="shrink">
           {label}
@@ -62,15 +62,21 @@ export function ChipGroup({
   );
 }
 
+interface ChipStripProps {
+  /** Narrows the gaps, so that five short chips fit a small phone. */
+  dense?: boolean;
+  children: ReactNode;
+}
+
 /** One line of chips that scrolls sideways, out to the screen's edges. */
-export function ChipStrip({ children }: { children: ReactNode }) {
+export function ChipStrip({ dense, children }: ChipStripProps) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4"
+      contentContainerClassName={`px-4 ${dense ? 'gap-1.5' : 'gap-2'}`}
     >
       {children}
     </ScrollView>

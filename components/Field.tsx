@@ -1,6 +1,8 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../contexts/MaxFontScaleContext';
 import { useIsReadOnly } from '../contexts/ReadOnlyContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../theme/usePalette';
 import { Text } from './Text';
 
@@ -29,8 +31,9 @@ const affix = (node: ReactNode) =>
   typeof node === 'string' ? <Text tone="smoke">{node}</Text> : node;
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   return message ? (
-    <Text variant="caption" tone="cherry" role="alert" aria-live="polite">
+    <Text variant="caption" tone="cherry" role="alert">
       {message}
     </Text>
   ) : null;
@@ -58,12 +61,13 @@ export function Field({
     <View className={`gap-1 ${className}`}>
       {!hideLabel && <Text variant="caption">{label}</Text>}
       <View
-        className={`flex-row items-center gap-1.5 rounded-field border px-3 ${editable ? 'bg-card' : 'bg-well'} ${error ? 'border-cherry' : restingBorder}`}
+        className={`flex-row items-center gap-1.5 rounded-field border ${leading ? 'pl-3' : ''} ${trailing ? 'pr-3' : ''} ${editable ? 'bg-card' : 'bg-well'} ${error ? 'border-cherry' : restingBorder}`}
       >
         {affix(leading)}
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.smoke}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           cursorColor={palette.bitters}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           {...input}
@@ -76,7 +80,7 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          className={`w-0 flex-1 px-0 py-2.5 font-sans text-[16px] text-stout web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-11'}`}
+          className={`w-0 flex-1 py-2.5 font-sans text-[16px] text-stout web:outline-none ${leading ? 'pl-0' : 'pl-3'} ${trailing ? 'pr-0' : 'pr-3'} ${input.multiline ? 'min-h-24' : 'min-h-11'}`}
           style={ALIGNMENTS[align]}
         />
         {affix(trailing)}

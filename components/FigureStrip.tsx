@@ -1,4 +1,9 @@
 import { View } from 'react-native';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MaxFontScaleContext,
+} from '../contexts/MaxFontScaleContext';
 import type { Accent } from '../theme/usePalette';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -10,8 +15,14 @@ export interface Figure {
   accent?: Accent;
 }
 
+interface Props {
+  figures: (Figure | false)[];
+  /** True in a footer, where large text would leave no room for the form. */
+  isPinned?: boolean;
+}
+
 /** A screen's headline figures, side by side. Ones that don't fit wrap rather than shrink. */
-export function FigureStrip({ figures }: { figures: (Figure | false)[] }) {
+export function FigureStrip({ figures, isPinned }: Props) {
   return (
     <Card className="py-3">
       <View className="flex-row flex-wrap gap-y-2 overflow-hidden">
@@ -25,12 +36,16 @@ export function FigureStrip({ figures }: { figures: (Figure | false)[] }) {
               aria-label={`${value} ${label}`}
               className="-ml-px min-w-[26%] max-w-full grow items-center border-l border-rim px-2"
             >
-              <Text variant="figure" className="text-center">
-                {value}
-              </Text>
-              <Text variant="caption" tone={accent} className="text-center">
-                {label}
-              </Text>
+              <MaxFontScaleContext
+                value={isPinned ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
+              >
+                <Text variant="figure" className="text-center">
+                  {value}
+                </Text>
+                <Text variant="caption" tone={accent} className="text-center">
+                  {label}
+                </Text>
+              </MaxFontScaleContext>
             </View>
           ))}
       </View>

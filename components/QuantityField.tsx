@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { type KeyboardTypeOptions, Platform, View } from 'react-native';
 import type { ZodType } from 'zod';
+import { useFontScale } from '../hooks/useFontScale';
 import { useFormat } from '../hooks/useFormat';
 import type { EntryUnit, StoredQuantity } from '../shared/parsing/quantities';
 import { amountText } from './amountText';
@@ -19,6 +20,7 @@ export const AMOUNT_KEYBOARD = Platform.select<KeyboardTypeOptions>({
 });
 
 const UNIT_OR_FRACTION = /[a-z/]/i;
+const COMPACT_WIDTH = 66;
 
 interface Props extends FieldProps {
   /** Where the surrounding form holds a `TypedQuantity`. */
@@ -26,6 +28,8 @@ interface Props extends FieldProps {
   schema: ZodType<StoredQuantity | null, TypedQuantity>;
   units: readonly EntryUnit[];
   unitLabel: string;
+  /** Sizes the field for a few digits, instead of filling its row. */
+  compact?: boolean;
   /** The field was left holding something that isn't an amount. */
   onMistyped(): void;
 }
@@ -36,10 +40,12 @@ export function QuantityField({
   schema,
   units,
   unitLabel,
+  compact,
   onMistyped,
   ...input
 }: Props) {
   const format = useFormat();
+  const compactSize = { width: COMPACT_WIDTH * useFontScale() };
   const { field: amount, fieldState } = useController({
     name: `${name}.amount`,
   });
@@ -57,19 +63,24 @@ export function QuantityField({
 
   return (
     <View className="flex-row items-end gap-1.5">
-      <Field
-        {...input}
-        hideError
-        ref={amount.ref}
-        value={amount.value}
-        error={fieldState.error?.message}
-        onChangeText={amount.onChange}
-        onBlur={leave}
-        keyboardType={AMOUNT_KEYBOARD}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <View
+        className={compact ? '' : 'flex-1'}
+        style={compact ? compactSize : undefined}
+      >
+        <Field
+          {...input}
+          hideError
+          ref={amount.ref}
+          value={amount.value}
+          error={fieldState.error?.message}
+          onChangeText={amount.onChange}
+          onBlur={leave}
+          keyboardType={AMOUNT_KEYBOARD}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </View>
       <UnitButton
         ref={unit.ref}
         label={unitLabel}

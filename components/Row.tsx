@@ -11,6 +11,8 @@ export interface RowProps extends Pick<
   'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'onLongPress'
 > {
   title: string;
+  /** Truncates `title`, for a name that its own screen shows in full. */
+  truncateTitle?: boolean;
   /** Text, or anything else, under the title. */
   detail?: ReactNode;
   icon?: LucideIcon;
@@ -21,10 +23,12 @@ export interface RowProps extends Pick<
   onPress?(): void;
 }
 
+const MAX_TITLE_LINES = 3;
 const LAYOUT = 'min-h-12 flex-row items-center gap-3 py-2.5';
 
 export function Row({
   title,
+  truncateTitle,
   detail,
   icon,
   leading,
@@ -37,7 +41,11 @@ export function Row({
     <>
       {icon ? <Icon of={icon} tone={tone ?? 'bitters'} /> : leading}
       <View className="flex-1">
-        <Text variant="strong" tone={tone}>
+        <Text
+          variant="strong"
+          tone={tone}
+          numberOfLines={truncateTitle ? MAX_TITLE_LINES : undefined}
+        >
           {title}
         </Text>
         {typeof detail === 'string'

@@ -8,7 +8,12 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  MaxFontScaleContext,
+} from '../contexts/MaxFontScaleContext';
 import { IconButton } from './IconButton';
+import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 
 interface Props {
@@ -59,18 +64,21 @@ export function Screen({
             className="-mr-2"
             onPress={navigation.goBack}
           />
-          <View className="flex-1">
-            {!!title && (
-              <Text variant="heading" role="heading" numberOfLines={1}>
-                {title}
-              </Text>
-            )}
-          </View>
-          {actions}
+          <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>
+            <View className="flex-1">
+              {!!title && (
+                <Text variant="heading" role="heading" numberOfLines={1}>
+                  {title}
+                </Text>
+              )}
+            </View>
+            {actions}
+          </MaxFontScaleContext>
         </View>
         {scrolls ? (
           <ScrollView
             ref={scrollRef}
+            focusable
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             className="flex-1"
@@ -81,7 +89,7 @@ export function Screen({
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {!!footer && <View className="gap-2.5 px-4 pb-4 pt-2">{footer}</View>}
+        {!!footer && <ScreenFooter>{footer}</ScreenFooter>}
       </View>
     </KeyboardAvoidingView>
   );

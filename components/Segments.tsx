@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE } from '../contexts/MaxFontScaleContext';
 import { Text } from './Text';
 
 interface Props<Value extends string> {
@@ -35,6 +36,7 @@ export function Segments<Value extends string>({
             <Text
               variant="label"
               tone={option === value ? 'stout' : 'smoke'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               className="text-center"
             >
               {options[option]}

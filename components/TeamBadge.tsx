@@ -10,9 +10,7 @@ export function TeamBadge({ teamId }: { teamId: string | null }) {
   return (
     team && (
       <View className="max-w-full flex-row items-center gap-1 pt-0.5">
-        <View className="shrink-0">
-          <Icon of={Users} tone="tonic" size={13} />
-        </View>
+        <Icon of={Users} tone="tonic" size={13} />
         <Text variant="small" tone="tonic" numberOfLines={1} className="shrink">
           {team.name}
         </Text>

@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { MaxFontScaleContext } from '../contexts/MaxFontScaleContext';
 import type { Tone } from '../theme/usePalette';
 
 const VARIANTS = {
@@ -14,6 +16,15 @@ const VARIANTS = {
   caption: ['font-sans text-[13px] leading-[18px]', 'smoke'],
   small: ['font-sans-semibold text-[12px] leading-[16px]', 'oak'],
 } as const satisfies Record<string, [string, Tone]>;
+
+/** Large type grows less than body text, as it does in both systems' own text styles. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  giant: 1.2,
+  title: 1.3,
+  figure: 1.45,
+  large: 1.6,
+  heading: 1.7,
+};
 
 const TONES: Record<Tone, string> = {
   stout: 'text-stout',
@@ -48,8 +59,13 @@ export function Text({
   ...props
 }: Props) {
   const [type, usualTone] = VARIANTS[variant];
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.min(
+        maxFontScale,
+        MAX_FONT_SCALES[variant] ?? maxFontScale,
+      )}
       {...props}
       className={`${type} ${TONES[tone ?? usualTone]} ${className}`}
       style={tabular ? styles.tabular : undefined}

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { COMPACT_MAX_FONT_SCALE } from '../contexts/MaxFontScaleContext';
 import { lift } from '../theme/shadows';
 import type { LibraryTabs } from './types';
 
@@ -71,7 +72,11 @@ export function PillTabs({ state, navigation, insets }: BottomTabBarProps) {
                   tone={tone}
                   size={18}
                 />
-                <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
+                <Text
+                  variant="label"
+                  tone={tone}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                >
                   {name}
                 </Text>
               </Pressable>

@@ -30,6 +30,7 @@ export function IngredientOption({ ingredient, createsCycle, onPress }: Props) {
   return (
     <Row
       title={ingredient.name}
+      truncateTitle
       detail={
         <>
           {!!caption && <Text variant="caption">{caption}</Text>}

@@ -46,13 +46,15 @@ export function IngredientRow({
   const name = lineName(line, useCosting().library);
   return (
     <View className="gap-1 py-2">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <Pressable
           role="button"
           onPress={onPressName}
-          className="min-h-11 flex-1 justify-center active:opacity-60"
+          className="min-h-11 grow basis-[40%] justify-center active:opacity-60"
         >
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" numberOfLines={3}>
+            {name}
+          </Text>
           <LineFacts index={index} line={line} />
         </Pressable>
         <QuantityField
@@ -66,7 +68,7 @@ export function IngredientRow({
           onMistyped={() => trigger(`lines.${index}.quantity.amount`)}
           returnKeyType="done"
           align="right"
-          className="w-[66px]"
+          compact
         />
       </View>
       <LineProblems index={index} line={line} {...flagProps} />

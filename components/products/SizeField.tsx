@@ -40,7 +40,6 @@ export function SizeField({ autoFocus }: { autoFocus: boolean }) {
         schema={useFormFields().optionalSize}
         onMistyped={() => trigger('size.amount')}
         autoFocus={autoFocus}
-        className="flex-1"
       />
       <FieldError message={errors.size?.amount?.message} />
       <ChipStrip>

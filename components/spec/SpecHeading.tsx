@@ -4,10 +4,9 @@ import { useAccess } from '../../hooks/useAccess';
 import type { Cost } from '../../shared/bar/money';
 import type { Strength } from '../../shared/bar/strength';
 import { Badge } from '../Badge';
+import { RecordTitle } from '../RecordTitle';
 import { TeamBadge } from '../TeamBadge';
 import { Text } from '../Text';
-
-const LONG_NAME = 28;
 
 interface Props {
   picture: ReactNode;
@@ -32,12 +31,7 @@ export function SpecHeading({
     <View className="flex-row items-center gap-4">
       {picture}
       <View className="flex-1 gap-1">
-        <Text
-          variant={name.length > LONG_NAME ? 'figure' : 'title'}
-          role="heading"
-        >
-          {name}
-        </Text>
+        <RecordTitle name={name} />
         {!!subtitle && <Text tone="smoke">{subtitle}</Text>}
         <TeamBadge teamId={teamId} />
         <View className="flex-row flex-wrap gap-1.5">

@@ -26,6 +26,14 @@ textarea {
   outline: none;
 }
 
+/* As in Yoga, an icon never shrinks, and text can be narrower than its longest word. */
+svg {
+  flex-shrink: 0;
+}
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* A multiline field grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

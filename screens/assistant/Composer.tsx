@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
+import { MAX_FONT_SCALE } from '../../contexts/MaxFontScaleContext';
 import { useFormat } from '../../hooks/useFormat';
 import { AI_COSTS } from '../../shared/api/credits';
 import { usePalette } from '../../theme/usePalette';
@@ -31,6 +32,7 @@ export function Composer({ draft, disabled }: Props) {
           onChangeText={draft.setText}
           placeholder={draft.isPending ? undefined : placeholder}
           placeholderTextColor={palette.smoke}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           cursorColor={palette.bitters}
           className={`max-h-32 min-h-11 w-0 flex-1 rounded-[22px] border border-rim px-4 py-2.5 font-sans text-[16px] text-stout focus:border-stout web:outline-none ${disabled ? 'bg-well' : 'bg-card'}`}
         />

@@ -3,6 +3,7 @@ import { BlankSlate } from '../../components/BlankSlate';
 import { Hairline } from '../../components/Card';
 import { FollowedCopyNotice } from '../../components/links/FollowedCopyNotice';
 import { RecipeRow } from '../../components/RecipeRow';
+import { RecordTitle } from '../../components/RecordTitle';
 import { TeamBadge } from '../../components/TeamBadge';
 import { Text } from '../../components/Text';
 import { useAccess } from '../../hooks/useAccess';
@@ -34,9 +35,7 @@ export function ListContents({ list, drinks, onAdd, onEditTarget }: Props) {
   const heading = (
     <View className="gap-2">
       <View>
-        <Text variant="title" role="heading">
-          {list.name}
-        </Text>
+        <RecordTitle name={list.name} />
         <Text tone="smoke">{summary}</Text>
         <TeamBadge teamId={list.teamId} />
       </View>

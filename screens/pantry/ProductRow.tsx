@@ -35,6 +35,7 @@ export const ProductRow = memo(function SwipeableProduct({
     >
       <Row
         title={name}
+        truncateTitle
         detail={
           <>
             <Text variant="caption">

@@ -3,6 +3,7 @@ import { RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PriceHistory } from '../../components/price-change/PriceHistory';
 import { labelOf, productStrength } from '../../components/products/labels';
+import { RecordTitle } from '../../components/RecordTitle';
 import { Row } from '../../components/Row';
 import { TeamBadge } from '../../components/TeamBadge';
 import { Text } from '../../components/Text';
@@ -15,8 +16,6 @@ import { ProductSources } from '../research/ProductSources';
 import { ResearchButton } from '../research/ResearchButton';
 import { CategoryTile } from './CategoryTile';
 import { ProductFigures } from './ProductFigures';
-
-const LONG_NAME = 30;
 
 function ProductPricing({ product }: { product: Product }) {
   const currency = useCostingCurrency(product.teamId);
@@ -49,12 +48,7 @@ export function ProductSummary({ product }: { product: Product }) {
       <View className="flex-row items-center gap-4">
         <CategoryTile large category={product.category} />
         <View className="flex-1">
-          <Text
-            variant={product.name.length > LONG_NAME ? 'heading' : 'title'}
-            role="heading"
-          >
-            {product.name}
-          </Text>
+          <RecordTitle name={product.name} />
           <Text tone="smoke">
             {dotted(
               labelOf(product.category),

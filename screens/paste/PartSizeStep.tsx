@@ -92,7 +92,6 @@ export function PartSizeStep({ recipe, header, onSubmit }: Props) {
             units={PART_UNITS}
             schema={quantity}
             onMistyped={() => form.trigger('partSize.amount')}
-            className="flex-1"
           />
           <FieldError
             message={form.formState.errors.partSize?.amount?.message}

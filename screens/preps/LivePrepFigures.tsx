@@ -13,6 +13,7 @@ export function LivePrepFigures() {
   const workable = hasYield && lines.length > 0;
   return (
     <FigureStrip
+      isPinned
       figures={[
         draftFigure(
           (workable || hasOwnAbv) && format.abv(strength),

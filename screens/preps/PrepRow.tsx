@@ -18,6 +18,7 @@ export function PrepRow({ prep }: { prep: Prep }) {
   return (
     <Row
       title={prep.name}
+      truncateTitle
       detail={
         <>
           <Text variant="caption" numberOfLines={2}>

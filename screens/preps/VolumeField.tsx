@@ -46,7 +46,6 @@ export function VolumeField({ name, label, hint, suggestions }: Props) {
         units={VOLUME_UNITS}
         schema={quantity.refine(({ unit }) => isVolume(unit))}
         onMistyped={() => trigger(`${name}.amount`)}
-        className="flex-1"
       />
       <FieldError message={error} />
       {!error && !!hint && <Text variant="caption">{hint}</Text>}

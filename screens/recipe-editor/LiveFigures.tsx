@@ -14,6 +14,7 @@ export function LiveFigures() {
 
   return (
     <FigureStrip
+      isPinned
       figures={[
         draftFigure(
           started && !unread.dilution && format.abv(strength),

@@ -46,7 +46,7 @@ function AmountRow({ field }: { field: AmountField }) {
           onMistyped={() => trigger(amountPath)}
           returnKeyType="done"
           align="right"
-          className="w-[66px]"
+          compact
         />
       </View>
       <FieldError

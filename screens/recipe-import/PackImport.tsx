@@ -86,7 +86,7 @@ export function PackImport({ pack, onImported, onClose }: Props) {
     return (
       <Screen title="Import recipes">
         <TaskProgress
-          label="Adding to your Library"
+          label="Adding to your library"
           progress={progress}
           onCancel={cancelImport}
         />

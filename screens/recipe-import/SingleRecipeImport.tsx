@@ -31,7 +31,7 @@ export function SingleRecipeImport({ recipe, omissions, onOpenRecipe }: Props) {
     <Screen title="Import recipes">
       <BlankSlate
         icon={CopyCheck}
-        title="Already in your Library"
+        title="Already in your library"
         message={`You have a recipe called ${duplicate.name}.`}
       >
         <Button label="Open it" onPress={() => onOpenRecipe(duplicate.id)} />

@@ -7,6 +7,8 @@ import { useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { COMPACT_MAX_FONT_SCALE } from '../../contexts/MaxFontScaleContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { Ingredient } from '../../shared/bar/ingredients';
 import type { SizeUnit } from '../../shared/records/enums';
 import {
@@ -18,6 +20,8 @@ import { showMenu } from '../../stores/overlayStore';
 import { type MatchSheetKind, MatchSheets } from './MatchSheets';
 import { MissingAllergens } from './MissingAllergens';
 import { usePantryMatcher } from './usePantryMatcher';
+
+const MAX_INLINE_LABEL_LENGTH = 40;
 
 interface Props {
   ingredient: SourceIngredient;
@@ -48,6 +52,10 @@ export function MatchRow({
   const unmatchedLabel = suggestion
     ? `Use your ${suggestion.name}?`
     : 'Not in your Pantry';
+  const statusLabel = record ? matchedLabel : unmatchedLabel;
+  const wrapsActions =
+    useFontScale() > COMPACT_MAX_FONT_SCALE ||
+    statusLabel.length > MAX_INLINE_LABEL_LENGTH;
 
   const showOptions = () =>
     showMenu(ingredient.name, [
@@ -77,14 +85,19 @@ export function MatchRow({
 
   return (
     <View className="gap-1">
-      <View className="flex-row items-center rounded-field bg-well pl-3 pr-1">
+      <View className="flex-row flex-wrap items-center justify-end rounded-field bg-well pl-3 pr-1">
         <Icon
           of={record ? CircleCheck : CircleDashed}
           tone={record ? 'mint' : 'amber'}
           size={16}
         />
-        <Text variant="caption" tone="oak" className="flex-1 py-2 pl-2">
-          {record ? matchedLabel : unmatchedLabel}
+        <Text
+          variant="caption"
+          tone="oak"
+          numberOfLines={4}
+          className={`grow py-2 pl-2 ${wrapsActions ? 'basis-[85%]' : 'basis-[20%]'}`}
+        >
+          {statusLabel}
         </Text>
         {suggestion && (
           <MatchAction

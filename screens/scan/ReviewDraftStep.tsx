@@ -16,7 +16,7 @@ interface Props {
 
 export function ReviewDraftStep({ photo, result, onSaved, onDiscard }: Props) {
   async function discardDraft() {
-    const message = `The draft isn’t in your Library, and scanning again costs ${AI_COSTS.scan} credits.`;
+    const message = `The draft isn’t in your library, and scanning again costs ${AI_COSTS.scan} credits.`;
     if (await confirmDiscard(message)) {
       onDiscard();
     }

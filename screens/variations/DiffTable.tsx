@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { RowCard } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { COMPACT_MAX_FONT_SCALE } from '../../contexts/MaxFontScaleContext';
 import { useFormat } from '../../hooks/useFormat';
 import { type Format, NO_FIGURE } from '../../shared/bar/format';
 import type { DiffLine, DiffRow } from '../../shared/review/lineDiff';
@@ -74,11 +75,23 @@ export function DiffTable({ originalName, variationName, rows }: Props) {
       <View className="flex-row gap-3 py-2.5">
         <View className="flex-1">
           <Text variant="caption">Yours</Text>
-          <Text variant="heading">{originalName}</Text>
+          <Text
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {originalName}
+          </Text>
         </View>
         <View className="flex-1">
           <Text variant="caption">Published</Text>
-          <Text variant="heading">{variationName}</Text>
+          <Text
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {variationName}
+          </Text>
         </View>
       </View>
       {rows.map((row, index) => (

@@ -46,7 +46,12 @@ export const SpecCard = memo(({ spec, recipeId }: Props) => {
         {draft.lines.map(
           ({ amount, unit, amountText = NO_FIGURE, ...line }, index) => (
             <View key={index} className="flex-row items-baseline gap-2">
-              <Text variant="label" tone="bitters" tabular className="w-[88px]">
+              <Text
+                variant="label"
+                tone="bitters"
+                tabular
+                className="min-w-[88px] max-w-[50%]"
+              >
                 {amount === null ? amountText : format.amount({ amount, unit })}
               </Text>
               <Text className="flex-1">{formatDraftLineName(line)}</Text>

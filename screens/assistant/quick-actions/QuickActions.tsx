@@ -28,7 +28,7 @@ export function QuickActions({ disabled, onMessage }: Props) {
 
   return (
     <>
-      <ChipStrip>
+      <ChipStrip dense>
         {actions.map(action => (
           <Chip
             key={action.label}

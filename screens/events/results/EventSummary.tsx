@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Notice } from '../../../components/Notice';
+import { RecordTitle } from '../../../components/RecordTitle';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import type { EventPlan } from '../../../shared/bar/events';
@@ -35,11 +36,11 @@ export function EventSummary({ plan, onEdit }: Props) {
   return (
     <>
       <View className="gap-0.5">
-        <Text variant="title" role="heading">
-          {event.name}
-        </Text>
+        <RecordTitle name={event.name} />
         <Text tone="smoke">{eventSubtitle(event, format)}</Text>
-        {drinks.length > 0 && <Text>{counts.join(', ')}</Text>}
+        {drinks.length > 0 && (
+          <Text numberOfLines={6}>{counts.join(', ')}</Text>
+        )}
         {!!rounding && <Text variant="caption">{rounding}</Text>}
       </View>
       {!!warning && (

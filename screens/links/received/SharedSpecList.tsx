@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { RecordTitle } from '../../../components/RecordTitle';
 import { Text } from '../../../components/Text';
 import { useCosting } from '../../../hooks/useCosting';
 import { useFormat } from '../../../hooks/useFormat';
@@ -24,15 +25,15 @@ export function SharedSpecList({ content }: { content: SharedContent }) {
 
   return (
     <FlashList
+      // It holds no controls, so a keyboard can scroll it only if it takes focus.
+      focusable
       data={specs}
       keyExtractor={spec => spec.id}
       getItemType={spec => spec.entity}
       ListHeaderComponent={
         content.targetType === 'list' ? (
           <View className="px-4 pb-4">
-            <Text variant="title" role="heading">
-              {content.name}
-            </Text>
+            <RecordTitle name={content.name} />
             <Text tone="smoke">
               {format.count(content.recipes.length, 'drink')}
             </Text>

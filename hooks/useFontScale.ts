@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../contexts/MaxFontScaleContext';
+
+/** Returns the factor by which body text is enlarged, for a width that must grow with its text. */
+export function useFontScale() {
+  const { fontScale } = useWindowDimensions();
+  return Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+}
