@@ -7,6 +7,11 @@ export interface Profile extends Settings {
   displayName: string;
 }
 
+/** A profile as the server sends it. The app reads its balance from `GET /credits` instead. */
+export interface ProfileReply extends Profile {
+  aiCredits: number;
+}
+
 /** The reply to registering, signing in and resetting a password. */
 export interface SignedIn {
   token: string;

@@ -33,6 +33,7 @@ export type Team = z.infer<typeof teamSchema>;
 export interface Member {
   /** The membership's id, not the user's. */
   id: string;
+  teamId: string;
   userId: string;
   displayName: string;
   role: Role;
@@ -47,6 +48,9 @@ export interface Invite {
 }
 
 export interface TeamDetails extends Team {
+  ownerId: string;
+  /** ISO 8601. */
+  createdAt: string;
   members: Member[];
   /** Active invites. Empty unless the caller is the owner. */
   invites: Invite[];

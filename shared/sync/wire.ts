@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Profile } from '../api/account';
 import type { Team } from '../api/teams';
 import type { BarRecord } from '../records/types';
+import type { PulledRecord } from './pulledRecord';
 
 export const SYNC_LIMITS = {
   /** Records in one push, and in one page of a pull. */
@@ -64,7 +65,7 @@ export interface PullReply extends SyncReply {
   profile: Profile;
   teams: Team[];
   revocations: Revocation[];
-  records: BarRecord[];
+  records: PulledRecord[];
   /** At most this many records are still to come. 0 ends the pull. */
   remaining: number;
 }

@@ -31,6 +31,7 @@ describe.each(SERVERS)('accounts on %s', (_name, start) => {
         id: expect.any(String),
         email: form.email,
         emailConfirmed: false,
+        aiCredits: 0,
         displayName: form.displayName,
         unit: 'oz',
         currency: 'EUR',

@@ -6,6 +6,7 @@ import { change } from '../../shared/records/edits';
 import { libraryOf } from '../../shared/records/library';
 import { applyEdit } from '../../shared/sync/applyEdit';
 import { makeStamp, timeOf } from '../../shared/sync/clock';
+import { toPulledRecord } from '../../shared/sync/pulledRecord';
 import { SYNC_LIMITS } from '../../shared/sync/wire';
 import { SERVERS } from './servers';
 
@@ -64,7 +65,11 @@ describe.each(SERVERS)('sync on %s', (_name, start) => {
     const { records, cursor, ...rest } = await pull();
     expect(libraryOf(records)).toEqual(
       libraryOf(
-        sent.changes.map(({ record }) => ({ ...record, ...placement })),
+        sent.changes.map(({ record }) => ({
+          ...toPulledRecord(record, new Date()),
+          ...placement,
+          updatedAt: expect.any(String),
+        })),
       ),
     );
     expect(rest).toEqual({
@@ -86,7 +91,17 @@ describe.each(SERVERS)('sync on %s', (_name, start) => {
     expect(results).toMatchObject([
       { status: 200, record: { name: 'Later', glass: 'Coupe', version: 3 } },
     ]);
-    expect((await pull()).records).toEqual([results[0].record]);
+    expect((await pull()).records).toEqual([
+      { ...results[0].record, updatedAt: expect.any(String) },
+    ]);
+  });
+
+  it('sets updatedAt to the server’s time of the last change', async () => {
+    const drink = await savedDrink();
+    const { time } = await pull();
+    await push(edit('a', 2_000, drink, { name: 'Gimlet' }));
+    const [{ updatedAt }] = (await pull()).records;
+    expect(Date.parse(updatedAt)).toBeGreaterThanOrEqual(time);
   });
 
   it('keeps a record deleted when another field is edited', async () => {

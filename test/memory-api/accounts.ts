@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import type { Profile, SignedIn } from '../../shared/api/account';
+import type { ProfileReply, SignedIn } from '../../shared/api/account';
 import { accountFields } from '../../shared/parsing/accountFields';
 import { settingsSchema } from '../../shared/records/settings';
 import { fieldRefusal, read, Refusal } from './refusal';
 
 export interface User {
-  profile: Profile;
+  profile: ProfileReply;
   password: string;
 }
 
@@ -41,6 +41,7 @@ export function memoryAccounts() {
         profile: {
           id: randomUUID(),
           emailConfirmed: false,
+          aiCredits: 0,
           unit: 'ml',
           currency: 'USD',
           ...details,

@@ -15,6 +15,7 @@ import {
   parseCursor,
   serializeCursor,
 } from '../../shared/sync/cursor';
+import { toPulledRecord } from '../../shared/sync/pulledRecord';
 import {
   type ChangeResult,
   CURSOR_GONE,
@@ -41,7 +42,7 @@ export function memoryRecords(
   verdicts: ReadonlyMap<string, ChangeResult>,
   teams: MemoryTeams,
 ) {
-  const rows = new Map<string, Kept & { position: number }>();
+  const rows = new Map<string, Kept & { position: number; updatedAt: Date }>();
   let epoch = 1;
   let head = 0;
 
@@ -114,7 +115,7 @@ export function memoryRecords(
       now: Date.now(),
     });
     if (keep) {
-      rows.set(id, { ...keep, position: ++head });
+      rows.set(id, { ...keep, position: ++head, updatedAt: new Date() });
     }
     return result;
   }
@@ -140,7 +141,7 @@ export function memoryRecords(
         profile,
         teams: teams.listTeams(profile.id),
         revocations: [],
-        records: page.map(row => row.record),
+        records: page.map(row => toPulledRecord(row.record, row.updatedAt)),
         remaining: unseen.length - page.length,
         time: Date.now(),
         cursor: advanceCursor(

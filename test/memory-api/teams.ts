@@ -17,7 +17,7 @@ import { read, Refusal } from './refusal';
 
 const DAY_MS = 86_400_000;
 
-interface Membership extends Member {
+interface Membership extends Omit<Member, 'teamId'> {
   team: Omit<Team, 'role'>;
   /** Changes with the role, which restarts the member's pull of the team's records. */
   cursorKey: string;

@@ -21,8 +21,12 @@ export class ConfirmationService {
       async (manager, user) => {
         const change = { emailConfirmed: true };
         await manager.update(User, user.id, change);
-        await grantWelcomeCredits(manager, user, this.settings.welcomeCredits);
-        return profileOf({ ...user, ...change });
+        const aiCredits = await grantWelcomeCredits(
+          manager,
+          user,
+          this.settings.welcomeCredits,
+        );
+        return profileOf({ ...user, ...change, aiCredits });
       },
     );
   }

@@ -41,9 +41,13 @@ export class PasswordResetService {
       async (manager, user) => {
         const change = { passwordHash, emailConfirmed: true };
         await manager.update(User, user.id, change);
-        await grantWelcomeCredits(manager, user, this.settings.welcomeCredits);
+        const aiCredits = await grantWelcomeCredits(
+          manager,
+          user,
+          this.settings.welcomeCredits,
+        );
         await this.sessions.endAll(manager, user);
-        return this.sessions.open(manager, { ...user, ...change });
+        return this.sessions.open(manager, { ...user, ...change, aiCredits });
       },
     );
     await this.attempts.clear(ALLOWANCES.passwords, [email, network]);

@@ -52,6 +52,7 @@ export class SignInService {
       emailConfirmed: false,
       passwordHash: await this.secrets.hash(form.password),
       displayName: form.displayName,
+      aiCredits: 0,
       unit: form.unit ?? 'ml',
       currency: form.currency ?? 'USD',
     });

@@ -26,6 +26,7 @@ test('registering signs in, before the address is confirmed', async () => {
     id: expect.stringMatching(/^[\w-]{21}$/),
     email: 'new@example.com',
     emailConfirmed: false,
+    aiCredits: 0,
     displayName: 'Café 🍸',
     unit: 'oz',
     currency: 'EUR',

@@ -115,6 +115,13 @@ test('the welcome allowance is given once, on confirming the address', async () 
   expect(entries).toEqual([{ amount: 7, reason: 'welcome' }]);
 });
 
+test('the profile that confirming returns includes the welcome credits', async () => {
+  const profile = await user.phone.api.post(PATHS.confirm, {
+    body: { code: await server.mailbox.codeFor(user.email) },
+  });
+  expect(profile.aiCredits).toBe(8);
+});
+
 test('the status lists grants and charges, newest first', async () => {
   await grantCredits(user.email.toUpperCase(), '25');
   await sendMessage();

@@ -20,13 +20,13 @@ export async function addCreditEntry(
   return balance;
 }
 
-/** `user` is the locked row as it was before its address was marked as confirmed. */
+/** `user` is the locked row as it was before its address was marked as confirmed. Returns the balance. */
 export async function grantWelcomeCredits(
   db: EntityManager,
   user: User,
   amount: number,
 ) {
-  if (!user.emailConfirmed && amount > 0) {
-    await addCreditEntry(db, user.id, amount, 'welcome');
-  }
+  return !user.emailConfirmed && amount > 0
+    ? addCreditEntry(db, user.id, amount, 'welcome')
+    : user.aiCredits;
 }

@@ -16,8 +16,8 @@ export interface LoadedLibrary {
 }
 
 /** Drops rows outside `spaces`, and redacts prices where the role is viewer. */
-export const filterReadableRows = (
-  rows: PlacedRecord[],
+export const filterReadableRows = <Row extends PlacedRecord>(
+  rows: Row[],
   spaces: readonly ReadableSpace[],
 ) =>
   rows.flatMap(row => {

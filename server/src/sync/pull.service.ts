@@ -6,6 +6,7 @@ import {
   getPosition,
   serializeCursor,
 } from '../../../shared/sync/cursor';
+import { toPulledRecord } from '../../../shared/sync/pulledRecord';
 import { type PullReply, SYNC_LIMITS } from '../../../shared/sync/wire';
 import type { User } from '../users/entities/user.entity';
 import { profileOf } from '../users/profile';
@@ -82,7 +83,9 @@ export class PullService {
         );
         const end = Number(rows[limit - 1]?.seq ?? space.counter);
         page.records.push(
-          ...filterReadableRows(rows, [space]).map(row => row.record),
+          ...filterReadableRows(rows, [space]).map(row =>
+            toPulledRecord(row.record, row.updatedAt),
+          ),
         );
         page.cursor = addRange(page.cursor, {
           spaceKey: space.cursorKey,

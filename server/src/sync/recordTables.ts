@@ -44,7 +44,7 @@ function buildStatements(entity: Entity, dataSource: DataSource) {
     entity,
     /** `clauses` pick the rows first, so that only those are turned into JSON. */
     select: (clauses: string) => `
-      SELECT space_id AS "spaceId", seq, applied, (
+      SELECT space_id AS "spaceId", seq, applied, updated_at AS "updatedAt", (
         SELECT to_json(fields) FROM (
           SELECT '${entity}' AS entity, NULLIF(space_id, owner_id) AS "teamId", ${outputFields}
         ) fields

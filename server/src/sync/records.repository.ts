@@ -9,7 +9,7 @@ export interface PlacedRecord extends Kept {
   spaceId: string;
 }
 
-type StoredRecord = PlacedRecord & { seq: string };
+type StoredRecord = PlacedRecord & { seq: string; updatedAt: Date };
 
 /** Fields that a record may leave out. Their columns hold NULL for that. */
 const OPTIONAL_FIELDS = new Set(

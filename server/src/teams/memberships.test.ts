@@ -162,3 +162,16 @@ test.each([
     editor.phone.api.post(PATHS.acceptInvite(token)),
   ).rejects.toThrow('no longer available');
 });
+
+test('a team’s details name its owner, creation time and memberships', async () => {
+  const details = await editor.phone.api.get(PATHS.team(team.id));
+  expect(details).toMatchObject({
+    ownerId: owner.profile.id,
+    createdAt: expect.stringMatching(/^\d{4}-.+Z$/),
+    members: ['owner', 'editor', 'viewer'].map(role => ({
+      teamId: team.id,
+      userId: team[role].profile.id,
+      role,
+    })),
+  });
+});

@@ -15,7 +15,7 @@ import { MembershipsService } from './memberships.service';
 import { requireRole } from './requireRole';
 
 const MEMBERS_QUERY = `
-  SELECT memberships.id, user_id AS "userId", display_name AS "displayName", role
+  SELECT memberships.id, team_id AS "teamId", user_id AS "userId", display_name AS "displayName", role
   FROM memberships JOIN users ON users.id = user_id
   WHERE team_id = $1 ORDER BY role <> 'owner', role, lower(display_name)`;
 
@@ -55,8 +55,13 @@ export class TeamsService {
       teamId,
       'viewer',
     );
+    const { ownerId, createdAt } = await db.findOneByOrFail(TeamEntity, {
+      id: teamId,
+    });
     return {
       ...team,
+      ownerId,
+      createdAt: createdAt.toISOString(),
       members: await db.query<Member[]>(MEMBERS_QUERY, [teamId]),
       invites:
         team.role === 'owner'

@@ -1,5 +1,5 @@
 import { ApiProperty } from '@nestjs/swagger';
-import type { BarRecord } from '../../../../shared/records/types';
+import type { PulledRecord } from '../../../../shared/sync/pulledRecord';
 import type {
   ChangeResult,
   PullReply,
@@ -8,7 +8,7 @@ import type {
 } from '../../../../shared/sync/wire';
 import { TeamDto } from '../../teams/dto/replies.dto';
 import { ProfileDto } from '../../users/dto/profile.dto';
-import { CHANGE_RESULT, RECORD } from './schemas';
+import { CHANGE_RESULT, PULLED_RECORD } from './schemas';
 
 class SyncReplyDto {
   @ApiProperty({ description: 'The server’s clock, in milliseconds.' })
@@ -53,8 +53,8 @@ export class PullReplyDto extends SyncReplyDto implements PullReply {
   @ApiProperty({ type: [RevocationDto] })
   revocations!: RevocationDto[];
 
-  @ApiProperty({ type: 'array', items: RECORD })
-  records!: BarRecord[];
+  @ApiProperty({ type: 'array', items: PULLED_RECORD })
+  records!: PulledRecord[];
 
   @ApiProperty({
     description:

@@ -1,11 +1,45 @@
 import { z } from 'zod';
-import { recordSchema } from '../../../../shared/records/schemas';
+import * as field from '../../../../shared/records/fields';
+import {
+  eventSchema,
+  listSchema,
+  prepSchema,
+  productSchema,
+  recipeSchema,
+  recordSchema,
+} from '../../../../shared/records/schemas';
 import { changedPathsSchema } from '../../../../shared/sync/wire';
 
 const documented = (schema: z.ZodType): object =>
   z.toJSONSchema(schema, { target: 'openapi-3.0' });
 
-export const RECORD = documented(recordSchema);
+const markReadOnly = (schema: z.ZodType, description: string) =>
+  schema.readonly().describe(description);
+
+const updatedAt = markReadOnly(z.iso.datetime(), 'When it was last stored.');
+
+export const PULLED_RECORD = documented(
+  z.discriminatedUnion('entity', [
+    productSchema.extend({
+      updatedAt,
+      bottleMl: markReadOnly(
+        productSchema.shape.size,
+        '`size` if `sizeUnit` is ml, otherwise null.',
+      ),
+    }),
+    prepSchema.extend({ updatedAt }),
+    recipeSchema.extend({ updatedAt }),
+    listSchema.extend({
+      updatedAt,
+      recipeIds: markReadOnly(z.array(field.id), 'The ids of `entries`.'),
+      prices: markReadOnly(
+        z.record(z.string(), field.decimal),
+        'The prices of `entries`, by recipe id.',
+      ),
+    }),
+    eventSchema.extend({ updatedAt }),
+  ]),
+);
 
 export const CHANGE = documented(
   z.object({

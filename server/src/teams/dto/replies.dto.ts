@@ -21,6 +21,7 @@ export class TeamDto implements Team {
 
 class MemberDto implements Member {
   @ApiProperty({ description: 'The membership’s id.' }) id!: string;
+  @ApiProperty() teamId!: string;
   @ApiProperty() userId!: string;
   @ApiProperty() displayName!: string;
   @ApiProperty({ enum: ROLES }) role!: Role;
@@ -34,6 +35,8 @@ export class InviteDto implements Invite {
 }
 
 export class TeamDetailsDto extends TeamDto implements TeamDetails {
+  @ApiProperty() ownerId!: string;
+  @ApiProperty({ format: 'date-time' }) createdAt!: string;
   @ApiProperty({ type: [MemberDto] }) members!: MemberDto[];
   @ApiProperty({ type: [InviteDto] }) invites!: InviteDto[];
 }

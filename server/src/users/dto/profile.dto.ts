@@ -1,8 +1,8 @@
 import { ApiProperty } from '@nestjs/swagger';
-import type { Profile } from '../../../../shared/api/account';
+import type { ProfileReply } from '../../../../shared/api/account';
 import { DISPLAY_UNITS } from '../../../../shared/records/enums';
 
-export class ProfileDto implements Profile {
+export class ProfileDto implements ProfileReply {
   @ApiProperty()
   id!: string;
 
@@ -15,8 +15,11 @@ export class ProfileDto implements Profile {
   @ApiProperty()
   displayName!: string;
 
+  @ApiProperty({ type: 'integer' })
+  aiCredits!: number;
+
   @ApiProperty({ type: String, enum: DISPLAY_UNITS })
-  unit!: Profile['unit'];
+  unit!: ProfileReply['unit'];
 
   @ApiProperty({ description: 'An ISO 4217 code.' })
   currency!: string;
