@@ -22,10 +22,12 @@ export function ProductSheet({ product, focus, onDone }: Props) {
   const { sheet, finish } = useSheetResult(onDone, form.formState.isDirty);
   const { team, canEdit } = useAccess(useCurrentTeamId(product));
   const saveProduct = () => save(finish);
+  // With the price first, the keyboard covers the name field.
+  const draftTitle = focus === 'price' ? `Add ${product.name}` : 'New product';
   return (
     <Sheet
       {...sheet}
-      title={isDraft(product) ? 'New product' : product.name}
+      title={isDraft(product) ? draftTitle : product.name}
       footer={
         canEdit ? (
           <Button label="Save product" onPress={saveProduct} />

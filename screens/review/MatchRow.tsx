@@ -43,12 +43,12 @@ export function MatchRow({
   onChange,
 }: Props) {
   const matchIngredient = usePantryMatcher();
-  const { candidates } = useMemo(
+  const { candidates, suggested } = useMemo(
     () => matchIngredient(ingredient),
     [matchIngredient, ingredient],
   );
   const [openSheet, setOpenSheet] = useState<MatchSheetKind | null>(null);
-  const suggestion = record ? undefined : candidates[0];
+  const suggestion = record ? null : suggested;
   const unmatchedLabel = suggestion
     ? `Use your ${suggestion.name}?`
     : 'Not in your Pantry';

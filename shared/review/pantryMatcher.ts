@@ -11,6 +11,8 @@ import { findPantryEntries, getUsageCounts } from './pantryIndex';
 export interface MatchResult {
   /** The record to preselect. Null when the user must decide. */
   confident: Ingredient | null;
+  /** The best candidate, unless it is only a substitute, as lime juice is for lemon juice. */
+  suggested: Ingredient | null;
   /** Best first, starting with `confident` if there is one. */
   candidates: Ingredient[];
 }
@@ -103,6 +105,9 @@ export function createPantryMatcher(
       .sort(compareCandidates);
     return {
       confident: selectConfident(ranked),
+      suggested:
+        ranked.find(({ score }) => score > MATCH_SCORE.sameKind)?.record ??
+        null,
       candidates: ranked.slice(0, MAX_CANDIDATES).map(({ record }) => record),
     };
   };
