@@ -29,7 +29,7 @@ interface Props {
   onClose(): void;
 }
 
-interface ChoicesProps extends Pick<Props, 'takenIds'> {
+interface ChoicesProps extends Pick<Props, 'excludedIds'> {
   picked: string[];
   onChange(picked: string[]): void;
 }
@@ -40,8 +40,10 @@ function Choices({ excludedIds, picked, onChange }: ChoicesProps) {
   const [query, setQuery] = useState('');
   const results = useResultList<Recipe>(query);
   const recipes = useMemo(() => {
-    const taken = new Set(excludedIds);
-    return searchRecipes(library, { query }).filter(({ id }) => !taken.has(id));
+    const excluded = new Set(excludedIds);
+    return searchRecipes(library, { query }).filter(
+      ({ id }) => !excluded.has(id),
+    );
   }, [library, query, excludedIds]);
   const whyNone = hasRecipes
     ? 'Every recipe that you have is already in.'
