@@ -5,7 +5,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormFields } from '../../hooks/useFormFields';
 import { useCurrentTeamId, useSaveRecord } from '../../hooks/useSaveRecord';
-import { typedPrice } from '../../shared/bar/changes';
+import { applyPricingCurrency, typedPrice } from '../../shared/bar/changes';
 import { addOrChange } from '../../shared/records/saving';
 import type { Product } from '../../shared/records/types';
 import { usePriceReview } from '../price-change/usePriceReview';
@@ -19,12 +19,12 @@ export function useProductForm(product: Product) {
   const { reviewPrices, reviewSheet } = usePriceReview('overTarget');
   const { team } = useAccess(opened.teamId);
   const { canEdit } = useAccess(useCurrentTeamId(opened));
-  // An existing price keeps its currency, since no amount is ever converted.
-  const currency =
-    team && opened.price === null ? team.currency : opened.currency;
   const form = useForm({
     resolver: zodResolver(productFormSchema(useFormFields())),
-    defaultValues: productValues({ ...opened, currency }, format),
+    defaultValues: productValues(
+      team ? applyPricingCurrency(opened, team.currency) : opened,
+      format,
+    ),
   });
 
   const save = (onSaved: (saved: Product) => void) =>

@@ -9,11 +9,9 @@ import {
   type ResearchRequest,
   suggestionSchema,
 } from '../../shared/api/research';
+import { applyPricingCurrency } from '../../shared/bar/changes';
 import type { Product } from '../../shared/records/types';
-import {
-  filterApplicableSuggestions,
-  withPricingCurrency,
-} from '../../shared/research/suggestions';
+import { filterApplicableSuggestions } from '../../shared/research/suggestions';
 import { showToast } from '../../stores/overlayStore';
 
 const savedResultSchema = z.object({
@@ -30,7 +28,7 @@ const useSavedResult = (product: Product) =>
   useNote(`research.${product.id}`, savedResultSchema);
 
 const useResearchProduct = (product: Product) =>
-  withPricingCurrency(product, useCostingCurrency(product.teamId));
+  applyPricingCurrency(product, useCostingCurrency(product.teamId));
 
 /** The saved result is filtered on each read, so undoing an Apply restores its suggestions. */
 export function useSavedSuggestions(product: Product) {

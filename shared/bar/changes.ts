@@ -138,3 +138,10 @@ export function typedPrice(
     ? { price: product.price, priceIsEstimate }
     : { price, priceIsEstimate: false };
 }
+
+/** An existing price keeps its currency, since no amount is ever converted. */
+export const applyPricingCurrency = (
+  product: Product,
+  costingCurrency: string,
+): Product =>
+  product.price === null ? { ...product, currency: costingCurrency } : product;

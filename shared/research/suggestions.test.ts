@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { product } from '../../test/support/barRecords';
+import { applyPricingCurrency } from '../bar/changes';
 import { LIMITS } from '../records/limits';
 import { getSiteName } from './getSiteName';
 import {
@@ -7,7 +8,6 @@ import {
   filterApplicableSuggestions,
   isSelectedByDefault,
   updateSelection,
-  withPricingCurrency,
 } from './suggestions';
 
 const createSuggestion = (field, values) => ({
@@ -71,8 +71,8 @@ test.each([
 });
 
 test('uses the costing currency only for a product without a price', () => {
-  expect(withPricingCurrency(emptyGin, 'EUR').currency).toBe('EUR');
-  expect(withPricingCurrency(gin, 'EUR').currency).toBe('GBP');
+  expect(applyPricingCurrency(emptyGin, 'EUR').currency).toBe('EUR');
+  expect(applyPricingCurrency(gin, 'EUR').currency).toBe('GBP');
 });
 
 test.each([

@@ -64,13 +64,6 @@ export function filterApplicableSuggestions(
   );
 }
 
-/** An existing price keeps its currency, since no amount is ever converted. */
-export const withPricingCurrency = (
-  product: Product,
-  costingCurrency: string,
-): Product =>
-  product.price === null ? { ...product, currency: costingCurrency } : product;
-
 /** Only empty fields start selected. A size that would define an existing price does not. */
 export function isSelectedByDefault(
   field: SuggestionField,
