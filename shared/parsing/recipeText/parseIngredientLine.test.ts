@@ -1,4 +1,4 @@
-import { parseIngredientLine } from './parseIngredientLine';
+import { parseIngredientLine } from '..';
 
 test.each([
   ['7,5 ml kirsch', '7.5', 'ml', 'kirsch'],
