@@ -7,7 +7,7 @@ import {
   type Responder,
 } from './replies';
 
-export const PRODUCER_PAGE = {
+const PRODUCER_PAGE = {
   url: 'https://producer.example.com/range',
   title: 'The producer’s range',
 };

@@ -106,7 +106,6 @@ const contentFieldsSchema = z.object({
 export type SharedLine = z.infer<typeof sharedLineSchema>;
 export type SharedIngredient = z.infer<typeof sharedIngredientSchema>;
 export type SharedPrep = z.infer<typeof sharedPrepSchema>;
-export type SharedRecipe = z.infer<typeof sharedRecipeSchema>;
 export type SharedContent = z.infer<typeof contentFieldsSchema>;
 
 function hasConsistentIds(content: SharedContent): boolean {

@@ -37,7 +37,7 @@ export interface ValidProposal {
   baseFingerprint: string | null;
 }
 
-export interface InvalidProposal {
+interface InvalidProposal {
   /** For the model: names the field or id at fault. */
   problem: string;
   userMessage: string;

@@ -19,10 +19,7 @@ type Pricing = Pick<
 >;
 
 /** A case price stays whole, since 20.00 / 24 has no exact decimal. */
-export function getRowPricing(
-  row: PriceListProduct,
-  listCurrency: string,
-): Pricing {
+function getRowPricing(row: PriceListProduct, listCurrency: string): Pricing {
   return {
     price: row.packPrice ?? row.price,
     packCount: row.packPrice === null ? 1 : (row.packCount ?? 1),

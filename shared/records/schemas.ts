@@ -43,7 +43,7 @@ const sourceLink = z
   .optional();
 
 /** Names one of a product, a prep or free text. Only free text has its own `abv` and `allergens`. */
-export const lineSchema = z
+const lineSchema = z
   .object({
     id: field.id,
     order: field.order,

@@ -10,7 +10,7 @@ import { type DiffLine, type DiffRow, diffLines } from './lineDiff';
 import { type MatchedLine, listMeasuredLines } from './matchDraft';
 import { formatDraftLineName } from './recipeDraft';
 
-export interface ServeFigures {
+interface ServeFigures {
   strength: Pick<Strength, 'abv' | 'incomplete'>;
   cost: Cost;
 }

@@ -16,7 +16,7 @@ export interface DiffLine {
   amountText?: string;
 }
 
-export type DiffStatus = 'unchanged' | 'changed' | 'added' | 'removed';
+type DiffStatus = 'unchanged' | 'changed' | 'added' | 'removed';
 
 export interface DiffRow {
   status: DiffStatus;

@@ -8,7 +8,7 @@ import { MATCH_SCORE, scoreMatch } from './matchScore';
 import { listNearSpellings } from './nearSpellings';
 import { findPantryEntries, getUsageCounts } from './pantryIndex';
 
-export interface MatchResult {
+interface MatchResult {
   /** The record to preselect. Null when the user must decide. */
   confident: Ingredient | null;
   /** The best candidate, unless it is only a substitute, as lime juice is for lemon juice. */

@@ -21,7 +21,7 @@ import type {
 import type { readRecipe } from '../../../server/src/assistant/tools/specHandlers';
 import type { ProposalKind } from '../../../shared/assistant/proposals';
 
-export interface ScriptedCall {
+interface ScriptedCall {
   name: string;
   input: object;
 }

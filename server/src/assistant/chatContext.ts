@@ -7,7 +7,7 @@ import type { BarRecord } from '../../../shared/records/types';
 import { getAccess } from '../../../shared/teams/access';
 import { ToolInputError } from '../model/tools';
 
-export interface SpecFinder {
+interface SpecFinder {
   searchSpecs(query: string, limit: number): Promise<PublishedSpec[]>;
   findForDescription(
     description: RecipeDescription,

@@ -9,7 +9,7 @@ import type { SpaceAccess } from './spaces.service';
 
 type ReadableSpace = Pick<SpaceAccess, 'id' | 'role'>;
 
-export interface LoadedLibrary {
+interface LoadedLibrary {
   library: Library;
   /** The same records by id, with what is needed to write them back. */
   rows: Map<string, PlacedRecord>;

@@ -7,7 +7,7 @@ import type { BarRecord } from '../../../../shared/records/types';
 import type { RecordContext } from '../chatContext';
 
 const MAX_FLAG_COUNT = 5;
-export const COSTS_HIDDEN_NOTE = 'Viewers can’t see this team’s costs.';
+const COSTS_HIDDEN_NOTE = 'Viewers can’t see this team’s costs.';
 
 export const presentIdentity = (
   { id, name }: BarRecord,
