@@ -13,19 +13,20 @@ export interface ChatUser {
   phone: ReturnType<typeof syncPhone>;
 }
 
+export const createChatRequest = (message = 'Hello'): ChatRequest => ({
+  requestId: randomUUID(),
+  message,
+  today: '2027-06-01',
+  locale: { tag: 'en-GB', decimalSeparator: '.' },
+});
+
 export const sendChatMessage = (
   user: ChatUser,
   message: string,
   overrides: Partial<ChatRequest> = {},
 ) =>
   user.phone.api.post<ChatReply>(PATHS.chat, {
-    body: {
-      requestId: randomUUID(),
-      message,
-      today: '2027-06-01',
-      locale: { tag: 'en-GB', decimalSeparator: '.' },
-      ...overrides,
-    },
+    body: { ...createChatRequest(message), ...overrides },
   });
 
 export const updateSettings = (user: ChatUser, settings: Partial<Settings>) =>

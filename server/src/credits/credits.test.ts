@@ -5,7 +5,7 @@ import {
   getBalance,
   startAiTestServer,
 } from '../../../test/support/aiTestServer';
-import { createChatRequest } from '../../../test/support/chatRequest';
+import { createChatRequest } from '../../../test/support/chatRequests';
 import { clientOf } from '../../../test/support/testServer';
 import { until } from '../../../test/support/until';
 import { runGrantCommand } from './grantCommand';

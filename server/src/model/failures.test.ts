@@ -9,7 +9,7 @@ import {
   getBalance,
   startAiTestServer,
 } from '../../../test/support/aiTestServer';
-import { createChatRequest } from '../../../test/support/chatRequest';
+import { createChatRequest } from '../../../test/support/chatRequests';
 import { startTestServer } from '../../../test/support/testServer';
 
 let server, user;
