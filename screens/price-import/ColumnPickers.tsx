@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { truncateText } from '../../shared/bar/text';
 import { dotted } from '../../shared/documents/wording';
 import {
   COLUMN_FIELDS,
@@ -38,9 +39,7 @@ const formatSamples = ({ samples }: TableColumn) =>
     ...samples
       .slice(0, SAMPLE_COUNT)
       .map(String)
-      .map(text =>
-        text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text,
-      ),
+      .map(text => truncateText(text, SAMPLE_LENGTH)),
   );
 
 export function ColumnPickers({ columns, indexes, onChange }: Props) {

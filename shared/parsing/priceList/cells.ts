@@ -1,3 +1,4 @@
+import { truncateText } from '../../bar/text';
 import { ImportError } from '../importFiles';
 import { IMPORT_LIMITS } from '../importLimits';
 import type { Cell, Row } from './types';
@@ -55,9 +56,6 @@ export const rankByScore = <Item>(
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
     .map(({ item }) => item);
-
-export const truncateText = (text: string, maxLength: number) =>
-  text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text;
 
 export const describeUnreadCell = (cell: Cell, fieldLabel: string) =>
   `“${truncateText(String(cell), 30)}” can’t be read as a ${fieldLabel}`;

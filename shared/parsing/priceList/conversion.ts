@@ -1,6 +1,7 @@
+import { truncateText } from '../../bar/text';
 import type { Task } from '../task';
 import { parseSectionCategory } from './categories';
-import { SLICE_ROW_COUNT, isFilled, truncateText } from './cells';
+import { SLICE_ROW_COUNT, isFilled } from './cells';
 import { createProductReader } from './product';
 import {
   SKIP_REASONS,
