@@ -2,12 +2,11 @@ import { identifyIngredient } from '../../ingredients/identify';
 import { type LineContent, classifyLine } from './classifyLine';
 import { stripMarkup } from './normalizeLine';
 import { isCountable } from './parseAmount';
-import { MEASURE, compilePattern } from './patterns';
+import { ANY_MEASURE } from './patterns';
 import type { SourceLine } from './splitLines';
 
 export type ClassifiedLine = SourceLine & LineContent;
 
-const ANY_MEASURE = compilePattern(MEASURE);
 const CAPITALIZED_LAST_WORD = / [\p{Lu}\d]\S*$/u;
 const NUTRITION_LABEL = /^(?:nutrition|calories)\b/i;
 const NUTRIENT =

@@ -9,12 +9,13 @@ import {
   parseCount,
 } from './parseAmount';
 import {
+  ANY_MEASURE,
+  compilePattern,
   COUNT_NOUN,
   EXACT_UNIT,
   MEASURE,
   NUMBER_OR_RANGE,
   QUALIFIER,
-  compilePattern,
 } from './patterns';
 
 export interface IngredientLine extends ParsedAmount {
@@ -30,7 +31,6 @@ const MAX_RANGE_RATIO = 3;
 const OPEN_AMOUNT = `(?:top(?:ped)?|fill)(?:[ -](?:up|off))?|splash(?:es)?|pinch(?:es)?|float|rinse|mist|spray|squeeze|drizzle|sprinkle|handful`;
 
 const OPTIONAL_NOTE = /\(optional\)|^optional(?:ly)?[:,]? |[,|-] ?optional$/i;
-const ANY_MEASURE = compilePattern(MEASURE);
 const EQUIVALENT_MEASURE = compilePattern(
   String.raw`^ ?(?:[([](?:about |approx\.? |~)?(${MEASURE})(?: ?[/,] ?${MEASURE})?[)\]]|(?:[/|=]|or) ?(${MEASURE}))`,
 );

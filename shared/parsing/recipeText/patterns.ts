@@ -26,3 +26,5 @@ export const COUNT_NOUN = `(?:lea(?:f|ves)|(?:sprig|spg|slice|wedge|wheel|disc|s
 
 export const compilePattern = (source: string, flags = '') =>
   new RegExp(source, `i${flags}`);
+
+export const ANY_MEASURE = compilePattern(MEASURE);

@@ -1,11 +1,12 @@
 import { isInstruction, parseLabel } from './classifyLine';
 import { stripMarkup } from './normalizeLine';
 import {
+  ANY_MEASURE,
+  compilePattern,
   EXACT_UNIT,
   MEASURE,
   NUMBER_OR_RANGE,
   VAGUE_UNIT,
-  compilePattern,
 } from './patterns';
 import { splitInlineRecipe } from './splitInlineRecipe';
 
@@ -14,7 +15,6 @@ export interface SourceLine {
   startsParagraph: boolean;
 }
 
-const ANY_MEASURE = compilePattern(MEASURE);
 const AMOUNT_ONLY = compilePattern(
   String.raw`^(?:${NUMBER_OR_RANGE}|${MEASURE}(?: ?[(/] ?${MEASURE}\)?)?|top(?: up)?(?: with)?|splash|pinch)$`,
 );
