@@ -9,6 +9,9 @@ export const UNREACHABLE = 0;
 export const UNAUTHORISED = 401;
 export const PAYMENT_REQUIRED = 402;
 export const NOT_FOUND = 404;
+export const PAYLOAD_TOO_LARGE = 413;
+export const UNSUPPORTED_MEDIA_TYPE = 415;
+export const UNPROCESSABLE_ENTITY = 422;
 
 export class ApiError extends Error {
   readonly status: number;

@@ -1,13 +1,22 @@
 import { useEffect } from 'react';
 import { useAiRequest } from '../../hooks/useAiRequest';
-import { failedWith } from '../../services/api';
+import {
+  failedWith,
+  PAYLOAD_TOO_LARGE,
+  UNPROCESSABLE_ENTITY,
+  UNSUPPORTED_MEDIA_TYPE,
+} from '../../services/api';
 import type { Photo } from '../../services/device/types';
 import { messageOf } from '../../shared/api/failure';
 import type { ScanReply, ScanRequest } from '../../shared/api/scan';
 import { useScanJob } from './useScanJob';
 
 /** Too large, not an image, and no recipe: sending the same photo again would not help. */
-const PHOTO_REFUSAL_STATUSES = [413, 415, 422];
+const PHOTO_REFUSAL_STATUSES = [
+  PAYLOAD_TOO_LARGE,
+  UNSUPPORTED_MEDIA_TYPE,
+  UNPROCESSABLE_ENTITY,
+];
 
 /** Sends `photo`, and stores the request id and then the outcome in the scan job. */
 export function useScanRequest(photo: Photo) {

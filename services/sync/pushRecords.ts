@@ -6,11 +6,10 @@ import {
 } from '../../shared/sync/wire';
 import { applyPushReply } from '../../stores/sync/applyPushReply';
 import { unsentChanges } from '../../stores/sync/queue';
-import { failedWith } from '../api';
+import { failedWith, PAYLOAD_TOO_LARGE } from '../api';
 import { PATHS } from '../routes';
 import { getTimeoutMs, runTransaction, type SyncJob } from './syncJob';
 
-const PAYLOAD_TOO_LARGE = 413;
 /** One batch each for the phone to serialize, the server to validate and the database to write. */
 const MAX_CONCURRENT_REQUESTS = 3;
 
