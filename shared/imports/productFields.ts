@@ -71,11 +71,11 @@ function isSamePrice(product: Product, pricing: Pricing) {
   const expected = decimal(product.price)
     .times(packCount)
     .div(product.packCount);
-  const places = Math.max(
+  const decimalPlaceCount = Math.max(
     decimal(price).decimalPlaces(),
     currencyPlaces(currency),
   );
-  return round(expected, places).eq(price);
+  return round(expected, decimalPlaceCount).eq(price);
 }
 
 /** For a row without a pack count: whether its price is nearer, by ratio, to the product's case price than to its bottle price. */

@@ -3,7 +3,7 @@ import {
   type IngredientProfile,
   hasAlcoholConflict,
 } from './ingredientProfile';
-import type { PantryEntry } from './pantryIndex';
+import type { IndexedIngredient } from './pantryIndex';
 import { hasSameTokens, includesAll } from './parseIngredientName';
 
 export const MATCH_SCORE = {
@@ -25,7 +25,7 @@ const MAX_ABV_DIFFERENCE = 10;
 
 function isEquivalent(
   source: IngredientProfile,
-  { record, profile }: PantryEntry,
+  { record, profile }: IndexedIngredient,
   generic: GenericIngredient,
 ): boolean {
   const isSolidForLiquid =
@@ -54,7 +54,7 @@ function isEquivalent(
 
 export function scoreMatch(
   source: IngredientProfile,
-  entry: PantryEntry,
+  entry: IndexedIngredient,
 ): number {
   const { profile } = entry;
   if (hasAlcoholConflict(source, profile)) {

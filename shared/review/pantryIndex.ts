@@ -6,7 +6,7 @@ import { liveByName } from '../records/names';
 import type { Library } from '../records/types';
 import { type IngredientProfile, getRecordProfile } from './ingredientProfile';
 
-export interface PantryEntry {
+export interface IndexedIngredient {
   record: Ingredient;
   profile: IngredientProfile;
 }
@@ -15,7 +15,7 @@ const listIndexKeys = ({ tokens, generic }: IngredientProfile) =>
   generic ? [...tokens, `kind ${generic.kind}`] : tokens;
 
 function buildIndex(library: Library) {
-  const entriesByKey = new Map<string, PantryEntry[]>();
+  const entriesByKey = new Map<string, IndexedIngredient[]>();
   const records = [...liveByName(library.product), ...liveByName(library.prep)];
   for (const record of records) {
     const entry = { record, profile: getRecordProfile(record, library) };
@@ -35,14 +35,14 @@ const getIndex = memoByIdentity((product: Library['product']) =>
 /** The live products and preps, keyed by each token and by generic kind. */
 export const getPantryIndex = (
   library: Library,
-): ReadonlyMap<string, PantryEntry[]> =>
+): ReadonlyMap<string, IndexedIngredient[]> =>
   getIndex(library.product)(library.prep);
 
 /** The live products and preps that share a token or a generic kind with `profile`. */
 export function findPantryEntries(
   profile: IngredientProfile,
   library: Library,
-): PantryEntry[] {
+): IndexedIngredient[] {
   const index = getPantryIndex(library);
   return [
     ...new Set(listIndexKeys(profile).flatMap(key => index.get(key) ?? [])),

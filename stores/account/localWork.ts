@@ -46,11 +46,11 @@ export function moveLocalRecords(
     local.deviceId,
     library,
   );
-  const arriving = records.filter(record => {
+  const incomingRecords = records.filter(record => {
     const copy = library[record.entity].get(record.id);
     return !copy || latestStamp(copy) < latestStamp(record);
   });
-  commit(arriving.map(add));
+  commit(incomingRecords.map(add));
   local.setAside
     .filter(text => !setAside.includes(text))
     .forEach(text =>

@@ -20,7 +20,7 @@ const registration = profileChange.extend({
   displayName,
 });
 
-export function memoryAccounts() {
+export function createMemoryAccounts() {
   const users = new Map<string, User>();
   const sessions = new Map<string, User>();
 

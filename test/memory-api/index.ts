@@ -3,8 +3,8 @@ import { createServer } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { listen, LOOPBACK } from '../../dev/server/listen';
 import type { ChangeResult } from '../../shared/sync/wire';
-import { memoryAccounts } from './accounts';
-import { memoryRecords } from './records';
+import { createMemoryAccounts } from './accounts';
+import { createMemoryRecords } from './records';
 import { Refusal } from './refusal';
 import { createMemoryRoutes, type Reply, routeOf } from './routes';
 import { createMemoryTeams } from './teams';
@@ -25,10 +25,10 @@ function asReply(error: unknown): Reply {
 export async function startMemoryApi() {
   const faults = new Map<string, Fault>();
   const delays = new Map<string, number | Promise<unknown>>();
-  const verdicts = new Map<string, ChangeResult>();
-  const accounts = memoryAccounts();
+  const forcedResults = new Map<string, ChangeResult>();
+  const accounts = createMemoryAccounts();
   const teams = createMemoryTeams();
-  const records = memoryRecords(verdicts, teams);
+  const records = createMemoryRecords(forcedResults, teams);
   const handleRequest = createMemoryRoutes(accounts, records, teams);
   const handled: string[] = [];
 
@@ -61,8 +61,8 @@ export async function startMemoryApi() {
     delay: delays.set.bind(delays),
     fail: faults.set.bind(faults),
     /** Answers every change to the record with this id so. */
-    refuse: verdicts.set.bind(verdicts),
-    recover: () => [faults, delays, verdicts].forEach(map => map.clear()),
+    refuse: forcedResults.set.bind(forcedResults),
+    recover: () => [faults, delays, forcedResults].forEach(map => map.clear()),
     /** Replaces the route that accepts an invite. Returns the new membership's id. */
     acceptInvite: (sessionToken: string, inviteToken: string) =>
       teams.acceptInvite(accounts.caller(sessionToken).profile, inviteToken),

@@ -37,9 +37,9 @@ const pushRequest = z.object({
 
 const getSpaceId = ({ teamId, ownerId }: BarRecord) => teamId ?? ownerId;
 
-/** `verdicts` holds answers to give, by record id, in place of the true ones. */
-export function memoryRecords(
-  verdicts: ReadonlyMap<string, ChangeResult>,
+/** `forcedResults` holds answers to give, by record id, in place of the true ones. */
+export function createMemoryRecords(
+  forcedResults: ReadonlyMap<string, ChangeResult>,
   teams: MemoryTeams,
 ) {
   const rows = new Map<string, Kept & { position: number; updatedAt: Date }>();
@@ -94,22 +94,28 @@ export function memoryRecords(
       })
       .sort((a, b) => a.position - b.position);
 
-  function save(ownerId: string, device: string, input: unknown): ChangeResult {
+  function saveChange(
+    ownerId: string,
+    device: string,
+    input: unknown,
+  ): ChangeResult {
     const change = readChange(input);
     if ('status' in change) {
       return change;
     }
     const { id, teamId } = change.record;
-    const kept = rows.get(id);
-    const verdict = verdicts.get(id);
-    const spaceId = kept ? getSpaceId(kept.record) : (teamId ?? ownerId);
+    const storedRow = rows.get(id);
+    const forcedResult = forcedResults.get(id);
+    const spaceId = storedRow
+      ? getSpaceId(storedRow.record)
+      : (teamId ?? ownerId);
     const canEdit = listSpaces(ownerId).some(
       space => space.id === spaceId && !space.isReadOnly,
     );
-    if (verdict || !canEdit) {
-      return verdict ?? { status: 403 };
+    if (forcedResult || !canEdit) {
+      return forcedResult ?? { status: 403 };
     }
-    const { result, keep } = acceptChange(kept, change, {
+    const { result, keep } = acceptChange(storedRow, change, {
       device,
       home: { ownerId, teamId },
       now: Date.now(),
@@ -125,7 +131,7 @@ export function memoryRecords(
       const { device, since, changes } = read(pushRequest, body);
       const cursor = resolveCursor(id, since);
       const start = head;
-      const results = changes.map(change => save(id, device, change));
+      const results = changes.map(change => saveChange(id, device, change));
       return {
         results,
         time: Date.now(),
@@ -135,14 +141,14 @@ export function memoryRecords(
 
     pull(profile: Profile, since: string | null): PullReply {
       const cursor = resolveCursor(profile.id, since);
-      const unseen = listReadableRows(profile.id, cursor);
-      const page = unseen.slice(0, SYNC_LIMITS.batch);
+      const unpulledRows = listReadableRows(profile.id, cursor);
+      const page = unpulledRows.slice(0, SYNC_LIMITS.batch);
       return {
         profile,
         teams: teams.listTeams(profile.id),
         revocations: [],
         records: page.map(row => toPulledRecord(row.record, row.updatedAt)),
-        remaining: unseen.length - page.length,
+        remaining: unpulledRows.length - page.length,
         time: Date.now(),
         cursor: advanceCursor(
           profile.id,
@@ -156,7 +162,7 @@ export function memoryRecords(
     getLibrary: (userId: string) =>
       libraryOf(listReadableRows(userId).map(row => row.record)),
 
-    erase({ id }: Profile) {
+    deleteUserRecords({ id }: Profile) {
       listReadableRows(id)
         .filter(row => row.record.teamId === null)
         .forEach(row => rows.delete(row.record.id));
@@ -169,4 +175,4 @@ export function memoryRecords(
   };
 }
 
-export type MemoryRecords = ReturnType<typeof memoryRecords>;
+export type MemoryRecords = ReturnType<typeof createMemoryRecords>;

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
-import type { memoryAccounts } from './accounts';
+import type { createMemoryAccounts } from './accounts';
 import type { MemoryRecords } from './records';
 import { Refusal } from './refusal';
 import { createMemoryShares } from './shares';
@@ -28,7 +28,7 @@ export const routeOf = (request: IncomingMessage) =>
 
 /** Gives what answers a request as a healthy server would. */
 export function createMemoryRoutes(
-  { caller, ...accounts }: ReturnType<typeof memoryAccounts>,
+  { caller, ...accounts }: ReturnType<typeof createMemoryAccounts>,
   records: MemoryRecords,
   teams: MemoryTeams,
 ) {
@@ -50,7 +50,7 @@ export function createMemoryRoutes(
     'DELETE /account': ({ token, body }) => {
       const user = caller(token);
       accounts.remove(user, body);
-      records.erase(user.profile);
+      records.deleteUserRecords(user.profile);
       return [204];
     },
     'GET /sync': ({ token, query }) => [

@@ -75,10 +75,10 @@ test('a registration can’t choose its id or confirm itself', async () => {
 
 test('a wrong password and an unknown address read the same', async () => {
   const { email } = await server.register();
-  const wrong = await signIn(email, 'not this one');
-  expect(wrong.status).toBe(401);
+  const badPasswordReply = await signIn(email, 'not this one');
+  expect(badPasswordReply.status).toBe(401);
   expect((await signIn('nobody@example.com', 'not this one')).body).toEqual(
-    wrong.body,
+    badPasswordReply.body,
   );
 });
 

@@ -58,7 +58,11 @@ export class PushService {
         row.record = record;
         results[row.resultIndex] = { status: 200, record };
       }
-      const writtenRanges = await this.records.save(db, reach.spaces, accepted);
+      const writtenRanges = await this.records.saveRecords(
+        db,
+        reach.spaces,
+        accepted,
+      );
 
       // The next pull skips what `results` carry, and restarts any space that refused an edit.
       const ranges = cursor.ranges.filter(

@@ -50,7 +50,7 @@ export class RecordsRepository {
   }
 
   /** Numbers each record from its space's counter, which it raises here and in `locked`. Returns the ranges written. */
-  async save(
+  async saveRecords(
     db: EntityManager,
     locked: SpaceAccess[],
     records: PlacedRecord[],

@@ -43,7 +43,7 @@ export class PrivateCopiesService {
       contributorId,
       keepsReadAccess,
     });
-    await this.records.save(
+    await this.records.saveRecords(
       db,
       [space],
       edits.map(edit =>

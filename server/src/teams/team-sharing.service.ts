@@ -84,7 +84,7 @@ export class TeamSharingService {
           storedRows,
         ),
       );
-      await this.records.save(db, reach.spaces, rows);
+      await this.records.saveRecords(db, reach.spaces, rows);
       return { recordIds: recordIds.map(id => copyIds.get(id) ?? id) };
     });
   }

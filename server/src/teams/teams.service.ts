@@ -108,7 +108,7 @@ export class TeamsService {
           version: record.version + 1,
         },
       }));
-      await this.records.save(db, reach.spaces, movedRows);
+      await this.records.saveRecords(db, reach.spaces, movedRows);
       await db.delete(Space, teamId);
     });
   }

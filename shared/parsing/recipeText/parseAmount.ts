@@ -29,7 +29,7 @@ const AMOUNT_AND_UNIT = compilePattern(
 const FINAL_UNIT = compilePattern(`(?<![a-z])${EXACT_UNIT}$`);
 const PART = compilePattern(`^${PART_UNIT}`);
 const DECILITRE = /^(dl|decilit)/i;
-const UNIT_ALIASES: [RegExp, string][] = [
+const UNIT_SYNONYMS: [RegExp, string][] = [
   [/^c$/i, 'cup'],
   [/^ds$/i, 'dash'],
   [/^bsp/i, 'bsp'],
@@ -44,7 +44,7 @@ const LIQUID_NAME =
 
 function toQuantityUnit(spelling: string) {
   const unit = spelling.replace(/^us |\(e?s\)|[.-]/gi, '');
-  return UNIT_ALIASES.find(([pattern]) => pattern.test(unit))?.[1] ?? unit;
+  return UNIT_SYNONYMS.find(([pattern]) => pattern.test(unit))?.[1] ?? unit;
 }
 
 /** An amount for the user to supply, in the unit that `amountText` ends with. */
