@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDevice } from '../contexts/DeviceContext';
 import type { LocalFile } from '../services/device/types';
+import { waitForPaint } from '../services/waitForPaint';
 import type { Printable, PrintContext } from '../shared/documents/document';
 import { paperFor } from '../shared/documents/paper';
 import type { Spreadsheet } from '../shared/documents/spreadsheet';
@@ -12,11 +13,6 @@ import { useFormat } from './useFormat';
 const XLSX_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-const afterNextFrame = () =>
-  new Promise<void>(resolve =>
-    requestAnimationFrame(() => setTimeout(resolve, 0)),
-  );
-
 /** Builds a document, makes a PDF or a spreadsheet of it and hands that to the share sheet. `teamId` selects the currency. */
 export function useExport(teamId?: string | null) {
   const { pdf, files, shareSheet, locale } = useDevice();
@@ -25,11 +21,13 @@ export function useExport(teamId?: string | null) {
   const [exporting, setExporting] = useState(false);
 
   /** Resolves to false if the export failed. */
-  async function share(make: (context: PrintContext) => Promise<LocalFile>) {
+  async function exportFile(
+    make: (context: PrintContext) => Promise<LocalFile>,
+  ) {
     setExporting(true);
     try {
       // Building a long book holds the thread, so the busy state is drawn first.
-      await afterNextFrame();
+      await waitForPaint();
       const file = await make({ costing, format, printedOn: new Date() });
       await shareSheet.shareFile(file);
       return true;
@@ -45,7 +43,7 @@ export function useExport(teamId?: string | null) {
   }
 
   const exportPdf = (build: (context: PrintContext) => Printable) =>
-    share(context => {
+    exportFile(context => {
       const { title, html } = build(context);
       return pdf.print({
         html,
@@ -55,7 +53,7 @@ export function useExport(teamId?: string | null) {
     });
 
   const exportSheet = (build: (context: PrintContext) => Spreadsheet) =>
-    share(async context => {
+    exportFile(async context => {
       const spreadsheet = build(context);
       const { workbookBytes } = await import('../shared/documents/workbook');
       return files.write({

@@ -3,6 +3,7 @@ import { usePriceReview } from '../../components/price-change/usePriceReview';
 import { useLibraryStore } from '../../contexts/LibraryContext';
 import { attempt } from '../../hooks/useCommit';
 import { useTask } from '../../hooks/useTask';
+import { waitForPaint } from '../../services/waitForPaint';
 import { type ImportPlan, planImport } from '../../shared/imports/planImport';
 import type { Selection } from '../../shared/imports/selection';
 import type { Edit } from '../../shared/records/edits';
@@ -15,12 +16,6 @@ export interface ImportResult {
   savedEdits: Edit[];
   isUndone: boolean;
 }
-
-/** The first callback runs before the pending render is painted, and the second after it. */
-const waitForPaint = () =>
-  new Promise<void>(resolve =>
-    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
-  );
 
 /** Plans the import, has its price changes reviewed, and saves it in one commit. */
 export function useImportSelection(
