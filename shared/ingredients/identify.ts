@@ -97,7 +97,7 @@ const extendsTerm = (longer: Term, shorter: Term) =>
   longer.tokens.length > shorter.tokens.length &&
   shorter.tokens.every(token => longer.tokens.includes(token));
 
-/** "Jameson" narrows "whiskey". */
+/** "Jameson" is a subtype of "whiskey". */
 const isSubtype = (specific: Term, general: Term) =>
   specific.ingredient !== general.ingredient &&
   specific.ingredient.kind === general.ingredient.name;

@@ -4,8 +4,8 @@ import { cellsOf, fromCells, isPresence, ROW_GONE } from '../sync/cells';
 import { makeStamp, replaceDevice, stampAfter } from '../sync/clock';
 
 // Everything that a copy takes from its source is written with a "source stamp". Its clock reading
-// is frozen at the import, and its device part holds the revision. So later revisions beat earlier
-// ones, and any edit by the recipient, on any phone, beats them all.
+// is frozen at the import, and its device part holds the revision. So later revisions override earlier
+// ones, and any edit by the recipient, on any phone, overrides them all.
 
 export type Copy = Recipe | Prep | DrinkList;
 

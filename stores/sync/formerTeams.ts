@@ -13,7 +13,7 @@ export function updateTeams(
   { teams, revocations }: PullReply,
 ): Delta {
   const formerTeams = {
-    // A team that vanishes in a database restore has no revocation to name its copy scope.
+    // A team that a database restore removed has no revocation to name its copy scope.
     ...Object.fromEntries(sync.teams.map(team => [team.id, clock.device])),
     ...sync.formerTeams,
     ...Object.fromEntries(
