@@ -85,7 +85,7 @@ export interface Question {
   options: QuestionOption[];
 }
 
-export interface QuestionOption {
+interface QuestionOption {
   label: string;
   /** Whether the current mapping uses this option. */
   isSelected: boolean;

@@ -15,7 +15,7 @@ export async function openScan(page: Page) {
   await page.getByRole('dialog').getByText('Scan a recipe').click();
 }
 
-export async function choosePhoto(page: Page, buffer: Buffer) {
+async function choosePhoto(page: Page, buffer: Buffer) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, 'Choose a photo').click(),
