@@ -11,7 +11,7 @@ import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { Caller } from '../auth/decorators/caller.decorator';
 import { ProfileDto } from '../users/dto/profile.dto';
 import { User } from '../users/entities/user.entity';
-import { profileOf } from '../users/profile';
+import { toProfile } from '../users/profile';
 import { AccountDeletionService } from './account-deletion.service';
 import { DeletionDto } from './dto/deletion.dto';
 import { ProfileChangeDto } from './dto/profile-change.dto';
@@ -27,7 +27,7 @@ export class AccountController {
   @Get()
   @ApiOkResponse({ type: ProfileDto, description: 'The caller’s profile.' })
   read(@Caller() user: User) {
-    return profileOf(user);
+    return toProfile(user);
   }
 
   @Patch()

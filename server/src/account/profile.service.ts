@@ -4,7 +4,7 @@ import type { ProfileChange } from '../../../shared/api/account';
 import { SignedOutException } from '../auth/signed-out.exception';
 import { User } from '../users/entities/user.entity';
 import { lockUser } from '../users/lockUser';
-import { profileOf } from '../users/profile';
+import { toProfile } from '../users/profile';
 
 @Injectable()
 export class ProfileService {
@@ -16,7 +16,7 @@ export class ProfileService {
       if (!user) {
         throw new SignedOutException();
       }
-      return profileOf(
+      return toProfile(
         await manager.save(manager.merge<User>(User, user, change)),
       );
     });

@@ -4,7 +4,7 @@ import { ALLOWANCES } from '../limits/allowances';
 import { AttemptsService } from '../limits/attempts.service';
 import { type ServerSettings, SETTINGS } from '../settings';
 import { User } from '../users/entities/user.entity';
-import { profileOf } from '../users/profile';
+import { toProfile } from '../users/profile';
 import { CodesService } from './codes.service';
 
 @Injectable()
@@ -26,7 +26,7 @@ export class ConfirmationService {
           user,
           this.settings.welcomeCredits,
         );
-        return profileOf({ ...user, ...change, aiCredits });
+        return toProfile({ ...user, ...change, aiCredits });
       },
     );
   }

@@ -4,7 +4,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import type { SignedIn } from '../../../shared/api/account';
 import { digest } from '../common/digest';
 import { User } from '../users/entities/user.entity';
-import { profileOf } from '../users/profile';
+import { toProfile } from '../users/profile';
 import { Session } from './entities/session.entity';
 
 const TOKEN_BYTES = 32;
@@ -19,7 +19,7 @@ export class SessionsService {
       tokenHash: digest(token),
       userId: user.id,
     });
-    return { token, profile: profileOf(user) };
+    return { token, profile: toProfile(user) };
   }
 
   userOf(token: string) {

@@ -9,7 +9,7 @@ import {
 import { toPulledRecord } from '../../../shared/sync/pulledRecord';
 import { type PullReply, SYNC_LIMITS } from '../../../shared/sync/wire';
 import type { User } from '../users/entities/user.entity';
-import { profileOf } from '../users/profile';
+import { toProfile } from '../users/profile';
 import { filterReadableRows } from './library.loader';
 import { RecordsRepository } from './records.repository';
 import { RevocationsRepository } from './revocations.repository';
@@ -48,7 +48,7 @@ export class PullService {
       time: Date.now(),
       cursor: serializeCursor(page.cursor),
       remaining: countRemaining(page),
-      profile: profileOf(user),
+      profile: toProfile(user),
       teams: page.reach.teams,
       revocations: page.revocations,
       records: page.records,

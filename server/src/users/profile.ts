@@ -1,7 +1,7 @@
 import type { ProfileReply } from '../../../shared/api/account';
 import type { User } from './entities/user.entity';
 
-export const profileOf = (user: User): ProfileReply => ({
+export const toProfile = (user: User): ProfileReply => ({
   id: user.id,
   email: user.email,
   emailConfirmed: user.emailConfirmed,
