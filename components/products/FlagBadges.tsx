@@ -18,6 +18,11 @@ const FIELD_TO_FIX: Partial<Record<FlagKind, ProductOpening['focus']>> = {
   noStrength: 'abv',
 };
 
+const ADVICE: Partial<Record<FlagKind, string>> = {
+  otherMeasure:
+    'Volume, weight and pieces can’t be converted. Either give this size in the spec’s kind of unit, or close this and change the amount in the spec. A new size applies to every spec.',
+};
+
 interface Props {
   flags: readonly Flag[];
   /** The prep that the line pours, if it is one. */
@@ -32,7 +37,7 @@ interface Props {
 export function FlagBadges({ flags, prep, onEdit, children }: Props) {
   const open = useOpenRecord();
   const teams = useTeams();
-  const [fixing, setFixing] = useState<ProductOpening>();
+  const [fixing, setFixing] = useState<ProductOpening & { advice?: string }>();
 
   function canFixFlag({ product, inPrep, kind }: Flag) {
     const source = product ?? inPrep ?? (kind === 'emptyPrep' ? prep : null);
@@ -43,7 +48,7 @@ export function FlagBadges({ flags, prep, onEdit, children }: Props) {
     const { product } = flag;
     const focus = FIELD_TO_FIX[flag.kind];
     if (product && focus) {
-      return () => setFixing({ product, focus });
+      return () => setFixing({ product, focus, advice: ADVICE[flag.kind] });
     }
     const holder = flag.inPrep ?? (flag.kind === 'emptyPrep' && prep);
     if (holder) {

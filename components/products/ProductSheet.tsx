@@ -6,6 +6,7 @@ import { isDraft } from '../../shared/records/saving';
 import type { Product } from '../../shared/records/types';
 import { Button } from '../Button';
 import { Fieldset } from '../Fieldset';
+import { Notice } from '../Notice';
 import { SaveCopyPrompt } from '../SaveCopyPrompt';
 import { Sheet } from '../Sheet';
 import { TeamBadge } from '../TeamBadge';
@@ -13,11 +14,13 @@ import { ProductFields, type ProductOpening } from './ProductFields';
 import { useProductForm } from './useProductForm';
 
 interface Props extends ProductOpening {
+  /** Shown above the form, when the reason for opening it is not obvious. */
+  advice?: string;
   onDone(saved?: Product): void;
 }
 
 /** The product form, over whatever the user is doing. Mount it to open it. */
-export function ProductSheet({ product, focus, onDone }: Props) {
+export function ProductSheet({ product, focus, advice, onDone }: Props) {
   const { form, save, reviewSheet } = useProductForm(product);
   const { sheet, finish } = useSheetResult(onDone, form.formState.isDirty);
   const { team, canEdit } = useAccess(useCurrentTeamId(product));
@@ -37,6 +40,7 @@ export function ProductSheet({ product, focus, onDone }: Props) {
       }
     >
       <TeamBadge teamId={product.teamId} />
+      {!!advice && <Notice accent="amber" message={advice} />}
       <FormProvider {...form}>
         <Fieldset readOnly={!canEdit}>
           <ProductFields focus={focus} />
