@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { product } from '../../test/support/barRecords';
 import { createRow, importRows } from '../../test/support/priceImport';
+import { runTaskSync } from '../parsing/task';
+import { libraryOf } from '../records/library';
+import { buildCatalogue } from './catalogue';
 import { MAX_OWN_LIST_LENGTH, toggleItem } from './selection';
 
 describe('matching by barcode', () => {
@@ -243,4 +246,14 @@ describe('properties', () => {
       OPTIONS,
     );
   });
+});
+
+test('products that share a row have distinct ids', () => {
+  const { items } = runTaskSync(
+    buildCatalogue(
+      { products: [createRow('Gin'), createRow('Rum')], skippedRows: [] },
+      { library: libraryOf([]), teams: [], currency: 'GBP' },
+    ),
+  );
+  expect(new Set(items.map(item => item.id)).size).toBe(2);
 });

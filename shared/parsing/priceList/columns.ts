@@ -1,14 +1,16 @@
 import { memoByIdentity } from '../../bar/memo';
 import { getCell, getShare, rankByScore } from './cells';
-import { type Scorer, hasTerm } from './columnEvidence';
+import { type Scorer, hasSizeUnits, hasTerm } from './columnEvidence';
 import {
+  scoreAmount,
+  scoreBottleAmount,
   scoreImpliedPackCount,
   scorePackCount,
   scorePrice,
   scoreSize,
   scoreStrength,
 } from './figureColumnScores';
-import { findDistinguishingProducer, includesBrand } from './names';
+import { findDistinguishingColumn, includesBrand } from './names';
 import { listShippingWeightColumns } from './shippingWeights';
 import { getColumn } from './table';
 import {
@@ -61,6 +63,12 @@ export function suggestColumns(
     brand: claimColumn('brand', scoreBrand),
     currency: claimColumn('currency', scoreCurrency),
   };
+  columns.size ??= claimColumn(
+    'size',
+    hasSizeUnits(getColumn(table, columns.unit))
+      ? scoreAmount
+      : scoreBottleAmount,
+  );
   const priceColumns = [
     getColumn(table, columns.price),
     ...listPriceColumns(table, columns),
@@ -71,7 +79,7 @@ export function suggestColumns(
   if (overrides.brand !== undefined) {
     return columns;
   }
-  columns.brand ??= findDistinguishingProducer(table, name);
+  columns.brand ??= findDistinguishingColumn(table, name, 'producer');
   const isBrandRedundant =
     columns.brand !== null &&
     getShare(table.sampleRows, row =>

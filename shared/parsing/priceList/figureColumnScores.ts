@@ -18,6 +18,7 @@ import type { TableColumn } from './types';
 import { isStandardBottle } from './units';
 
 const COMMON_PACK_COUNT = /^(1|3|4|6|8|12|20|24|48)$/;
+const FULL_BOTTLE = /^(0[.,]7[05]?|7[05]0)$/;
 const COMMON_ABV = /^(37[.,]5|38|40|43|45|46|47|4\d[.,][1-9])$/;
 const COMMON_PROOF = /^(80|86|90|94|100)$/;
 const MIN_PROOF_SAMPLE_COUNT = 5;
@@ -31,6 +32,10 @@ const getStandardSizeShare = (column: TableColumn) =>
       (isStandardBottle(parseSizeCell(text, 'ml')) ||
         isStandardBottle(parseSizeCell(text, 'cl'))),
   );
+
+const hasBottleSizes = (column: TableColumn) =>
+  getStandardSizeShare(column) >= 0.8 &&
+  getMatchShare(column, /^\d$|^[12]\d$/) < 0.5;
 
 export const scoreSize: Scorer = column => {
   if (hasTerm(column, 'price', 'strength', 'nutrient', 'stock', 'serving')) {
@@ -57,10 +62,23 @@ export const scoreSize: Scorer = column => {
     return isStrength ? 0 : 2 + standardShare;
   }
   const canBeSize = isUnlabelled(column) || hasTerm(column, 'bottle', 'pack');
-  const areValuesSizes =
-    standardShare >= 0.8 && getMatchShare(column, /^\d$|^[12]\d$/) < 0.5;
-  return canBeSize && areValuesSizes ? standardShare : 0;
+  return canBeSize && hasBottleSizes(column) ? standardShare : 0;
 };
+
+/** "Qty" or "Amount" is the size beside a column of size units. */
+export const scoreAmount: Scorer = column =>
+  hasTerm(column, 'amount') &&
+  !hasTerm(column, 'stock', 'price', 'pack', 'serving')
+    ? getMatchShare(column, /^[\d.,]+$/) - 0.5
+    : 0;
+
+/** Without a column of units, an amount must look like a bottle's. */
+export const scoreBottleAmount: Scorer = column =>
+  Number(
+    scoreAmount(column) > 0 &&
+      hasBottleSizes(column) &&
+      getMatchShare(column, FULL_BOTTLE) > 0,
+  );
 
 const hasCommonStrengths = (column: TableColumn) =>
   getMatchShare(column, COMMON_ABV) > 0.5 ||
@@ -93,7 +111,9 @@ export const scoreStrength: Scorer = column => {
   const hasPercentages =
     getMatchShare(column, /%/) >= 0.8 &&
     (new Set(column.samples).size > 2 || getMatchShare(column, /^[34]\d/) > 0);
-  const hasCommonValues = !column.heading && hasCommonStrengths(column);
+  const hasCommonValues =
+    (!column.heading || column.samples.length > 1) &&
+    hasCommonStrengths(column);
   return Number(hasPercentages || hasCommonValues);
 };
 
@@ -137,7 +157,8 @@ export const scorePrice: Scorer = column => {
   }
   const numericShare = getShare(column.samples, isNumeric);
   if (numericShare === 0) {
-    return hasTerm(column, 'price') && column.samples.length === 0 ? 0.1 : 0;
+    // An empty price column outranks unlabelled figures that do not look like money.
+    return hasTerm(column, 'price') && column.samples.length === 0 ? 2.5 : 0;
   }
   const moneyShare = getShare(column.samples, isMoneyLike);
   const basis = findStatedBasis(column.normalizedHeading);

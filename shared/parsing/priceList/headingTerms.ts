@@ -23,6 +23,7 @@ export const TERMS = {
   drink:
     compileTerms(`wines? spirits? liquors? drinks? beers? beverages? bottles?
     label wein vins? vino getrank* boissons? bebidas? cuvee`),
+  variant: compileTerms('expression flavou?r variety geschmack sabor'),
   brand: compileTerms('brand marke marque marca marchio merk varumarke marka'),
   producer: compileTerms(`producer produ[sc]ent* product(eur|or) produttore
     distillery winery hersteller*`),
@@ -85,6 +86,7 @@ export const TERMS = {
   quantity:
     compileTerms(`qty quantity count par menge anzahl qte quantite cantidad
     quantita qta aantal antall? age year vintage jahrgang millesime`),
+  amount: compileTerms('amount qty quantity menge quantite cantidad quantita'),
   tax: compileTerms(`vat gst wet tax duty excise mwst ust tva iva btw moms mva alv
     accis[ae]s? accijns droits`),
   nutrient: compileTerms('g_l kcal kj energ*'),

@@ -1,5 +1,5 @@
-import { getCell, getShare, rankByScore } from './cells';
-import { hasTerm } from './columnEvidence';
+import { getCell, getShare, isFilled, rankByScore } from './cells';
+import { hasSizeUnits, hasTerm } from './columnEvidence';
 import { findHeadingUnit } from './headings';
 import { isFullyMapped } from './packaging';
 import { detectDecimalSeparator, findAmbiguousMark } from './prices';
@@ -30,10 +30,13 @@ export function inferSizeUnit(
   }
   const findFigure = (row: Row) =>
     UNITLESS_SIZE.exec(String(getCell(row, columns.size)))?.[1] ?? '';
+  const statesUnit = hasSizeUnits(getColumn(table, columns.unit))
+    ? isFilled
+    : parseUnit;
   const unitlessRows = table.rows
     .slice((table.headerRowIndex ?? -1) + 1)
     .filter(
-      row => findFigure(row) && !parseUnit(String(getCell(row, columns.unit))),
+      row => findFigure(row) && !statesUnit(String(getCell(row, columns.unit))),
     );
   const figures = sampleEvenly(unitlessRows).map(findFigure);
   if (figures.length === 0) {

@@ -9,13 +9,14 @@ export function includesBrand(name: string, brand: string): boolean {
   return fold(name).includes(firstWord);
 }
 
-/** The producer column's index, if several producers share a name such as "Blanco". */
-export function findDistinguishingProducer(
+/** The index of the `kind` column, if it differs between rows that have one name. */
+export function findDistinguishingColumn(
   table: Table,
   nameIndex: number | null,
+  kind: 'producer' | 'variant',
 ) {
   const index = table.columns.find(
-    column => hasTerm(column, 'producer') && !hasTerm(column, 'identifier'),
+    column => hasTerm(column, kind) && !hasTerm(column, 'identifier'),
   )?.index;
   if (index === undefined) {
     return null;
@@ -28,14 +29,14 @@ export function findDistinguishingProducer(
   return pairCount > nameCount ? index : null;
 }
 
-/** The index of "Description 2", where the name column is "Description" or "Description 1". */
+/** The index of "Description 2", where the name is "Description 1", or else of a variant column. */
 function findContinuationIndex(table: Table, nameIndex: number | null) {
   const heading = getColumn(table, nameIndex)?.normalizedHeading ?? '';
   const expectedHeading = `${heading.replace(/ 1$/, '')} 2`;
   const column = table.columns.find(
     ({ normalizedHeading }) => normalizedHeading === expectedHeading,
   );
-  return column?.index ?? null;
+  return column?.index ?? findDistinguishingColumn(table, nameIndex, 'variant');
 }
 
 /** Returns a function that joins a row's brand, name and continuation cells. */

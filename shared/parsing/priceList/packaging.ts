@@ -1,8 +1,10 @@
 import { memoByValue } from '../../bar/memo';
 import { getCell } from './cells';
+import { hasSizeUnits } from './columnEvidence';
 import { findStatedBasis, normalizeHeading } from './headings';
 import { findSizeInName, parsePackCount, parseSizeCell } from './sizes';
-import type { ColumnIndexes, ListUnit, Mapping, Row } from './types';
+import { getColumn } from './table';
+import type { ColumnIndexes, ListUnit, Mapping, Row, Table } from './types';
 import { type Size, convertSize, parseUnit } from './units';
 
 export interface Packaging {
@@ -31,6 +33,7 @@ function parseUnitCell(text: string) {
   const basis = findStatedBasis(normalizeHeading(text));
   return {
     unit: parseUnit(text),
+    isEach: basis === 'each',
     size: parseSizeCell(text, null),
     soldBy: basis === 'each' ? 'bottle' : basis,
     packCount: basis === 'pack' ? parsePackCount(text) : null,
@@ -39,29 +42,41 @@ function parseUnitCell(text: string) {
 
 /** Returns a function that reads a row's size and pack count from its columns, then its name. */
 export function createPackagingReader(
+  table: Table,
   columns: ColumnIndexes,
   columnUnit: ListUnit,
 ) {
   const readsNames = !isFullyMapped(columns);
+  const isSizeUnitColumn = hasSizeUnits(getColumn(table, columns.unit));
   const readUnit = memoByValue(parseUnitCell);
   const readPackCount = memoByValue(parsePackCount);
   const readSize = memoByValue((text: string) =>
     parseSizeCell(text, columnUnit),
   );
 
+  function readColumnSize(sizeText: string, unitText: string): Size | null {
+    if (!unitText || !PLAIN_FIGURE.test(sizeText)) {
+      return readSize(sizeText);
+    }
+    const { unit, isEach } = readUnit(unitText);
+    if (isEach && isSizeUnitColumn) {
+      return convertSize(sizeText, 'piece');
+    }
+    if (!unit) {
+      return isSizeUnitColumn ? null : readSize(sizeText);
+    }
+    // A "piece" beside 0.7 in a supplier's list is the bottle, and not the size's unit.
+    const isSellingUnit =
+      readsNames && !isSizeUnitColumn && unit === 'piece' && sizeText !== '1';
+    return isSellingUnit ? readSize(sizeText) : convertSize(sizeText, unit);
+  }
+
   return (row: Row, name: string): Packaging => {
     const sizeText = String(getCell(row, columns.size));
-    const unitCell = readUnit(String(getCell(row, columns.unit)));
+    const unitText = String(getCell(row, columns.unit));
+    const unitCell = readUnit(unitText);
     const cellSize = readSize(sizeText);
-    // A "piece" beside 0.7 in a supplier's list is the bottle, and not the size's unit.
-    const rowUnit =
-      readsNames && unitCell.unit === 'piece' && sizeText !== '1'
-        ? null
-        : unitCell.unit;
-    const columnSize =
-      rowUnit && PLAIN_FIGURE.test(sizeText)
-        ? convertSize(sizeText, rowUnit)
-        : cellSize;
+    const columnSize = readColumnSize(sizeText, unitText);
     const columnCount =
       cellSize?.packCount ??
       readPackCount(String(getCell(row, columns.packCount))) ??

@@ -36,7 +36,7 @@ const DEFAULT_BOTTLE_ML = 700;
 function listMultipacks(table: Table, mapping: PartialMapping): Multipack[] {
   const { columns, sizeUnit, strengthScale, decimalSeparator } = mapping;
   const readName = createNameReader(table, columns);
-  const readPackaging = createPackagingReader(columns, sizeUnit);
+  const readPackaging = createPackagingReader(table, columns, sizeUnit);
   // The table's own sample can miss the few multipacks in a long list.
   const hintedRows = table.rows.filter(row =>
     columns.packCount === null

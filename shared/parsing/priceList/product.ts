@@ -8,6 +8,7 @@ import { createPackagingReader, isFullyMapped } from './packaging';
 import { createPricingReader } from './pricing';
 import { findStrengthInName, parseStrengthCell } from './strengths';
 import type {
+  Cell,
   ColumnIndexes,
   Mapping,
   PriceListProduct,
@@ -22,12 +23,16 @@ function readSizeUnit(row: Row, columns: ColumnIndexes) {
   return (unit && convertSize('1', unit)?.unit) ?? null;
 }
 
+/** A size cell may state the strength too: "70cl / 40%". */
+const findStatedStrength = (name: string, sizeCell: Cell) =>
+  findStrengthInName(name) ?? findStrengthInName(`${name} ${sizeCell}`);
+
 /** Returns a function that reads a row as a product. */
 export function createProductReader(table: Table, mapping: Mapping) {
   const { columns, sizeUnit, strengthScale } = mapping;
   const readsNames = !isFullyMapped(columns);
   const readName = createNameReader(table, columns);
-  const readPackaging = createPackagingReader(columns, sizeUnit);
+  const readPackaging = createPackagingReader(table, columns, sizeUnit);
   const readPricing = createPricingReader(table, mapping);
   const readCategory = memoByValue(parseCategory);
   const readStrength = memoByValue((text: string) =>
@@ -50,7 +55,7 @@ export function createProductReader(table: Table, mapping: Mapping) {
     const strengthCell = getCell(row, columns.abv);
     const abv =
       readStrength(String(strengthCell)) ??
-      (readsNames ? findStrengthInName(name) : null);
+      (readsNames ? findStatedStrength(name, sizeCell) : null);
 
     const warnings = warning ? [warning] : [];
     if (size === null && isFilled(sizeCell)) {

@@ -27,6 +27,7 @@ test.each([
   ['Cranberry juice 25%', null],
   ['Gin 10% off', null],
   ['Licor 43', null],
+  ['Estate 45°S Merlot', null],
   ['42° North Merlot', null],
   ['Malt 18yo', null],
 ])('findStrengthInName reads %j as %j', (name, expected) => {

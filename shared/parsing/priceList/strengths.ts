@@ -16,8 +16,9 @@ const PERCENT_IN_NAME =
   /(?:^|[^\d.,+-]|[a-z][.,-])(\d{1,2}(?:[.,]\d{1,2})?) ?(?:vol\.? ?)?%(?! ?(?:off|less|extra|free|more|agav|blue|rye|corn|wheat|malt|fruit|frucht|sugar|rabatt))/gi;
 const PROOF_IN_NAME =
   /(?:^|[^\d.,])(\d{2,3}(?:\.\d{1,2})?)[ °-]{0,2}(?:proof|prf|pf)\b/i;
-/** Degrees are ABV in France and Spain. From 60 up they are more often US proof, and at the start a brand. */
-const DEGREES_IN_NAME = /[^\d.,]((?:1[5-9]|[2-5]\d)(?:[.,]\d)?) ?[°º]/;
+/** Degrees are ABV in France and Spain. From 60 up they are more often US proof, and a latitude is a brand. */
+const DEGREES_IN_NAME =
+  /[^\d.,]((?:1[5-9]|[2-5]\d)(?:[.,]\d)?) ?[°º](?! ?[NS](?:orth|outh)?\b)/;
 /** A percentage in these names is a fruit, fat or cocoa content. */
 const FOOD_NAME =
   /juice|saft\b|\bjus\b|zumo|succo|ne[ck]tar|pur[eé]e|\bmilk\b|\bfat\b|cocoa|vinegar|(double|single|whipping|heavy) cream|dark chocolate|sahne/i;

@@ -1,6 +1,11 @@
-import { getCell } from './cells';
+import { getCell, isFilled } from './cells';
 import { SEARCH_ROW_COUNT } from './header';
-import { classifyHeading, isPriceHeading, normalizeHeading } from './headings';
+import {
+  classifyHeading,
+  findStatedBasis,
+  isPriceHeading,
+  normalizeHeading,
+} from './headings';
 import { isNumeric } from './prices';
 import { findSizeInName } from './sizes';
 import type { Row, Sheet } from './types';
@@ -20,11 +25,18 @@ const listSizeColumns = (header: Row) =>
 const isSizeOrPrice = (heading: string) =>
   classifyHeading(heading) === 'size' || isPriceHeading(heading);
 
+function isSizeHeader(row: Row): boolean {
+  const [first, second] = listSizeColumns(row);
+  const statesPrice =
+    classifyHeading(normalizeHeading(first?.heading ?? '')) === 'price';
+  return !!second || (statesPrice && row.filter(isFilled).length > 1);
+}
+
 /** Turns a price column per bottle size into a row per size. Returns null for any other layout. */
 export function unpivotSizes(sheet: Sheet): Sheet | null {
   const headerIndex = sheet.rows
     .slice(0, SEARCH_ROW_COUNT)
-    .findIndex(row => row.some(isNumeric) || listSizeColumns(row).length > 1);
+    .findIndex(row => row.some(isNumeric) || isSizeHeader(row));
   const header = sheet.rows[headerIndex] ?? [];
   const sizeColumns = listSizeColumns(header);
   const sizeIndexes = new Set(sizeColumns.map(({ index }) => index));
@@ -44,10 +56,15 @@ export function unpivotSizes(sheet: Sheet): Sheet | null {
     return null;
   }
 
+  const isPricedByPack = sizeColumns.every(
+    ({ heading }) => findStatedBasis(normalizeHeading(heading)) === 'pack',
+  );
+  const priceHeading = isPricedByPack ? 'Case price' : 'Price';
+
   function splitRow(row: Row, rowIndex: number): Row[] {
     const sharedCells = getSharedCells(row);
     if (rowIndex <= headerIndex) {
-      return [row === header ? [...sharedCells, 'Size', 'Price'] : row];
+      return [row === header ? [...sharedCells, 'Size', priceHeading] : row];
     }
     const pricedRows = sizeColumns
       .filter(({ index }) => /\d/.test(String(getCell(row, index))))
