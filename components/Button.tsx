@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, Pressable } from 'react-native';
+import { useIsLargeText } from '../hooks/useFontScale';
 import { type Tone, usePalette } from '../theme/usePalette';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ export function Button({
 }: Props) {
   const [surface, tone] = LOOKS[look];
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -50,7 +52,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
-        icon && <Icon of={icon} tone={tone} size={18} />
+        icon && !isLargeText && <Icon of={icon} tone={tone} size={18} />
       )}
       <Text variant="strong" tone={tone} className="shrink text-center">
         {label}

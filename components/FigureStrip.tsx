@@ -1,9 +1,5 @@
 import { View } from 'react-native';
-import {
-  COMPACT_MAX_FONT_SCALE,
-  MAX_FONT_SCALE,
-  MaxFontScaleContext,
-} from '../contexts/MaxFontScaleContext';
+import { COMPACT_MAX_FONT_SCALE } from '../contexts/MaxFontScaleContext';
 import type { Accent } from '../theme/usePalette';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -36,16 +32,23 @@ export function FigureStrip({ figures, isPinned }: Props) {
               aria-label={`${value} ${label}`}
               className="-ml-px min-w-[26%] max-w-full grow items-center border-l border-rim px-2"
             >
-              <MaxFontScaleContext
-                value={isPinned ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
+              <Text
+                {...(isPinned && { maxFontSizeMultiplier: 1 })}
+                variant="figure"
+                className="text-center"
               >
-                <Text variant="figure" className="text-center">
-                  {value}
-                </Text>
-                <Text variant="caption" tone={accent} className="text-center">
-                  {label}
-                </Text>
-              </MaxFontScaleContext>
+                {value}
+              </Text>
+              <Text
+                {...(isPinned && {
+                  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+                })}
+                variant="caption"
+                tone={accent}
+                className="text-center"
+              >
+                {label}
+              </Text>
             </View>
           ))}
       </View>

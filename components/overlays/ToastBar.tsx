@@ -37,7 +37,7 @@ export function ToastBar({ toast, clearance }: Props) {
           variant="label"
           tone="paper"
           numberOfLines={5}
-          className="flex-1 py-3"
+          className="my-3 flex-1"
         >
           {message}
         </Text>

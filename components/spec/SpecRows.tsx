@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 import { useAccess } from '../../hooks/useAccess';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import type { LineFigures } from '../../shared/bar/figures';
@@ -48,6 +49,14 @@ function LineName({ row }: { row: LineFigures }) {
   );
 }
 
+const COLUMN_LAYOUT = {
+  row: 'flex-row items-center gap-2.5',
+  amount: 'min-w-[25%] max-w-[40%]',
+  name: 'flex-1',
+  cost: 'max-w-[30%] text-right',
+};
+const STACKED_LAYOUT = { row: '', amount: '', name: '', cost: '' };
+
 interface Props {
   lines: readonly LineFigures[];
   /** Of the recipe or prep that has `lines`. */
@@ -60,6 +69,7 @@ interface Props {
 export function SpecRows({ lines, teamId, onEdit }: Props) {
   const { canEdit, canSeeCosts } = useAccess(teamId);
   const format = useFormat();
+  const layout = useIsLargeText() ? STACKED_LAYOUT : COLUMN_LAYOUT;
   return (
     <RowCard>
       {lines.map(row => (
@@ -67,10 +77,10 @@ export function SpecRows({ lines, teamId, onEdit }: Props) {
           key={row.line.id}
           role="group"
           aria-label={row.name}
-          className="min-h-12 flex-row items-center gap-2.5 py-2.5"
+          className={`min-h-12 py-2.5 ${layout.row}`}
         >
-          <Measure quantity={row.line} className="min-w-[25%] max-w-[40%]" />
-          <View className="flex-1 gap-0.5">
+          <Measure quantity={row.line} className={layout.amount} />
+          <View className={`gap-0.5 ${layout.name}`}>
             <LineName row={row} />
             {row.line.atService && (
               <Text variant="label" tone="tonic">
@@ -84,7 +94,7 @@ export function SpecRows({ lines, teamId, onEdit }: Props) {
             />
           </View>
           {canSeeCosts && (
-            <Text variant="strong" tabular className="max-w-[30%] text-right">
+            <Text variant="strong" tabular className={layout.cost}>
               {lineCost(row.cost, format)}
             </Text>
           )}

@@ -26,12 +26,13 @@ textarea {
   outline: none;
 }
 
-/* As in Yoga, an icon never shrinks, and text can be narrower than its longest word. */
+/* As in Yoga, nothing shrinks by default, and text can be narrower than its longest word. */
 svg {
   flex-shrink: 0;
 }
 :where([dir='auto']) {
   min-width: 0;
+  flex-shrink: 0;
 }
 
 /* A multiline field grows with its text, as on a phone. */

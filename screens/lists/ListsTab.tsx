@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { useRecords } from '../../hooks/useLibrary';
@@ -29,9 +30,14 @@ export function ListsTab() {
               title="Start your first menu"
               message="A menu prices drinks against a target pour cost. A list keeps them together for service."
             >
-              <Button label="New menu" onPress={() => startList('menu')} />
+              <Button
+                label="New menu"
+                icon={Plus}
+                onPress={() => startList('menu')}
+              />
               <Button
                 label="New list"
+                icon={Plus}
                 look="secondary"
                 onPress={() => startList('list')}
               />

@@ -1,4 +1,5 @@
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
+import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
@@ -12,6 +13,7 @@ import { labelOf } from '../../components/products/labels';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { OnceFetched } from '../../components/sync/OnceFetched';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useRecords } from '../../hooks/useLibrary';
 import { usePantrySpreadsheet } from '../../hooks/usePantrySpreadsheet';
 import { usePullToSync } from '../../hooks/useSync';
@@ -24,6 +26,8 @@ export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
   const products = useRecords('product');
   const addProduct = () => navigation.navigate('ProductEditor');
   const importPrices = () => navigation.navigate('ImportPrices');
+  const openDuplicates = () => navigation.navigate('Duplicates');
+  const isLargeText = useIsLargeText();
   const stocked = products.length > 0;
   return (
     <Screen
@@ -32,14 +36,21 @@ export function PantryScreen({ navigation }: RouteProps<'Pantry'>) {
       refreshControl={usePullToSync()}
       actions={
         <>
-          {products.length > 1 && (
-            <Button
-              compact
-              look="secondary"
-              label="Duplicates"
-              onPress={() => navigation.navigate('Duplicates')}
-            />
-          )}
+          {products.length > 1 &&
+            (isLargeText ? (
+              <IconButton
+                icon={Copy}
+                label="Duplicates"
+                onPress={openDuplicates}
+              />
+            ) : (
+              <Button
+                compact
+                look="secondary"
+                label="Duplicates"
+                onPress={openDuplicates}
+              />
+            ))}
           {stocked && (
             <IconButton
               icon={FileDown}

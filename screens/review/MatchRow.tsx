@@ -7,8 +7,7 @@ import { useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { COMPACT_MAX_FONT_SCALE } from '../../contexts/MaxFontScaleContext';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Ingredient } from '../../shared/bar/ingredients';
 import type { SizeUnit } from '../../shared/records/enums';
 import {
@@ -54,8 +53,7 @@ export function MatchRow({
     : 'Not in your Pantry';
   const statusLabel = record ? matchedLabel : unmatchedLabel;
   const wrapsActions =
-    useFontScale() > COMPACT_MAX_FONT_SCALE ||
-    statusLabel.length > MAX_INLINE_LABEL_LENGTH;
+    useIsLargeText() || statusLabel.length > MAX_INLINE_LABEL_LENGTH;
 
   const showOptions = () =>
     showMenu(ingredient.name, [
@@ -95,7 +93,7 @@ export function MatchRow({
           variant="caption"
           tone="oak"
           numberOfLines={4}
-          className={`grow py-2 pl-2 ${wrapsActions ? 'basis-[85%]' : 'basis-[20%]'}`}
+          className={`mt-2 grow pl-2 ${wrapsActions ? 'basis-[85%] pr-2' : 'mb-2 basis-[10%]'}`}
         >
           {statusLabel}
         </Text>

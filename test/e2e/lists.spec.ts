@@ -18,6 +18,17 @@ test('the service view follows the order that drinks are put in', async ({
   await expect(page.getByRole('heading', { name: 'Margarita' })).toBeVisible();
 });
 
+test('a drink moves to any position without a drag', async ({ page }) => {
+  await openList(page, 'House menu');
+  await button(page, 'Reorder or remove drinks').click();
+  await button(page, 'Move or change Negroni').click();
+  await button(page, 'Choose a position').click();
+  await button(page, 'After Margarita').click();
+  await expect(page.getByRole('list')).toHaveText(
+    /^SpritzDaiquiriMargaritaNegroni/,
+  );
+});
+
 test('undoing a drink’s removal restores its place and price', async ({
   page,
 }) => {

@@ -3,6 +3,7 @@ import { RowCard } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { MeasureRow } from '../../../components/spec/ScaledRow';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../hooks/useFontScale';
 import { useFormat } from '../../../hooks/useFormat';
 import type { EventPlan } from '../../../shared/bar/events';
 import type { Cost } from '../../../shared/bar/money';
@@ -21,16 +22,23 @@ interface ProfitProps {
 }
 
 function ProfitRow({ title, figure, detail, tone }: ProfitProps) {
+  const isLargeText = useIsLargeText();
+  const figureText = (
+    <Text
+      variant="figure"
+      tone={tone}
+      className={isLargeText ? '' : 'max-w-[62%] text-right'}
+    >
+      {figure}
+    </Text>
+  );
   return (
     <View accessible role="group" aria-label={dotted(title, figure, detail)}>
-      <Row
-        title={title}
-        trailing={
-          <Text variant="figure" tone={tone} className="max-w-[62%] text-right">
-            {figure}
-          </Text>
-        }
-      />
+      {isLargeText ? (
+        <Row title={title} detail={figureText} />
+      ) : (
+        <Row title={title} trailing={figureText} />
+      )}
       {!!detail && (
         <Text variant="caption" className="-mt-2 pb-2.5">
           {detail}
