@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
@@ -56,6 +56,28 @@ function usePage(recipes: Recipe[]) {
   return { shown, pager };
 }
 
+const ArrangeRow = memo(
+  ({ listId, recipe }: { listId: string; recipe: Recipe }) => {
+    const removeDrink = useRemoveDrink(listId);
+    return (
+      <Row
+        title={recipe.name}
+        leading={<GlassTile recipe={recipe} size={40} />}
+        trailing={
+          <IconButton
+            icon={CircleMinus}
+            label={`Remove ${recipe.name}`}
+            look="bare"
+            tone="cherry"
+            className="-mr-2"
+            onPress={() => removeDrink(recipe)}
+          />
+        }
+      />
+    );
+  },
+);
+
 export function ArrangeScreen({
   route,
   navigation,
@@ -65,7 +87,6 @@ export function ArrangeScreen({
   const library = useLibrary();
   const list = useRecord('list', listId);
   const { canEdit } = useAccess(list?.teamId);
-  const removeDrink = useRemoveDrink(listId);
   const recipes = list
     ? listedDrinks(list, library).map(drink => drink.recipe)
     : [];
@@ -127,20 +148,7 @@ export function ArrangeScreen({
               )
             }
             renderItem={recipe => (
-              <Row
-                title={recipe.name}
-                leading={<GlassTile recipe={recipe} size={40} />}
-                trailing={
-                  <IconButton
-                    icon={CircleMinus}
-                    label={`Remove ${recipe.name}`}
-                    look="bare"
-                    tone="cherry"
-                    className="-mr-2"
-                    onPress={() => removeDrink(recipe)}
-                  />
-                }
-              />
+              <ArrangeRow listId={listId} recipe={recipe} />
             )}
           />
         </Card>

@@ -11,7 +11,7 @@ import { useDelete } from '../../hooks/useDelete';
 import { useFormat } from '../../hooks/useFormat';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useListSummary } from '../../hooks/useListSummary';
-import { getMenuPourCost } from '../../shared/bar/menus';
+import { getMenuPricing } from '../../shared/bar/menus';
 import type { DrinkList } from '../../shared/records/types';
 import { IconTile } from '../library/IconTile';
 import { RowFigure } from '../library/RowFigure';
@@ -19,7 +19,7 @@ import { KIND_ICONS } from './kindIcons';
 
 function PourCost({ menu }: { menu: DrinkList }) {
   const format = useFormat();
-  const { pourCostPct, pricedCost, overTargetCount } = getMenuPourCost(
+  const { pourCostPct, pricedCost, overTargetCount } = getMenuPricing(
     menu,
     useLibrary(),
   );

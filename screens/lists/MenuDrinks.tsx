@@ -1,9 +1,9 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Hairline } from '../../components/Card';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLibrary } from '../../hooks/useLibrary';
-import { menuFigures } from '../../shared/bar/menus';
+import { getMenuPricing } from '../../shared/bar/menus';
 import type { DrinkList } from '../../shared/records/types';
 import { DrinkRows } from './DrinkRows';
 import { MenuRow } from './MenuRow';
@@ -19,8 +19,7 @@ interface Props {
 }
 
 export function MenuDrinks({ menu, heading, onAdd, onEditTarget }: Props) {
-  const library = useLibrary();
-  const figures = useMemo(() => menuFigures(menu, library), [menu, library]);
+  const figures = getMenuPricing(menu, useLibrary());
   const { typed, pricing } = useMenuPrices(menu.id);
   useLeaveGuard(figures.drinks.some(({ entry }) => typed.get(entry.id)?.error));
 

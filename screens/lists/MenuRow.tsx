@@ -6,7 +6,7 @@ import { Field, FieldError } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { openSuggestions } from '../../shared/bar/listEdits';
-import type { MenuDrink } from '../../shared/bar/menus';
+import type { PricedDrink } from '../../shared/bar/menus';
 import { lineCost } from '../../shared/documents/wording';
 import { ListedRow } from './ListedRow';
 import { PourCostBar, pourCostTone } from './PourCostBar';
@@ -14,7 +14,7 @@ import type { Pricing, TypedPrice } from './useMenuPrices';
 
 interface Props {
   listId: string;
-  drink: MenuDrink;
+  drink: PricedDrink;
   typed: TypedPrice | undefined;
   pricing: Pricing;
 }

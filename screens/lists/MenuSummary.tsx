@@ -6,13 +6,13 @@ import { FigureStrip } from '../../components/FigureStrip';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
 import { openSuggestions } from '../../shared/bar/listEdits';
-import type { MenuFigures } from '../../shared/bar/menus';
+import type { MenuPricing } from '../../shared/bar/menus';
 import { menuHeadlines } from '../../shared/documents/menuWording';
 import { showMenu } from '../../stores/overlayStore';
 import type { Pricing } from './useMenuPrices';
 
 interface Props {
-  figures: MenuFigures;
+  figures: MenuPricing;
   currency: string;
   targetPct: string | null;
   pricing: Pricing;

@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import type { MenuFigures } from '../../shared/bar/menus';
+import type { MenuPricing } from '../../shared/bar/menus';
 import { pricedCostNote } from '../../shared/documents/menuWording';
 import { COST_BASIS, costNote } from '../../shared/documents/wording';
 import { AddDrinksRow } from './AddDrinksRow';
 
 interface Props {
-  figures: MenuFigures;
+  figures: MenuPricing;
   onAdd(): void;
 }
 

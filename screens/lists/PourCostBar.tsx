@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { USUAL_TARGET_PCT } from '../../shared/bar/listEdits';
-import type { MenuDrink } from '../../shared/bar/menus';
+import type { PricedDrink } from '../../shared/bar/menus';
 
 /** How far along the bar the target stands, as a percentage. */
 const TICK_AT = 66;
@@ -12,14 +12,14 @@ export function pourCostTone({
   cost,
   targetPct,
   pourCostPct,
-}: MenuDrink) {
+}: PricedDrink) {
   if (overTarget) {
     return 'amber';
   }
   return cost.incomplete || !targetPct || !pourCostPct ? 'smoke' : 'mint';
 }
 
-export function PourCostBar({ drink }: { drink: MenuDrink }) {
+export function PourCostBar({ drink }: { drink: PricedDrink }) {
   const { pourCostPct, targetPct } = drink;
   const ofTarget =
     pourCostPct?.div(targetPct ?? USUAL_TARGET_PCT).toNumber() ?? 0;

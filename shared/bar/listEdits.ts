@@ -3,7 +3,7 @@ import { change, type Edit } from '../records/edits';
 import type { ListKind } from '../records/enums';
 import type { DrinkList, ListEntry } from '../records/types';
 import { toStored } from './decimal';
-import type { MenuDrink } from './menus';
+import type { PricedDrink } from './menus';
 
 export const USUAL_TARGET_PCT = '20';
 
@@ -76,7 +76,7 @@ export const priceDrinks = (
   });
 
 /** The suggestions worth taking, by recipe id: not nothing, and not the price already. */
-export const openSuggestions = (drinks: readonly MenuDrink[]) =>
+export const openSuggestions = (drinks: readonly PricedDrink[]) =>
   new Map(
     drinks.flatMap(({ recipe, suggested, price }) =>
       suggested?.amount.gt(0) && !price?.eq(suggested.amount)

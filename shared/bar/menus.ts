@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import type { DrinkList, Library, ListEntry, Recipe } from '../records/types';
 import {
   type Decimal,
@@ -11,15 +12,17 @@ import { type RecipeFigures, getCostPerServe, recipeFigures } from './figures';
 import { memoByIdentity } from './memo';
 import { type Cost, roundMenuPrice, shareOfCost, totalCost } from './money';
 
-type Menu = Pick<DrinkList, 'entries' | 'currency' | 'targetPourCostPct'>;
+type Menu = Pick<
+  DrinkList,
+  'id' | 'entries' | 'currency' | 'targetPourCostPct'
+>;
 
 export interface ListedDrink {
   readonly entry: ListEntry;
   readonly recipe: Recipe;
 }
 
-export interface MenuDrink extends ListedDrink {
-  readonly figures: RecipeFigures;
+export interface PricedDrink extends ListedDrink {
   /** Per serve, in the menu's currency. */
   readonly cost: Cost;
   readonly targetPct: string | null;
@@ -30,20 +33,25 @@ export interface MenuDrink extends ListedDrink {
   readonly overTarget: boolean;
 }
 
-interface MenuPourCost {
+export interface MenuDrink extends PricedDrink {
+  readonly figures: RecipeFigures;
+}
+
+export interface MenuPricing {
+  readonly drinks: readonly PricedDrink[];
+  /** One of each drink. */
+  readonly cost: Cost;
   /** One of each priced drink: the pour cost is this over `price`, and has its marks. */
   readonly pricedCost: Cost;
   readonly price: Decimal | null;
   readonly pourCostPct: Decimal | null;
   readonly overTarget: boolean;
   readonly overTargetCount: number;
+  readonly unpricedCount: number;
 }
 
-export interface MenuFigures extends MenuPourCost {
+export interface MenuFigures extends MenuPricing {
   readonly drinks: readonly MenuDrink[];
-  /** One of each drink. */
-  readonly cost: Cost;
-  readonly unpricedCount: number;
 }
 
 /** A list's drinks in order, without those whose recipe is deleted or missing. */
@@ -82,16 +90,14 @@ export const isOverTarget = (
 
 function priceDrink(
   listed: ListedDrink,
-  figures: RecipeFigures,
+  cost: Cost,
   targetPct: string | null,
-): MenuDrink {
-  const cost = figures.costPerServe;
+): PricedDrink {
   const price =
     listed.entry.price === undefined ? null : decimal(listed.entry.price);
   const suggested = targetPct === null ? null : suggestedPrice(cost, targetPct);
   return {
     ...listed,
-    figures,
     cost,
     targetPct,
     suggested,
@@ -101,31 +107,33 @@ function priceDrink(
   };
 }
 
-const lastPriced = new WeakMap<ListEntry, MenuDrink>();
+const getPricedDrinksByMenuId = memoByIdentity<
+  Recipe,
+  Map<string, PricedDrink>
+>(() => new Map());
 
-/** A drink keeps its identity while its own figures stand, so pricing one redraws one row. */
-function menuDrink(
-  listed: ListedDrink,
-  menu: Menu,
-  library: Library,
-): MenuDrink {
-  const figures = recipeFigures(listed.recipe, {
-    library,
-    currency: menu.currency,
-  });
-  const last = lastPriced.get(listed.entry);
-  if (last?.figures === figures && last.targetPct === menu.targetPourCostPct) {
-    return last;
+/** Entries are compared by value, since a commit copies them all and must re-render only the changed row. */
+function getPricedDrink(listed: ListedDrink, menu: Menu, library: Library) {
+  const { id, currency, targetPourCostPct } = menu;
+  const cost = getCostPerServe(listed.recipe, { library, currency });
+  const cache = getPricedDrinksByMenuId(listed.recipe);
+  const cached = cache.get(id);
+  if (
+    cached?.cost === cost &&
+    cached.targetPct === targetPourCostPct &&
+    dequal(cached.entry, listed.entry)
+  ) {
+    return cached;
   }
-  const drink = priceDrink(listed, figures, menu.targetPourCostPct);
-  lastPriced.set(listed.entry, drink);
+  const drink = priceDrink(listed, cost, targetPourCostPct);
+  cache.set(id, drink);
   return drink;
 }
 
-function summarizePourCost(
-  drinks: readonly Pick<MenuDrink, 'cost' | 'price' | 'overTarget'>[],
-  menu: Menu,
-): MenuPourCost {
+function priceMenu(menu: Menu, library: Library): MenuPricing {
+  const drinks = listedDrinks(menu, library).map(listed =>
+    getPricedDrink(listed, menu, library),
+  );
   const prices = drinks.flatMap(drink => drink.price ?? []);
   const price = prices.length > 0 ? sum(prices) : null;
   const pricedCost = totalCost(
@@ -134,48 +142,37 @@ function summarizePourCost(
   );
   const overTargetCount = drinks.filter(drink => drink.overTarget).length;
   return {
+    drinks,
+    cost: totalCost(
+      drinks.map(drink => drink.cost),
+      menu.currency,
+    ),
     pricedCost,
     price,
     pourCostPct: getPourCostPct(pricedCost, price),
     overTarget:
       overTargetCount > 0 && exceeds(pricedCost, price, menu.targetPourCostPct),
     overTargetCount,
+    unpricedCount: drinks.length - prices.length,
   };
 }
 
-export function menuFigures(menu: Menu, library: Library): MenuFigures {
-  const drinks = listedDrinks(menu, library).map(listed =>
-    menuDrink(listed, menu, library),
-  );
-  return {
-    ...summarizePourCost(drinks, menu),
-    drinks,
-    cost: totalCost(
-      drinks.map(drink => drink.cost),
-      menu.currency,
-    ),
-    unpricedCount: drinks.filter(drink => !drink.price).length,
-  };
-}
-
-const getPourCostCache = memoByIdentity((library: Library) =>
-  memoByIdentity((menu: Menu) => {
-    const drinks = listedDrinks(menu, library).flatMap(({ entry, recipe }) => {
-      if (entry.price === undefined) {
-        return [];
-      }
-      const cost = getCostPerServe(recipe, {
-        library,
-        currency: menu.currency,
-      });
-      const price = decimal(entry.price);
-      const overTarget = isOverTarget(cost, price, menu.targetPourCostPct);
-      return [{ cost, price, overTarget }];
-    });
-    return summarizePourCost(drinks, menu);
-  }),
+const getPricingCache = memoByIdentity((library: Library) =>
+  memoByIdentity((menu: Menu) => priceMenu(menu, library)),
 );
 
-/** The pour cost part of `menuFigures`, without computing any drink's other figures. */
-export const getMenuPourCost = (menu: Menu, library: Library) =>
-  getPourCostCache(library)(menu);
+/** Costs and prices only, which is much cheaper than `menuFigures`. */
+export const getMenuPricing = (menu: Menu, library: Library) =>
+  getPricingCache(library)(menu);
+
+export function menuFigures(menu: Menu, library: Library): MenuFigures {
+  const pricing = getMenuPricing(menu, library);
+  const costing = { library, currency: menu.currency };
+  return {
+    ...pricing,
+    drinks: pricing.drinks.map(drink => ({
+      ...drink,
+      figures: recipeFigures(drink.recipe, costing),
+    })),
+  };
+}

@@ -3,7 +3,7 @@ import { line, product, recipe } from '../../test/support/barRecords';
 import { draftList } from '../records/drafts';
 import { change } from '../records/edits';
 import { libraryOf } from '../records/library';
-import { getMenuPourCost, menuFigures } from './menus';
+import { getMenuPricing, menuFigures } from './menus';
 import { buildRepricingEdits, findPriceAlerts } from './priceAlerts';
 import { createPriceChange } from './priceChange';
 
@@ -97,7 +97,7 @@ test('a menu that the user can only view raises no alert', () => {
 
 test('the Lists tab’s summary counts the item once the price is saved', () => {
   const library = libraryOf([{ ...gin, price: '35' }, martini, collins]);
-  const summary = getMenuPourCost(createMenu(['10', '10']), library);
+  const summary = getMenuPricing(createMenu(['10', '10']), library);
   expect(summary.overTargetCount).toBe(1);
   expect(summary.pourCostPct.toFixed()).toBe('18.75');
 });

@@ -1,9 +1,9 @@
 import { type Format, NO_FIGURE } from '../bar/format';
-import type { MenuFigures } from '../bar/menus';
+import type { MenuPricing } from '../bar/menus';
 import type { Headline } from './wording';
 
 export const menuHeadlines = (
-  { pourCostPct, pricedCost, overTarget, overTargetCount }: MenuFigures,
+  { pourCostPct, pricedCost, overTarget, overTargetCount }: MenuPricing,
   targetPct: string | null,
   format: Format,
 ): Headline[] => [
@@ -22,14 +22,14 @@ export const menuHeadlines = (
 
 /** Accounts for a pour cost that isn't the total cost over the total price. */
 export const pricedCostNote = (
-  { price, pricedCost, unpricedCount }: MenuFigures,
+  { price, pricedCost, unpricedCount }: MenuPricing,
   format: Format,
 ) =>
   price && unpricedCount > 0
     ? `${format.cost(pricedCost)} without the ${format.count(unpricedCount, 'unpriced drink')}`
     : '';
 
-export function pourCostNote(figures: MenuFigures, format: Format) {
+export function pourCostNote(figures: MenuPricing, format: Format) {
   const priced = pricedCostNote(figures, format);
   return priced && `The menu’s pour cost uses a cost of ${priced}.`;
 }
