@@ -6,7 +6,7 @@ import { Row } from '../../components/Row';
 import { SwipeRow } from '../../components/SwipeRow';
 import { useDelete } from '../../hooks/useDelete';
 import { useFormat } from '../../hooks/useFormat';
-import { useLibrary } from '../../hooks/useLibrary';
+import { useStored } from '../../hooks/useLibrary';
 import { eventSales } from '../../shared/bar/events';
 import { eventDate, mixWarning } from '../../shared/documents/eventWording';
 import { dotted } from '../../shared/documents/wording';
@@ -18,7 +18,8 @@ export const EventRow = memo(({ event }: { event: BarEvent }) => {
   const { navigate } = useNavigation();
   const deleteRecord = useDelete();
   const format = useFormat();
-  const sales = eventSales(event, useLibrary());
+  const recipes = useStored(state => state.library.recipe);
+  const sales = eventSales(event, { recipe: recipes });
   return (
     <SwipeRow
       id={event.id}

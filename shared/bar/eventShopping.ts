@@ -1,5 +1,5 @@
 import { CATEGORIES, SIZE_UNITS } from '../records/enums';
-import { fold } from '../records/names';
+import { foldedName } from '../records/names';
 import type { Product } from '../records/types';
 import { countBottles } from './bottles';
 import { ZERO, ceiling, decimal, settle, sum } from './decimal';
@@ -119,7 +119,7 @@ const aisleOf = ({ product }: Pile) =>
   product ? CATEGORIES.indexOf(product.category) : CATEGORIES.length;
 
 const byAisle = (a: Pile, b: Pile) =>
-  aisleOf(a) - aisleOf(b) || (fold(a.name) < fold(b.name) ? -1 : 1);
+  aisleOf(a) - aisleOf(b) || (foldedName(a) < foldedName(b) ? -1 : 1);
 
 /** Sums the needs by product, and only then rounds up to bottles. */
 export const shoppingItems = (

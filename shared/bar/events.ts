@@ -63,7 +63,10 @@ export const drinksExpected = (
 export const drinkCount = (expected: Decimal, sharePct: string) =>
   round(percentOf(expected, restoreFraction(sharePct))).toNumber();
 
-export function eventSales(event: BarEvent, library: Library): EventSales {
+export function eventSales(
+  event: BarEvent,
+  library: Pick<Library, 'recipe'>,
+): EventSales {
   const expected = drinksExpected(event);
   const drinks: EventDrink[] = [];
   const gone: string[] = [];

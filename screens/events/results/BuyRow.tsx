@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { CheckRow } from '../../../components/CheckRow';
 import { FlagBadges } from '../../../components/products/FlagBadges';
@@ -19,11 +21,11 @@ interface Props {
 
 const FIGURES = 'my-1.5 max-w-[45%] items-end px-2.5 py-1';
 
-export function BuyRow({
+function ShoppingItemRow({
   item,
   onCount,
   onTick,
-}: Props & { onTick(ticked: boolean): void }) {
+}: Props & { onTick(itemId: string, ticked: boolean): void }) {
   const format = useFormat();
   const purpose =
     item.onlyFor.length > 0 ? `for ${item.onlyFor.join(', ')}` : 'needed';
@@ -45,7 +47,7 @@ export function BuyRow({
               .filter(Boolean)
               .join('\n')}
             checked={item.ticked}
-            onChange={onTick}
+            onChange={ticked => onTick(item.id, ticked)}
           />
         </View>
         <ToBuy item={item} onCount={onCount} />
@@ -54,6 +56,9 @@ export function BuyRow({
     </View>
   );
 }
+
+/** Compares props by value, since any change to the event rebuilds every item. */
+export const BuyRow = memo(ShoppingItemRow, dequal);
 
 function ToBuy({ item, onCount }: Props) {
   const format = useFormat();

@@ -5,16 +5,14 @@ import { Hairline } from '../../../components/Card';
 import { Segments } from '../../../components/Segments';
 import { MeasureRow } from '../../../components/spec/ScaledRow';
 import { Text } from '../../../components/Text';
-import { useCommit } from '../../../hooks/useCommit';
 import { useFormat } from '../../../hooks/useFormat';
 import { type EventPlan, eventBatches } from '../../../shared/bar/events';
 import type { ShoppingItem } from '../../../shared/bar/eventShopping';
-import { tickItem } from '../../../shared/bar/eventStock';
 import { spareNote } from '../../../shared/documents/eventWording';
-import { change } from '../../../shared/records/edits';
 import { BuyRow } from './BuyRow';
 import { HaveSheet } from './HaveSheet';
 import { BatchCard, PrepCard } from './MakeCards';
+import { useTickItem } from './useTickItem';
 
 const JOBS = { buy: 'Buy', prep: 'Prep', batch: 'Batch' };
 type Job = keyof typeof JOBS;
@@ -57,11 +55,11 @@ interface Props {
 }
 
 export function EventResults({ plan, summary }: Props) {
-  const commit = useCommit();
   const format = useFormat();
   const [job, setJob] = useState<Job>('buy');
   const [counting, setCounting] = useState<ShoppingItem>();
-  const { event, costing, shopping, preps } = plan;
+  const { event, shopping, preps } = plan;
+  const tickItem = useTickItem(event.id);
 
   const rowsFor: Record<Job, () => ReactElement[]> = {
     buy: () =>
@@ -70,17 +68,7 @@ export function EventResults({ plan, summary }: Props) {
           key={item.id}
           className={`bg-card px-4 ${index === 0 ? 'rounded-t-card pt-1' : ''}`}
         >
-          <BuyRow
-            item={item}
-            onCount={setCounting}
-            onTick={ticked =>
-              commit([
-                change(event, {
-                  stock: tickItem(event, item.id, ticked, costing.library),
-                }),
-              ])
-            }
-          />
+          <BuyRow item={item} onCount={setCounting} onTick={tickItem} />
           <Hairline />
         </View>
       )),
