@@ -32,19 +32,25 @@ test('a viewer sees no edit controls on a shared list @check-10', async ({
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 
-test('an editor’s change reaches the owner after sync @check-10', async ({
+test('an editor’s change to a shared list reaches the owner after sync @check-10', async ({
   phoneOf,
 }) => {
   const { owner, addMember } = await createSampleTeam();
   const ownerPage = await phoneOf(owner);
   const editorPage = await phoneOf(await addMember('editor'));
-  await openDaiquiriEditor(editorPage);
-  await textbox(editorPage, 'Name').fill('Daiquiri No. 1');
-  await saveAndSync(editorPage);
+  await openTeam(editorPage);
+  await button(editorPage, /^House menu/).click();
+  await button(editorPage, 'Edit menu').click();
+  await textbox(editorPage, 'Name').fill('Winter menu');
+  await button(editorPage, 'Save').click();
+  await button(editorPage, 'Back').click();
+  await button(editorPage, 'Back').click();
+  await syncNow(editorPage);
 
   await syncNow(ownerPage);
 
-  await expect(button(ownerPage, /^Daiquiri No\. 1/)).toBeVisible();
+  await openTeam(ownerPage);
+  await expect(button(ownerPage, /^Winter menu/)).toBeVisible();
 });
 
 test('a recipe shared from the Share sheet reaches members', async ({
