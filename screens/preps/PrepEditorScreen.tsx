@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { GoneScreen } from '../../components/GoneScreen';
 import { RecordEditorScreen } from '../../components/RecordEditorScreen';
+import { StableFormProvider } from '../../components/StableFormProvider';
 import { useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { draftPrep } from '../../shared/records/drafts';
@@ -24,7 +24,7 @@ function PrepEditor({
 }) {
   const { form, save } = usePrepForm(prep);
   return (
-    <FormProvider {...form}>
+    <StableFormProvider {...form}>
       <RecordEditorScreen
         record={prep}
         title={isDraft(prep) ? 'New prep' : 'Edit prep'}
@@ -34,7 +34,7 @@ function PrepEditor({
       >
         <PrepFields prep={prep} />
       </RecordEditorScreen>
-    </FormProvider>
+    </StableFormProvider>
   );
 }
 

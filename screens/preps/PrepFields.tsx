@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
@@ -20,7 +21,7 @@ const COMMON_CONTAINERS_ML = {
 };
 
 /** Goes inside a FormProvider that holds the form from `usePrepForm`. */
-export function PrepFields({ prep }: { prep: Prep }) {
+export const PrepFields = memo(({ prep }: { prep: Prep }) => {
   const format = useFormat();
   const { control } = useFormContext<PrepValues>();
   return (
@@ -68,7 +69,7 @@ export function PrepFields({ prep }: { prep: Prep }) {
       <FormField control={control} name="method" label="Method" multiline />
     </>
   );
-}
+});
 
 function TypeChips() {
   const { field } = useController<PrepValues, 'type'>({ name: 'type' });

@@ -1,13 +1,17 @@
 import { memo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Chip } from '../../components/Chip';
+import { readableLines } from '../../components/ingredients/lineValues';
 import { useFormat } from '../../hooks/useFormat';
+import { useFormFields } from '../../hooks/useFormFields';
+import { useLibrary } from '../../hooks/useLibrary';
+import { blendOf } from '../../shared/bar/blend';
 import {
   type DilutionSuggestion,
   suggestDilutions,
 } from '../../shared/bar/dilution';
+import { drinkStrength } from '../../shared/bar/strength';
 import type { RecipeValues } from './recipeValues';
-import { useDraftFigures } from './useDraftFigures';
 
 const Suggestion = memo(function SuggestionChip({
   technique,
@@ -30,7 +34,10 @@ const Suggestion = memo(function SuggestionChip({
 });
 
 export function DilutionChips() {
-  const { undilutedAbv } = useDraftFigures().figures;
+  const rows = useWatch<RecipeValues, 'lines'>({ name: 'lines' });
+  const lines = readableLines(rows, useFormFields());
+  const blend = blendOf({ lines }, useLibrary());
+  const undilutedAbv = drinkStrength(blend, '0').abv;
   return suggestDilutions(undilutedAbv).map(suggestion => (
     <Suggestion key={suggestion.technique} {...suggestion} />
   ));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { GoneScreen } from '../../components/GoneScreen';
 import { RecordEditorScreen } from '../../components/RecordEditorScreen';
+import { StableFormProvider } from '../../components/StableFormProvider';
 import { useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { draftRecipe } from '../../shared/records/drafts';
@@ -39,7 +39,7 @@ function RecipeEditor({
 }) {
   const { form, save } = useRecipeForm(recipe);
   return (
-    <FormProvider {...form}>
+    <StableFormProvider {...form}>
       <RecordEditorScreen
         record={recipe}
         title={isDraft(recipe) ? 'New recipe' : 'Edit recipe'}
@@ -49,6 +49,6 @@ function RecipeEditor({
       >
         <RecipeFields />
       </RecordEditorScreen>
-    </FormProvider>
+    </StableFormProvider>
   );
 }

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, memo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip, ChipStrip } from '../../components/Chip';
@@ -25,7 +25,7 @@ const COMMON_GLASSES = [
 type Props = Pick<ComponentProps<typeof IngredientRows>, 'renderRowFooter'>;
 
 /** Goes inside a FormProvider that holds the form from `useRecipeForm`. */
-export function RecipeFields({ renderRowFooter }: Props) {
+export const RecipeFields = memo(({ renderRowFooter }: Props) => {
   const { control, getValues } = useFormContext<RecipeValues>();
   return (
     <>
@@ -87,7 +87,7 @@ export function RecipeFields({ renderRowFooter }: Props) {
       />
     </>
   );
-}
+});
 
 function GlassChips() {
   const { control, setValue } = useFormContext<RecipeValues>();

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { GoneScreen } from '../../../components/GoneScreen';
 import { Notice } from '../../../components/Notice';
 import { SaveButton } from '../../../components/SaveButton';
 import { Screen } from '../../../components/Screen';
+import { StableFormProvider } from '../../../components/StableFormProvider';
 import { useCommit } from '../../../hooks/useCommit';
 import { useCosting } from '../../../hooks/useCosting';
 import { useFormat } from '../../../hooks/useFormat';
@@ -78,7 +79,7 @@ function Planner({ event, refusal, onSaved }: Opening & { onSaved(): void }) {
     })();
 
   return (
-    <FormProvider {...form}>
+    <StableFormProvider {...form}>
       <Screen
         title={isDraft(event) ? 'New event' : 'Edit event'}
         actions={<SaveButton save={save} onSaved={onSaved} />}
@@ -86,6 +87,6 @@ function Planner({ event, refusal, onSaved }: Opening & { onSaved(): void }) {
         {!!refusal && <Notice accent="amber" message={refusal} />}
         <EventFields opened={event} />
       </Screen>
-    </FormProvider>
+    </StableFormProvider>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { CurrencyField } from '../../../components/CurrencyField';
@@ -10,7 +11,7 @@ import type { EventValues } from './eventValues';
 import { ExpenseFields } from './ExpenseFields';
 import { MixFields } from './MixFields';
 
-export function EventFields({ opened }: { opened: BarEvent }) {
+export const EventFields = memo(({ opened }: { opened: BarEvent }) => {
   const { control } = useFormContext<EventValues>();
   return (
     <>
@@ -77,4 +78,4 @@ export function EventFields({ opened }: { opened: BarEvent }) {
       />
     </>
   );
-}
+});
