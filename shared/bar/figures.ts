@@ -12,6 +12,7 @@ import {
   drinkIsAlcoholFree,
   drinkStrength,
   ingredientStrength,
+  isAlcoholicByOneLine,
   prepStrength,
   strengthFlagsOn,
 } from './strength';
@@ -134,15 +135,11 @@ export const prepFigures = cachedFigures(
   },
 );
 
-const alcoholFreeBlends = new WeakMap<Blend, boolean>();
-
 /** Costs nothing out, so it can filter a whole library. */
 export function isAlcoholFree(recipe: RecipeSpec, library: Library): boolean {
-  const blend = blendOf(recipe, library);
-  let answer = alcoholFreeBlends.get(blend);
-  if (answer === undefined) {
-    answer = drinkIsAlcoholFree(blend, recipe.dilutionPct);
-    alcoholFreeBlends.set(blend, answer);
-  }
-  return answer;
+  const { lines, dilutionPct } = recipe;
+  return (
+    !isAlcoholicByOneLine(lines, dilutionPct, library) &&
+    drinkIsAlcoholFree(blendOf(recipe, library), dilutionPct)
+  );
 }

@@ -114,6 +114,15 @@ export const searchByName = <R extends Named>(
   query: string,
 ) => ranked(records, query, () => nameEntries(records) as Entry<R>[]);
 
+const getAlcoholFreeRecipes = memoByIdentity(
+  (library: Library) =>
+    new Set(
+      liveByName(library.recipe).filter(recipe =>
+        isAlcoholFree(recipe, library),
+      ),
+    ),
+);
+
 /** By name or ingredient: name matches first, each group from A to Z. */
 export function searchRecipes(
   library: Library,
@@ -126,9 +135,11 @@ export function searchRecipes(
     const wanted = fold(tag);
     recipes = recipes.filter(recipe => foldedTags(recipe).includes(wanted));
   }
-  return alcoholFree
-    ? recipes.filter(recipe => isAlcoholFree(recipe, library))
-    : recipes;
+  if (alcoholFree) {
+    const alcoholFreeRecipes = getAlcoholFreeRecipes(library);
+    recipes = recipes.filter(recipe => alcoholFreeRecipes.has(recipe));
+  }
+  return recipes;
 }
 
 function countSpellings(recipes: readonly Recipe[]) {

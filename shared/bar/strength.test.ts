@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   costingOf,
   line,
@@ -169,4 +170,29 @@ test.each([
       .map(one => `${one.technique} ${one.dilutionPct}`)
       .join(', '),
   ).toBe(expected);
+});
+
+test('isAlcoholFree agrees with the recipe’s figures near the threshold', () => {
+  const pourArbitrary = fc.record({
+    abv: fc.constantFrom(null, '0', '0.499', '0.5', '0.55', '0.6', '40'),
+    amount: fc.constantFrom(1, 3, 150),
+    unit: fc.constantFrom('ml', 'oz', 'dash', 'g'),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(pourArbitrary, { maxLength: 3 }),
+      fc.constantFrom('0', '10', '20'),
+      (pours, dilutionPct) => {
+        const products = pours.map(({ abv }) => product('Bottle', { abv }));
+        const lines = pours.map(({ amount, unit }, index) =>
+          line(amount, products[index], unit),
+        );
+        const drink = recipe(lines, { dilutionPct });
+        const costing = costingOf(...products);
+        expect(isAlcoholFree(drink, costing.library)).toBe(
+          recipeFigures(drink, costing).strength.alcoholFree,
+        );
+      },
+    ),
+  );
 });

@@ -1,5 +1,5 @@
 import type { Category } from '../records/enums';
-import type { Prep } from '../records/types';
+import type { Library, Line, Prep } from '../records/types';
 import { type Blend, type Part, memoThroughPreps } from './blend';
 import { type Decimal, decimal, settleNumber } from './decimal';
 import {
@@ -9,6 +9,7 @@ import {
   flagOn,
   flagsInside,
 } from './flags';
+import { ingredientOf } from './ingredients';
 import { ML_PER, isVolume } from './units';
 
 // A strength is a ratio of positive sums and at most 100, so plain numbers hold
@@ -46,13 +47,18 @@ const entered = (abv: string | null | undefined): Reading => ({
   flags: NO_FLAGS,
 });
 
+const getLineMl = (line: Line) => Number(line.amount) * ML_PER[line.unit];
+
+const getDilutedAbv = (abv: number, dilutionPct: string) =>
+  abv / (1 + Number(dilutionPct) / 100);
+
 function liquidIn(blend: Blend) {
   let ml = 0;
   let mlTimesAbv = 0;
   let flags = NO_FLAGS;
   blend.forEach(part => {
     const reading = readPart(part);
-    const partMl = Number(part.line.amount) * ML_PER[part.line.unit];
+    const partMl = getLineMl(part.line);
     ml += partMl;
     mlTimesAbv += partMl * (reading.abv ?? 0);
     if (reading.flags.length > 0) {
@@ -136,7 +142,7 @@ export const prepStrength = (
 
 function readDrink(blend: Blend, dilutionPct: string): Reading {
   const { ml, mlTimesAbv, flags } = liquidIn(blend);
-  const abv = ml > 0 ? mlTimesAbv / ml / (1 + Number(dilutionPct) / 100) : null;
+  const abv = ml > 0 ? getDilutedAbv(mlTimesAbv / ml, dilutionPct) : null;
   return { abv, flags };
 }
 
@@ -145,3 +151,17 @@ export const drinkStrength = (blend: Blend, dilutionPct: string) =>
 
 export const drinkIsAlcoholFree = (blend: Blend, dilutionPct: string) =>
   readsAlcoholFree(readDrink(blend, dilutionPct));
+
+/** True when one line's entered ABV alone makes the drink alcoholic. It needs no blend, so it is cheap. */
+export function isAlcoholicByOneLine(
+  lines: readonly Line[],
+  dilutionPct: string,
+  library: Library,
+) {
+  const totalMl = lines.reduce((total, line) => total + getLineMl(line), 0);
+  return lines.some(line => {
+    const abv = Number(ingredientOf(line, library)?.abv ?? 0);
+    const contributedAbv = (getLineMl(line) * abv) / totalMl;
+    return getDilutedAbv(contributedAbv, dilutionPct) >= ALCOHOL_FREE_BELOW;
+  });
+}
