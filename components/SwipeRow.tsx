@@ -1,5 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactNode, useLayoutEffect } from 'react';
+import {
+  memo,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -66,25 +73,37 @@ export function SwipeRow({
 
   // Letting go of a mouse after a swipe also counts as a click, which comes before any timer.
   const swiping = useSharedValue(false);
-  const release = (deletes: boolean) => {
-    setTimeout(() => swiping.set(false), 0);
-    if (deletes) {
-      onDelete();
-    }
-  };
+  const onDeleteRef = useRef(onDelete);
+  useLayoutEffect(() => {
+    onDeleteRef.current = onDelete;
+  });
+  const release = useCallback(
+    (deletes: boolean) => {
+      setTimeout(() => swiping.set(false), 0);
+      if (deletes) {
+        onDeleteRef.current();
+      }
+    },
+    [swiping],
+  );
 
-  const swipe = Gesture.Pan()
-    .enabled(!readOnly)
-    .activeOffsetX(-SLOP)
-    .failOffsetY([-SLOP, SLOP])
-    .onUpdate(({ translationX }) => {
-      swiping.set(true);
-      offset.set(Math.min(translationX, -1));
-    })
-    .onEnd(({ translationX }, completed) => {
-      offset.set(withTiming(0, SETTLE));
-      scheduleOnRN(release, completed && translationX < -DELETE_AT);
-    });
+  // Memoised, so that recycling a row doesn't send new worklets to the UI thread.
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .enabled(!readOnly)
+        .activeOffsetX(-SLOP)
+        .failOffsetY([-SLOP, SLOP])
+        .onUpdate(({ translationX }) => {
+          swiping.set(true);
+          offset.set(Math.min(translationX, -1));
+        })
+        .onEnd(({ translationX }, completed) => {
+          offset.set(withTiming(0, SETTLE));
+          scheduleOnRN(release, completed && translationX < -DELETE_AT);
+        }),
+    [offset, readOnly, release, swiping],
+  );
 
   const deleteProps: PressableProps = {
     accessibilityActions: [{ name: 'delete', label: deleteLabel }],

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Chip, ChipStrip } from '../../components/Chip';
 import { useStored } from '../../hooks/useLibrary';
 import { type RecipeFilter, tagsByUse } from '../../shared/bar/search';
@@ -12,7 +13,7 @@ const TAGS_AS_CHIPS = 12;
 
 export const RecipeFilters = memo(
   ({ tag, alcoholFree = false, onChange }: Props) => {
-    const tags = useStored(state => tagsByUse(state.library));
+    const tags = useStored(useShallow(state => tagsByUse(state.library)));
     const commonest = tags.slice(0, TAGS_AS_CHIPS);
     const shown =
       tag && !commonest.includes(tag) ? [tag, ...commonest] : commonest;

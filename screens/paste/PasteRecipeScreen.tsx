@@ -14,6 +14,7 @@ import {
   parseRecipeText,
 } from '../../shared/parsing/recipeText/parseRecipeText';
 import { showToast } from '../../stores/overlayStore';
+import { usePantryIndexPreload } from '../review/usePantryIndexPreload';
 import {
   resetQueue,
   setPastedText,
@@ -32,6 +33,7 @@ export function PasteRecipeScreen({ navigation }: RouteProps<'PasteRecipe'>) {
   const [error, setError] = useState<string>();
   const hasText = text.trim() !== '';
   useLeaveGuard(hasText);
+  usePantryIndexPreload();
   useEffect(() => resetQueue, []);
 
   function changeText(newText: string) {

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Scaling from 'lucide-react-native/icons/scaling';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -28,7 +26,7 @@ import type { Recipe } from '../../shared/records/types';
 import { ExportButton } from './ExportButton';
 import { RecipeLinks } from './RecipeLinks';
 import { RecipeSummary } from './RecipeSummary';
-import { ScaleSheet } from './scale/ScaleSheet';
+import { ScaleButton } from './scale/ScaleButton';
 
 function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const navigation = useNavigation();
@@ -36,8 +34,6 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const format = useFormat();
   const { canEdit } = useAccess(recipe.teamId);
   const figures = recipeFigures(recipe, useCosting(recipe.teamId));
-  const [scaling, setScaling] = useState(false);
-  const [firstLine, ...otherLines] = figures.lines;
   const method = recipe.method.trim();
   const edit = () =>
     navigation.navigate('RecipeEditor', { recipeId: recipe.id });
@@ -65,29 +61,14 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
               navigation.navigate('Service', { recipeId: recipe.id })
             }
           />
-          <Button
-            label="Scale"
-            icon={Scaling}
-            look={canEdit ? 'primary' : 'secondary'}
-            className="flex-1"
-            disabled={!firstLine}
-            onPress={() => setScaling(true)}
-          />
-          {firstLine && (
-            <ScaleSheet
-              recipe={recipe}
-              lines={[firstLine, ...otherLines]}
-              visible={scaling}
-              onClose={() => setScaling(false)}
-            />
-          )}
+          <ScaleButton recipe={recipe} lines={figures.lines} />
         </View>
       }
     >
       <RecipeSummary recipe={recipe} figures={figures} />
       <FollowedCopyNotice record={recipe} />
       <Section title="Spec" note={yieldNote(recipe, figures, format)}>
-        {firstLine ? (
+        {figures.lines.length > 0 ? (
           <SpecRows
             lines={figures.lines}
             teamId={recipe.teamId}

@@ -1,4 +1,5 @@
 import type { RouteProps } from '../../navigation/types';
+import { usePantryIndexPreload } from '../review/usePantryIndexPreload';
 import { PickPhotoStep } from './PickPhotoStep';
 import { RefusedPhotoStep } from './RefusedPhotoStep';
 import { ReviewDraftStep } from './ReviewDraftStep';
@@ -7,6 +8,7 @@ import { useScanJob } from './useScanJob';
 
 export function ScanScreen({ navigation }: RouteProps<'Scan'>) {
   const { job, photo, createJob, deleteJob } = useScanJob();
+  usePantryIndexPreload();
 
   function openSavedRecipe(recipeId: string) {
     navigation.replace('Recipe', { recipeId });

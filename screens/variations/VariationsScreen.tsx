@@ -10,6 +10,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useLibrary, useRecord } from '../../hooks/useLibrary';
 import type { RouteProps } from '../../navigation/types';
 import { describeRecipe } from '../../shared/ingredients/describeRecipe';
+import { usePantryIndexPreload } from '../review/usePantryIndexPreload';
 import { SpecResults } from './SpecResults';
 import { SpecSearch } from './SpecSearch';
 
@@ -21,6 +22,7 @@ export function VariationsScreen({
   const recipe = useRecord('recipe', recipeId);
   const library = useLibrary();
   const { server } = useAccount();
+  usePantryIndexPreload();
   const title = recipeId ? 'Variations' : 'Published specs';
 
   if (recipeId && !recipe) {
