@@ -82,7 +82,7 @@ export function PasteRecipeScreen({ navigation }: RouteProps<'PasteRecipe'>) {
       title="Paste a recipe"
       footer={
         <>
-          {error && <Notice accent="cherry" message={error} />}
+          {!!error && <Notice accent="cherry" message={error} />}
           {hasText ? (
             <View className="flex-row gap-2.5">
               <Button label="Clear" look="secondary" onPress={clearText} />
