@@ -47,7 +47,7 @@ describe.each(SERVERS)('teams on %s', (_name, start) => {
   test.each([
     ['editor', 200],
     ['viewer', 403],
-    ['stranger', 403],
+    ['nonMember', 403],
   ])('an edit by the %s gets %i', async (role, status) => {
     const { body } = await fixture[role].request(
       'POST',
@@ -60,7 +60,7 @@ describe.each(SERVERS)('teams on %s', (_name, start) => {
   test.each([
     ['owner', 201],
     ['editor', 403],
-    ['stranger', 404],
+    ['nonMember', 404],
   ])('an invite by the %s gets %i', async (role, status) => {
     const reply = await fixture[role].request(
       'POST',
@@ -73,7 +73,7 @@ describe.each(SERVERS)('teams on %s', (_name, start) => {
   test.each([
     ['owner', 204],
     ['viewer', 403],
-    ['stranger', 404],
+    ['nonMember', 404],
   ])('a role change by the %s gets %i', async (role, status) => {
     expect(
       (await setRole(fixture[role], fixture.viewer, 'editor')).status,
