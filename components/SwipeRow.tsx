@@ -77,10 +77,10 @@ export function SwipeRow({
   useLayoutEffect(() => {
     onDeleteRef.current = onDelete;
   });
-  const release = useCallback(
-    (deletes: boolean) => {
+  const finishSwipe = useCallback(
+    (shouldDelete: boolean) => {
       setTimeout(() => swiping.set(false), 0);
-      if (deletes) {
+      if (shouldDelete) {
         onDeleteRef.current();
       }
     },
@@ -100,9 +100,9 @@ export function SwipeRow({
         })
         .onEnd(({ translationX }, completed) => {
           offset.set(withTiming(0, SETTLE));
-          scheduleOnRN(release, completed && translationX < -DELETE_AT);
+          scheduleOnRN(finishSwipe, completed && translationX < -DELETE_AT);
         }),
-    [offset, readOnly, release, swiping],
+    [offset, readOnly, finishSwipe, swiping],
   );
 
   const deleteProps: PressableProps = {

@@ -4,13 +4,13 @@ import { useLeaveGuard } from './useLeaveGuard';
 
 export interface SaveHandlers<Result> {
   /** Calls `onSuccess` only if the form was saved. */
-  save(onSuccess: (result: Result) => void): void;
+  submitForm(onSuccess: (result: Result) => void): void;
   onSaved(result: Result): void;
 }
 
 /** Returns an editor's save action. While the enclosing form is dirty, leaving the screen asks first. */
 export function useSaveAndLeave<Result>({
-  save,
+  submitForm,
   onSaved,
 }: SaveHandlers<Result>) {
   const allowLeaving = useLeaveGuard(useFormState().isDirty);
@@ -27,7 +27,7 @@ export function useSaveAndLeave<Result>({
 
   return () => {
     if (!hasLeft.current) {
-      save(leaveScreen);
+      submitForm(leaveScreen);
     }
   };
 }

@@ -21,10 +21,10 @@ interface Props extends ProductOpening {
 
 /** The product form, over whatever the user is doing. Mount it to open it. */
 export function ProductSheet({ product, focus, advice, onDone }: Props) {
-  const { form, save, reviewSheet } = useProductForm(product);
+  const { form, submitForm, reviewSheet } = useProductForm(product);
   const { sheet, finish } = useSheetResult(onDone, form.formState.isDirty);
   const { team, canEdit } = useAccess(useCurrentTeamId(product));
-  const saveProduct = () => save(finish);
+  const saveProduct = () => submitForm(finish);
   // With the price first, the keyboard covers the name field.
   const draftTitle = focus === 'price' ? `Add ${product.name}` : 'New product';
   return (

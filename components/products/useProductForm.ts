@@ -27,7 +27,7 @@ export function useProductForm(product: Product) {
     ),
   });
 
-  const save = (onSaved: (saved: Product) => void) =>
+  const submitForm = (onSaved: (saved: Product) => void) =>
     form.handleSubmit(async values => {
       const fields = { ...values, ...typedPrice(opened, values) };
       const menuEdits = canEdit
@@ -48,5 +48,5 @@ export function useProductForm(product: Product) {
       }
     })();
 
-  return { form, save, reviewSheet };
+  return { form, submitForm, reviewSheet };
 }

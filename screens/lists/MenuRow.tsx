@@ -5,7 +5,7 @@ import { CostMark } from '../../components/CostMark';
 import { Field, FieldError } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { openSuggestions } from '../../shared/bar/listEdits';
+import { listPriceSuggestions } from '../../shared/bar/listEdits';
 import type { PricedDrink } from '../../shared/bar/menus';
 import { lineCost } from '../../shared/documents/wording';
 import { ListedRow } from './ListedRow';
@@ -45,7 +45,7 @@ function PriceField({ drink, typed, pricing }: Omit<Props, 'listId'>) {
 
 function TakeSuggestion({ drink, pricing }: Pick<Props, 'drink' | 'pricing'>) {
   const suggested = useFormat().cost(drink.suggested);
-  const prices = openSuggestions([drink]);
+  const prices = listPriceSuggestions([drink]);
   const { name } = drink.recipe;
   return prices.size > 0 ? (
     <Badge

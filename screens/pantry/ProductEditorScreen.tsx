@@ -35,7 +35,7 @@ function ProductEditor({
   product: Product;
   onSaved(): void;
 }) {
-  const { form, save, reviewSheet } = useProductForm(product);
+  const { form, submitForm, reviewSheet } = useProductForm(product);
   const isNew = isDraft(product);
 
   function leave() {
@@ -51,7 +51,7 @@ function ProductEditor({
       <RecordEditorScreen
         record={product}
         title={isNew ? 'New product' : 'Edit product'}
-        save={save}
+        submitForm={submitForm}
         onSaved={leave}
       >
         <ProductFields focus={isNew ? 'name' : undefined} />

@@ -22,13 +22,13 @@ function PrepEditor({
   prep: Prep;
   onSaved(saved: Prep): void;
 }) {
-  const { form, save } = usePrepForm(prep);
+  const { form, submitForm } = usePrepForm(prep);
   return (
     <StableFormProvider {...form}>
       <RecordEditorScreen
         record={prep}
         title={isDraft(prep) ? 'New prep' : 'Edit prep'}
-        save={save}
+        submitForm={submitForm}
         onSaved={onSaved}
         footer={<LivePrepFigures />}
       >

@@ -23,7 +23,7 @@ export function usePrepForm(opened: Prep) {
       wouldContainItself(opened.id, inner, library),
     );
 
-  const save = (onSaved: (saved: Prep) => void) =>
+  const submitForm = (onSaved: (saved: Prep) => void) =>
     form.handleSubmit(fields => {
       const looping = fields.lines.findIndex(loops);
       if (looping >= 0) {
@@ -40,5 +40,5 @@ export function usePrepForm(opened: Prep) {
       }
     })();
 
-  return { form, save };
+  return { form, submitForm };
 }

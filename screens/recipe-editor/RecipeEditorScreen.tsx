@@ -37,13 +37,13 @@ function RecipeEditor({
   recipe: Recipe;
   onSaved(saved: Recipe): void;
 }) {
-  const { form, save } = useRecipeForm(recipe);
+  const { form, submitForm } = useRecipeForm(recipe);
   return (
     <StableFormProvider {...form}>
       <RecordEditorScreen
         record={recipe}
         title={isDraft(recipe) ? 'New recipe' : 'Edit recipe'}
-        save={save}
+        submitForm={submitForm}
         onSaved={onSaved}
         footer={<LiveFigures />}
       >

@@ -23,7 +23,7 @@ export function useRecipeForm(
     defaultValues: { ...recipeValues(opened, useFormat()), ...initialValues },
   });
 
-  const save = (onSaved: (saved: Recipe) => void) =>
+  const submitForm = (onSaved: (saved: Recipe) => void) =>
     form.handleSubmit(fields => {
       const saved = saveRecord(fields);
       if (saved) {
@@ -31,5 +31,5 @@ export function useRecipeForm(
       }
     })();
 
-  return { form, save };
+  return { form, submitForm };
 }

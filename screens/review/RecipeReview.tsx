@@ -69,7 +69,7 @@ export function RecipeReview({
         ),
     ),
   }));
-  const { form, save } = useRecipeForm(recipe, {
+  const { form, submitForm } = useRecipeForm(recipe, {
     lines: matchedLines.map(matched => toLineValues(matched, format)),
   });
 
@@ -85,7 +85,10 @@ export function RecipeReview({
         actions={
           <>
             {actions}
-            <SaveButton save={save} onSaved={() => onSaved(recipe.id)} />
+            <SaveButton
+              submitForm={submitForm}
+              onSaved={() => onSaved(recipe.id)}
+            />
           </>
         }
         footer={<LiveFigures />}

@@ -72,7 +72,7 @@ export const appendNameSuffix = (name: string, suffix: string) =>
   name.slice(0, LIMITS.name - suffix.length).replace(HALF_A_CHARACTER, '') +
   suffix;
 
-export function nameForCopy(
+export function createCopyName(
   { name, entity }: BarRecord,
   library: Library,
 ): string {
@@ -96,7 +96,7 @@ export function duplicateSpec<Spec extends Recipe | Prep>(
     ...spec,
     ...freshIdentity(),
     ...(spec.entity === 'recipe' && { origin: 'manual', parentId: null }),
-    name: nameForCopy(spec, library),
+    name: createCopyName(spec, library),
     lines: spec.lines.map(line => ({ ...line, id: newRowId() })),
   };
   delete copy.removed;

@@ -118,7 +118,7 @@ function itemFor(
 const aisleOf = ({ product }: Pile) =>
   product ? CATEGORIES.indexOf(product.category) : CATEGORIES.length;
 
-const byAisle = (a: Pile, b: Pile) =>
+const compareByAisle = (a: Pile, b: Pile) =>
   aisleOf(a) - aisleOf(b) || (foldedName(a) < foldedName(b) ? -1 : 1);
 
 /** Sums the needs by product, and only then rounds up to bottles. */
@@ -128,7 +128,7 @@ export const shoppingItems = (
   currency: string,
 ) =>
   pileUp(needs)
-    .sort(byAisle)
+    .sort(compareByAisle)
     .map(pile => itemFor(pile, stock.get(pile.id) ?? NO_STOCK, currency));
 
 /** Whether buying `earlier` would leave the event short of `item`. */

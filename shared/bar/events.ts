@@ -1,6 +1,6 @@
 import { freshIdentity } from '../records/drafts';
 import type { BarEvent, Library, Recipe } from '../records/types';
-import { nameForCopy } from './changes';
+import { createCopyName } from './changes';
 import {
   type Decimal,
   decimal,
@@ -177,7 +177,7 @@ export function duplicateEvent(event: BarEvent, library: Library): BarEvent {
   const copy = {
     ...event,
     ...freshIdentity(),
-    name: nameForCopy(event, library),
+    name: createCopyName(event, library),
     stock: [],
   };
   delete copy.removed;

@@ -88,7 +88,7 @@ function contentsOf(
 }
 
 /** The same spec gives the same object until a record that it uses changes. */
-function cachedFigures<Spec extends HasLines, Figures>(
+function getCachedFigures<Spec extends HasLines, Figures>(
   compute: (spec: Spec, blend: Blend, costing: Costing) => Figures,
 ) {
   const cacheFor = memoByValue<string, WeakMap<Blend, Figures>>(
@@ -104,12 +104,12 @@ function cachedFigures<Spec extends HasLines, Figures>(
 }
 
 /** Much cheaper than `recipeFigures`, for callers that cost many recipes. */
-export const getCostPerServe = cachedFigures(
+export const getCostPerServe = getCachedFigures(
   (recipe: RecipeSpec, blend, { currency }) =>
     shareOfCost(costBlend(blend, currency).cost, 1, recipe.serves),
 );
 
-export const recipeFigures = cachedFigures(
+export const recipeFigures = getCachedFigures(
   (recipe: RecipeSpec, blend, costing): RecipeFigures => {
     const contents = contentsOf(recipe, blend, costing);
     const waterMl = percentOf(contents.ml, recipe.dilutionPct);
@@ -124,7 +124,7 @@ export const recipeFigures = cachedFigures(
   },
 );
 
-export const prepFigures = cachedFigures(
+export const prepFigures = getCachedFigures(
   (prep: PrepSpec, blend, costing): PrepFigures => {
     const contents = contentsOf(prep, blend, costing);
     return {

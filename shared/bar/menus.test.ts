@@ -4,7 +4,7 @@ import { draftList } from '../records/drafts';
 import { libraryOf, withRecords } from '../records/library';
 import { toStored } from './decimal';
 import { createFormat } from './format';
-import { getMenuPricing, menuFigures } from './menus';
+import { getMenuPricing, computeMenuFigures } from './menus';
 
 const format = createFormat({
   tag: 'en-GB',
@@ -26,7 +26,7 @@ function barWith(rows, targetPourCostPct = '20') {
     libraryOf([...items, ...drinks]),
   ];
 }
-const menuOf = (...given) => menuFigures(...barWith(...given));
+const menuOf = (...given) => computeMenuFigures(...barWith(...given));
 
 test.each([
   ['2', '20', '£10.00'],
@@ -48,7 +48,7 @@ test('45 ml of 700 ml at ¥3,000 shows ¥193, and at 22% suggests ¥877', () => 
     targetPourCostPct: '22',
     entries: [{ id: highball.id, order: 0 }],
   };
-  const [{ cost, suggested }] = menuFigures(
+  const [{ cost, suggested }] = computeMenuFigures(
     menu,
     libraryOf([whisky, highball]),
   ).drinks;
@@ -108,16 +108,16 @@ test('deleted and missing recipes are left out, and other rows keep their identi
     ['2', '10'],
     ['3', '10'],
   ]);
-  const [kept, dropped] = menuFigures(menu, library).drinks;
+  const [kept, dropped] = computeMenuFigures(menu, library).drinks;
   const entries = [...menu.entries, { id: 'missing', order: 2, price: '9' }];
-  const now = menuFigures(
+  const now = computeMenuFigures(
     { ...menu, entries },
     withRecords(library, [{ ...dropped.recipe, deleted: true }]),
   );
   expect([now.drinks.length, String(now.price)]).toEqual([1, '10']);
   expect(now.drinks[0]).toEqual(kept);
   expect(
-    menuFigures({ ...menu, targetPourCostPct: '10' }, library).drinks[0]
+    computeMenuFigures({ ...menu, targetPourCostPct: '10' }, library).drinks[0]
       .overTarget,
   ).toBe(true);
 });

@@ -161,11 +161,11 @@ const getPricingCache = memoByIdentity((library: Library) =>
   memoByIdentity((menu: Menu) => priceMenu(menu, library)),
 );
 
-/** Costs and prices only, which is much cheaper than `menuFigures`. */
+/** Costs and prices only, which is much cheaper than `computeMenuFigures`. */
 export const getMenuPricing = (menu: Menu, library: Library) =>
   getPricingCache(library)(menu);
 
-export function menuFigures(menu: Menu, library: Library): MenuFigures {
+export function computeMenuFigures(menu: Menu, library: Library): MenuFigures {
   const pricing = getMenuPricing(menu, library);
   const costing = { library, currency: menu.currency };
   return {

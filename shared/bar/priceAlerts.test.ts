@@ -3,7 +3,7 @@ import { line, product, recipe } from '../../test/support/barRecords';
 import { draftList } from '../records/drafts';
 import { change } from '../records/edits';
 import { libraryOf } from '../records/library';
-import { getMenuPricing, menuFigures } from './menus';
+import { getMenuPricing, computeMenuFigures } from './menus';
 import { buildRepricingEdits, findPriceAlerts } from './priceAlerts';
 import { createPriceChange } from './priceChange';
 
@@ -112,8 +112,8 @@ test('the alerts are exactly the items that the menu newly marks as over target'
       (ginPrice, menuPrice) => {
         const menu = createMenu([menuPrice]);
         const isMarked = price =>
-          menuFigures(menu, libraryOf([{ ...gin, price }, martini])).drinks[0]
-            .overTarget;
+          computeMenuFigures(menu, libraryOf([{ ...gin, price }, martini]))
+            .drinks[0].overTarget;
         const expected =
           isMarked(ginPrice) && !isMarked(gin.price) ? ['Martini'] : [];
         expect(reviewGinPrice(ginPrice, menu).names).toEqual(expected);

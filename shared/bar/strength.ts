@@ -96,7 +96,7 @@ function readIngredient(part: Part): Reading {
   };
 }
 
-const holdsAlcohol = ({ ingredient }: Part, abv: number | null) =>
+const containsAlcohol = ({ ingredient }: Part, abv: number | null) =>
   abv === null
     ? ingredient?.entity === 'product' &&
       ALCOHOLIC_CATEGORIES.includes(ingredient.category)
@@ -110,7 +110,7 @@ function readPart(part: Part): Reading {
       ? { abv, flags: [flagOn(part, 'noStrength')] }
       : reading;
   }
-  return holdsAlcohol(part, abv)
+  return containsAlcohol(part, abv)
     ? { abv, flags: [flagOn(part, 'alcoholNotByVolume'), ...flags] }
     : reading;
 }

@@ -1,4 +1,4 @@
-import { type MenuDrink, menuFigures } from '../bar/menus';
+import { type MenuDrink, computeMenuFigures } from '../bar/menus';
 import type { DrinkList } from '../records/types';
 import { type PrintContext, printable } from './document';
 import { html } from './html';
@@ -99,7 +99,7 @@ function menuEntry(
 }
 
 export function guestMenu(menu: DrinkList, context: PrintContext) {
-  const { drinks } = menuFigures(menu, context.costing.library);
+  const { drinks } = computeMenuFigures(menu, context.costing.library);
   return printable(
     menu.name,
     html`${MENU_STYLES}

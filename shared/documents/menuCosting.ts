@@ -1,9 +1,13 @@
 import type { Format } from '../bar/format';
-import { type MenuDrink, type MenuFigures, menuFigures } from '../bar/menus';
+import {
+  type MenuDrink,
+  type MenuFigures,
+  computeMenuFigures,
+} from '../bar/menus';
 import type { DrinkList } from '../records/types';
 import { type PrintContext, printable } from './document';
 import { html } from './html';
-import { menuHeadlines, pourCostNote } from './menuWording';
+import { menuHeadlines, describePourCost } from './menuWording';
 import { costNotes, heading, headlines, note, section } from './parts';
 import { specTable } from './specSheet';
 import { type TableRow, table } from './table';
@@ -69,7 +73,7 @@ function breakdown(
 
 export function menuCosting(menu: DrinkList, context: PrintContext) {
   const { costing, format } = context;
-  const figures = menuFigures(menu, costing.library);
+  const figures = computeMenuFigures(menu, costing.library);
   const subtitle = dotted(
     format.count(figures.drinks.length, 'drink'),
     menu.currency,
@@ -78,7 +82,7 @@ export function menuCosting(menu: DrinkList, context: PrintContext) {
     heading({ kind: 'Menu costing', title: menu.name, subtitle }, context),
     headlines(menuHeadlines(figures, menu.targetPourCostPct, format)),
     section('Each serve', priceTable(figures, format)),
-    note(pourCostNote(figures, format)),
+    note(describePourCost(figures, format)),
     costNotes(figures.cost),
     figures.drinks.map(drink => breakdown(drink, context)),
   ]);

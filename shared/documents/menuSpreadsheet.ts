@@ -1,9 +1,13 @@
 import type { Format } from '../bar/format';
-import { type MenuDrink, type MenuFigures, menuFigures } from '../bar/menus';
+import {
+  type MenuDrink,
+  type MenuFigures,
+  computeMenuFigures,
+} from '../bar/menus';
 import { shareOfCost } from '../bar/money';
 import type { DrinkList } from '../records/types';
 import type { PrintContext } from './document';
-import { pourCostNote } from './menuWording';
+import { describePourCost } from './menuWording';
 import {
   type Cell,
   type Spreadsheet,
@@ -55,14 +59,14 @@ export function menuSpreadsheet(
   menu: DrinkList,
   { costing, format }: PrintContext,
 ): Spreadsheet {
-  const figures = menuFigures(menu, costing.library);
+  const figures = computeMenuFigures(menu, costing.library);
   const drinks = [
     ['Drink', 'Cost', 'Suggested', 'Price', 'Pour cost', 'Target', 'Notes'],
     ...figures.drinks.map(drink => drinkRow(drink, format)),
     totalRow(figures, menu, format),
     [],
     [COST_BASIS],
-    [pourCostNote(figures, format)],
+    [describePourCost(figures, format)],
   ];
   const ingredients = [
     [

@@ -29,7 +29,7 @@ export const pricedCostNote = (
     ? `${format.cost(pricedCost)} without the ${format.count(unpricedCount, 'unpriced drink')}`
     : '';
 
-export function pourCostNote(figures: MenuPricing, format: Format) {
+export function describePourCost(figures: MenuPricing, format: Format) {
   const priced = pricedCostNote(figures, format);
   return priced && `The menu’s pour cost uses a cost of ${priced}.`;
 }

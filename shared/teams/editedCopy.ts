@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { blendOf } from '../bar/blend';
-import { convertToFreeText, nameForCopy } from '../bar/changes';
+import { convertToFreeText, createCopyName } from '../bar/changes';
 import { ingredientOf } from '../bar/ingredients';
 import { freshIdentity } from '../records/drafts';
 import type { Library, Prep, Product, Recipe } from '../records/types';
@@ -40,7 +40,7 @@ export function createEditedCopy<R extends EditableRecord>(
   return {
     ...copy,
     ...(copy.name === record.name && {
-      name: nameForCopy(record, libraries.current),
+      name: createCopyName(record, libraries.current),
     }),
     ...(copy.entity !== 'product' && {
       lines: resolveLines(copy, libraries),

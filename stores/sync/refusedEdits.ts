@@ -1,4 +1,4 @@
-import { nameForCopy } from '../../shared/bar/changes';
+import { createCopyName } from '../../shared/bar/changes';
 import { createCopy, createRedirectEdits } from '../../shared/records/copies';
 import { freshIdentity } from '../../shared/records/drafts';
 import { add } from '../../shared/records/edits';
@@ -34,7 +34,7 @@ function prepareCopySource(
     WHOLE_RECORD in paths;
   return {
     ...(keepsPrice ? redactPriceHistory(record) : redactPrices(record)),
-    name: nameForCopy(record, library),
+    name: createCopyName(record, library),
   };
 }
 

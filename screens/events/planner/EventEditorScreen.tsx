@@ -72,7 +72,7 @@ function Planner({ event, refusal, onSaved }: Opening & { onSaved(): void }) {
     resolver: zodResolver(eventFormSchema(useFormFields())),
     defaultValues: eventValues(event, useFormat()),
   });
-  const save = (whenSaved: () => void) =>
+  const submitForm = (whenSaved: () => void) =>
     form.handleSubmit(fields => {
       const stock = stockAfterReplan(event, { ...event, ...fields }, library);
       return commit([addOrChange(event, { ...fields, stock })]) && whenSaved();
@@ -82,7 +82,7 @@ function Planner({ event, refusal, onSaved }: Opening & { onSaved(): void }) {
     <StableFormProvider {...form}>
       <Screen
         title={isDraft(event) ? 'New event' : 'Edit event'}
-        actions={<SaveButton save={save} onSaved={onSaved} />}
+        actions={<SaveButton submitForm={submitForm} onSaved={onSaved} />}
       >
         {!!refusal && <Notice accent="amber" message={refusal} />}
         <EventFields opened={event} />

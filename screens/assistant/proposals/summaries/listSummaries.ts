@@ -3,7 +3,7 @@ import {
   type MenuDrink,
   type MenuFigures,
   listedDrinks,
-  menuFigures,
+  computeMenuFigures,
 } from '../../../../shared/bar/menus';
 import {
   COST_BASIS,
@@ -65,7 +65,7 @@ export function summarizeList(
   context: SummaryContext,
 ): ProposalSummary {
   const { format, library, newRecipeIds } = context;
-  const { drinks } = menuFigures(list, library);
+  const { drinks } = computeMenuFigures(list, library);
   const rows = drinks.map(drink => buildDrinkRow(drink, list, context));
   const alcoholFreeCount = drinks.filter(
     drink => drink.figures.strength.alcoholFree,
@@ -97,8 +97,8 @@ export function summarizeListAddition(
   const { format, library } = context;
   const previousIds = new Set(before.entries.map(entry => entry.id));
   const entries = after.entries.filter(entry => !previousIds.has(entry.id));
-  const rows = menuFigures({ ...after, entries }, library).drinks.map(drink =>
-    buildDrinkRow(drink, after, context),
+  const rows = computeMenuFigures({ ...after, entries }, library).drinks.map(
+    drink => buildDrinkRow(drink, after, context),
   );
   const countDrinks = (list: DrinkList) =>
     format.number(listedDrinks(list, library).length);
@@ -139,8 +139,8 @@ export function summarizeMenuPrices(
   context: SummaryContext,
 ): ProposalSummary {
   const { format, library } = context;
-  const previous = menuFigures(before, library);
-  const next = menuFigures(after, library);
+  const previous = computeMenuFigures(before, library);
+  const next = computeMenuFigures(after, library);
   const rows = next.drinks
     .map((drink, index) =>
       buildPriceRow(previous.drinks[index] ?? drink, drink, context),

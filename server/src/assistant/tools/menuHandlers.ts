@@ -4,7 +4,7 @@ import { recipeFigures } from '../../../../shared/bar/figures';
 import type { Format } from '../../../../shared/bar/format';
 import {
   type MenuDrink,
-  menuFigures,
+  computeMenuFigures,
   suggestedPrice,
 } from '../../../../shared/bar/menus';
 import type { Cost } from '../../../../shared/bar/money';
@@ -36,10 +36,10 @@ export async function calculateMenuFigures(
   const menu = { ...list, targetPourCostPct };
   for (let start = 0; start < list.entries.length; start += ENTRIES_PER_CHUNK) {
     const entries = list.entries.slice(start, start + ENTRIES_PER_CHUNK);
-    menuFigures({ ...menu, entries }, library);
+    computeMenuFigures({ ...menu, entries }, library);
     await yieldToEventLoop();
   }
-  return menuFigures(menu, library);
+  return computeMenuFigures(menu, library);
 }
 
 /** `text` is for the reply, and `value` for another tool's input. */
