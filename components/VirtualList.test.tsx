@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { VirtualList } from './VirtualList';
 
 jest.useFakeTimers();
@@ -10,9 +10,10 @@ const createList = data => (
 
 test('a layout event for a removed row is ignored', () => {
   render(createList(['Gin', 'Rum']));
-  const { onLayout } = screen.root.find(
-    node => node.type === 'View' && node.props.index === 1,
-  ).props;
+  const { onLayout } = screen.root
+    .findAllByProps({ index: 1 })
+    .at(-1)
+    .findByType(View).props;
   screen.rerender(createList(['Gin']));
   expect(() =>
     onLayout({ nativeEvent: { layout: { width: 360, height: 44 } } }),

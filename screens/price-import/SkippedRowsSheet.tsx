@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { Hairline } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { VirtualList } from '../../components/VirtualList';
 import { dotted } from '../../shared/documents/wording';
 import type { SkippedRow } from '../../shared/parsing/priceList/types';
 
@@ -26,7 +26,7 @@ export function SkippedRowsSheet({ rows, visible, onClose }: Props) {
       visible={visible}
       onClose={onClose}
     >
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={(_, index) => String(index)}

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldError } from '../../components/Field';
 import { QuantityField } from '../../components/QuantityField';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormFields } from '../../hooks/useFormFields';
 import { ENTRY_UNITS } from '../../shared/parsing/quantities';
@@ -68,7 +69,7 @@ interface Props {
 
 export function AmountList({ fields, ref }: Props) {
   return (
-    <FlashList
+    <VirtualList
       ref={ref}
       data={fields}
       keyExtractor={field => field.key}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Hairline } from '../../../components/Card';
 import { Segments } from '../../../components/Segments';
 import { MeasureRow } from '../../../components/spec/ScaledRow';
 import { Text } from '../../../components/Text';
+import { VirtualList } from '../../../components/VirtualList';
 import { useFormat } from '../../../hooks/useFormat';
 import { type EventPlan, eventBatches } from '../../../shared/bar/events';
 import type { ShoppingItem } from '../../../shared/bar/eventShopping';
@@ -84,7 +84,7 @@ export function EventResults({ plan, summary }: Props) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={rowsFor[job]()}
         renderItem={({ item }) => <View className="px-4">{item}</View>}
         keyExtractor={row => `${job} ${row.key}`}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { RecordTitle } from '../../../components/RecordTitle';
 import { Text } from '../../../components/Text';
+import { VirtualList } from '../../../components/VirtualList';
 import { useCosting } from '../../../hooks/useCosting';
 import { useFormat } from '../../../hooks/useFormat';
 import type { SharedContent } from '../../../shared/api/shares';
@@ -24,7 +24,7 @@ export function SharedSpecList({ content }: { content: SharedContent }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       // It holds no controls, so a keyboard can scroll it only if it takes focus.
       focusable
       data={specs}
