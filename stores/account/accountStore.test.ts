@@ -130,6 +130,16 @@ test('a sign-in cut short never sends its token to the earlier server', async ()
   expect(sent).toEqual([[BAR + PATHS.sync, null]]);
 });
 
+test('a phone set up from a backup signs in with its own device id', async () => {
+  const originalDeviceId = contents(await ownerWithNegroni()).clock.device;
+  device.secrets = testDevice().secrets;
+  const app = await launch();
+
+  await app().signIn(BAR, reply('owner'));
+
+  expect(contents(app).clock.device).not.toBe(originalDeviceId);
+});
+
 test('a reinstall clears the token that the keychain kept', async () => {
   await ownerWithNegroni();
   device.storage = testDevice().storage;

@@ -6,6 +6,7 @@ import { settingsFor } from '../../services/regionDefaults';
 import { PATHS } from '../../services/routes';
 import { createSyncLoop, type SyncLoop } from '../../services/sync/syncLoop';
 import type { Profile, SignedIn } from '../../shared/api/account';
+import { createDeviceId } from '../disk/load';
 import { type LibraryStore, openLibraryStore } from '../libraryStore';
 import { countLocalWork, moveLocalRecords, readLocalWork } from './localWork';
 import { createLogoutQueue, type Session } from './logoutQueue';
@@ -38,6 +39,12 @@ export interface AccountState {
 }
 
 export type AccountStore = StoreApi<AccountState>;
+
+/** A phone set up from another's backup has that phone's device id, but no token, so it must sign in. */
+function renewDeviceId(library: LibraryStore) {
+  const device = createDeviceId();
+  library.getState().transact(({ clock }) => ({ clock: { ...clock, device } }));
+}
 
 export function openAccountStore(
   device: Pick<DeviceServices, 'storage' | 'secrets' | 'network' | 'locale'>,
@@ -157,6 +164,7 @@ export function openAccountStore(
         await saved.writeToken(account, token);
         const returning = storeNameOf(account) === storeNameOf(get().account);
         const library = returning ? get().library : libraryOf(account);
+        renewDeviceId(library);
         account.localWork = countLocalWork(storage, library);
         saved.write(account);
         disconnect({

@@ -47,9 +47,11 @@ function readRecords(entries: Entries) {
   return { records, notes, setAside, moves };
 }
 
+export const createDeviceId = () => nanoid(10);
+
 function readQueue(entries: Entries, records: BarRecord[]) {
   const clock = clockSchema.safeParse(parse(entries.get(KEYS.clock))).data ?? {
-    device: nanoid(10),
+    device: createDeviceId(),
     changes: 0,
     offsetMs: 0,
     lastStamp: '',
