@@ -1,6 +1,9 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../contexts/MaxFontScaleContext';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
+} from '../contexts/MaxFontScaleContext';
 import { useIsReadOnly } from '../contexts/ReadOnlyContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../theme/usePalette';
@@ -28,7 +31,13 @@ const ALIGNMENTS = {
 } as const;
 
 const affix = (node: ReactNode) =>
-  typeof node === 'string' ? <Text tone="smoke">{node}</Text> : node;
+  typeof node === 'string' ? (
+    <Text tone="smoke" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      {node}
+    </Text>
+  ) : (
+    node
+  );
 
 export function FieldError({ message }: { message: string | undefined }) {
   useAnnouncement(message);

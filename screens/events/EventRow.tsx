@@ -29,6 +29,7 @@ export const EventRow = memo(({ event }: { event: BarEvent }) => {
     >
       <Row
         title={event.name}
+        truncateTitle
         detail={dotted(
           eventDate(event, format),
           format.count(event.guests, 'guest'),

@@ -62,6 +62,7 @@ const ArrangeRow = memo(
     return (
       <Row
         title={recipe.name}
+        truncateTitle
         leading={<GlassTile recipe={recipe} size={40} />}
         trailing={
           <IconButton

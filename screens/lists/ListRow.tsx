@@ -51,6 +51,7 @@ export const ListRow = memo(({ list }: { list: DrinkList }) => {
     >
       <Row
         title={list.name}
+        truncateTitle
         detail={
           <>
             <Text variant="caption">{summary}</Text>

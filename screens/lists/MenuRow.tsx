@@ -4,6 +4,7 @@ import { Badge } from '../../components/Badge';
 import { CostMark } from '../../components/CostMark';
 import { Field, FieldError } from '../../components/Field';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { listPriceSuggestions } from '../../shared/bar/listEdits';
 import type { PricedDrink } from '../../shared/bar/menus';
@@ -64,6 +65,7 @@ function TakeSuggestion({ drink, pricing }: Pick<Props, 'drink' | 'pricing'>) {
 
 export const MenuRow = memo(({ listId, ...props }: Props) => {
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { drink, typed } = props;
   const { recipe, cost, suggested, pourCostPct, overTarget } = drink;
   // Rupiah, won and currencies written as codes need more room than pounds do.
@@ -77,12 +79,19 @@ export const MenuRow = memo(({ listId, ...props }: Props) => {
       listId={listId}
       recipe={recipe}
       beside={
-        <View className={`pt-3 ${column}`}>
-          <PriceField {...props} />
-        </View>
+        !isLargeText && (
+          <View className={`pt-3 ${column}`}>
+            <PriceField {...props} />
+          </View>
+        )
       }
       below={
         <>
+          {isLargeText && (
+            <View className="py-2">
+              <PriceField {...props} />
+            </View>
+          )}
           <View className="items-end">
             <FieldError message={typed?.error} />
           </View>

@@ -58,7 +58,7 @@ export function VariationsScreen({
         <SpecResults
           query={describeRecipe(recipe, library)}
           recipeId={recipe.id}
-          emptyMessage="Nothing published shares this drink’s name or ingredients. To search them all, tap Add in your Library."
+          emptyMessage="Nothing published shares this drink’s name or ingredients. To search them all, tap Add in your library."
         />
       ) : (
         <SpecSearch />
