@@ -49,7 +49,7 @@ describe.each(SERVERS)('share links on %s', (_name, start) => {
 
   test.each([
     ['viewer', 403],
-    ['stranger', 404],
+    ['nonMember', 404],
   ])('a link by the %s gets %i', async (role, status) => {
     expect((await createLink(fixture[role])).status).toBe(status);
   });

@@ -37,7 +37,7 @@ describe.each(SERVERS)('teams on %s', (_name, start) => {
     });
   });
 
-  test('a stranger pulls nothing', async () => {
+  test('a non-member pulls nothing', async () => {
     expect(await pullRecords(fixture.nonMember)).toMatchObject({
       teams: [],
       records: [],

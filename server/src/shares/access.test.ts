@@ -41,7 +41,7 @@ beforeAll(async () => {
     editor: team.editor,
     viewer: team.viewer,
     'removed member': removedMember,
-    stranger: await createTestUser(server),
+    nonMember: await createTestUser(server),
     'signed-out caller': {},
   };
 });
@@ -73,7 +73,7 @@ describe.each`
   ${'editor'}            | ${201}       | ${200}     | ${false} | ${403}
   ${'viewer'}            | ${403}       | ${200}     | ${false} | ${403}
   ${'removed member'}    | ${404}       | ${200}     | ${false} | ${404}
-  ${'stranger'}          | ${404}       | ${200}     | ${false} | ${404}
+  ${'nonMember'}         | ${404}       | ${200}     | ${false} | ${404}
   ${'signed-out caller'} | ${401}       | ${401}     | ${false} | ${401}
 `('the $name', ({ name, createStatus, listStatus, isListed, revokeStatus }) => {
   let otherLink;

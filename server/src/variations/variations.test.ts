@@ -32,7 +32,7 @@ beforeAll(async () => {
     editor,
     viewer,
     removedMember,
-    stranger: await server.register(),
+    nonMember: await server.register(),
     signedOut: {},
   };
 });
@@ -46,7 +46,7 @@ test.each([
   ['editor', 200, 404],
   ['viewer', 200, 404],
   ['removedMember', 404, 404],
-  ['stranger', 404, 404],
+  ['nonMember', 404, 404],
   ['signedOut', 401, 401],
 ])(
   '%s gets %i for a team recipe and %i for a private one',
@@ -66,9 +66,9 @@ test.each([
 test('an unreadable recipe is indistinguishable from a missing one', async () => {
   const unreadable = await getVariations(
     `recipeId=${teamRecipe.id}`,
-    'stranger',
+    'nonMember',
   );
-  const missing = await getVariations('recipeId=missing', 'stranger');
+  const missing = await getVariations('recipeId=missing', 'nonMember');
   expect(unreadable.body).toEqual(missing.body);
 });
 
