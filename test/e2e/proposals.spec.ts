@@ -15,7 +15,7 @@ import {
 import { shown, signIn, test } from './support/account';
 import { rowOf } from './support/library';
 import { openRecipe } from './support/recipeDetail';
-import { callApi } from './support/teams';
+import { callApi } from './support/users';
 
 const GARNISH_REQUEST = 'Change the garnish of Negroni to Lemon twist';
 

@@ -9,8 +9,7 @@ import {
   draftRecipe,
 } from '../../../shared/records/drafts';
 import { apiUrl } from './addresses';
-import { callApi } from './teams';
-import { registerUser } from './users';
+import { callApi, registerUser } from './users';
 
 /** Registers a user with a Negroni on a list named Aperitivo. */
 export async function createSender() {

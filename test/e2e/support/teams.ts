@@ -1,4 +1,3 @@
-import { request } from '@playwright/test';
 import { firstPush } from '../../../dev/samples/firstPush';
 import type {
   Invite,
@@ -7,31 +6,7 @@ import type {
   TeamDetails,
 } from '../../../shared/api/teams';
 import type { BarRecord } from '../../../shared/records/types';
-import { newClientAddress } from '../../support/clientAddress';
-import { apiUrl } from './addresses';
-import { registerUser } from './users';
-
-type User = Awaited<ReturnType<typeof registerUser>>;
-
-export async function callApi<Reply>(
-  user: User,
-  method: string,
-  path: string,
-  data?: object,
-): Promise<Reply> {
-  const api = await request.newContext({
-    baseURL: apiUrl,
-    extraHTTPHeaders: {
-      ...newClientAddress(),
-      Authorization: `Bearer ${user.token}`,
-    },
-    failOnStatusCode: true,
-  });
-  const response = await api.fetch(path, { method, data });
-  const body = await response.text();
-  await api.dispose();
-  return JSON.parse(body || 'null');
-}
+import { callApi, registerUser, type User } from './users';
 
 interface TeamOptions {
   name?: string;

@@ -47,3 +47,25 @@ export async function registerUser({
   await api.dispose();
   return { ...data, id: profile.id, token };
 }
+
+export type User = Awaited<ReturnType<typeof registerUser>>;
+
+export async function callApi<Reply>(
+  user: User,
+  method: string,
+  path: string,
+  data?: object,
+): Promise<Reply> {
+  const api = await request.newContext({
+    baseURL: apiUrl,
+    extraHTTPHeaders: {
+      ...newClientAddress(),
+      Authorization: `Bearer ${user.token}`,
+    },
+    failOnStatusCode: true,
+  });
+  const response = await api.fetch(path, { method, data });
+  const body = await response.text();
+  await api.dispose();
+  return JSON.parse(body || 'null');
+}

@@ -4,7 +4,8 @@ import { sampleBar } from '../../../../dev/samples/sampleBar';
 import { PATHS } from '../../../../services/routes';
 import { draftProduct } from '../../../../shared/records/drafts';
 import { createSender } from '../shares';
-import { callApi, createTeam } from '../teams';
+import { createTeam } from '../teams';
+import { callApi } from '../users';
 
 const createDuplicates = () =>
   ['Peach bitters', 'peach bitters.'].map((name, index) =>
