@@ -7,7 +7,7 @@ import { SwipeRow } from '../../components/SwipeRow';
 import { useDelete } from '../../hooks/useDelete';
 import { useFormat } from '../../hooks/useFormat';
 import { useStored } from '../../hooks/useLibrary';
-import { eventSales } from '../../shared/bar/events';
+import { computeEventSales } from '../../shared/bar/events';
 import { eventDate, mixWarning } from '../../shared/documents/eventWording';
 import { dotted } from '../../shared/documents/wording';
 import type { BarEvent } from '../../shared/records/types';
@@ -19,7 +19,7 @@ export const EventRow = memo(({ event }: { event: BarEvent }) => {
   const deleteRecord = useDelete();
   const format = useFormat();
   const recipes = useStored(state => state.library.recipe);
-  const sales = eventSales(event, { recipe: recipes });
+  const sales = computeEventSales(event, { recipe: recipes });
   return (
     <SwipeRow
       id={event.id}

@@ -6,7 +6,7 @@ import { Field, FieldError } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
-import { listPriceSuggestions } from '../../shared/bar/listEdits';
+import { getPriceSuggestions } from '../../shared/bar/listEdits';
 import type { PricedDrink } from '../../shared/bar/menus';
 import { lineCost } from '../../shared/documents/wording';
 import { ListedRow } from './ListedRow';
@@ -46,7 +46,7 @@ function PriceField({ drink, typed, pricing }: Omit<Props, 'listId'>) {
 
 function TakeSuggestion({ drink, pricing }: Pick<Props, 'drink' | 'pricing'>) {
   const suggested = useFormat().cost(drink.suggested);
-  const prices = listPriceSuggestions([drink]);
+  const prices = getPriceSuggestions([drink]);
   const { name } = drink.recipe;
   return prices.size > 0 ? (
     <Badge

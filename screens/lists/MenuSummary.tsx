@@ -5,7 +5,7 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { FigureStrip } from '../../components/FigureStrip';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
-import { listPriceSuggestions } from '../../shared/bar/listEdits';
+import { getPriceSuggestions } from '../../shared/bar/listEdits';
 import type { MenuPricing } from '../../shared/bar/menus';
 import { menuHeadlines } from '../../shared/documents/menuWording';
 import { showMenu } from '../../stores/overlayStore';
@@ -26,7 +26,7 @@ export const MenuSummary = memo(
     const { drinks } = figures;
     const costed = drinks.filter(drink => !drink.cost.incomplete);
     const incomplete = drinks.length - costed.length;
-    const suggestions = listPriceSuggestions(costed);
+    const suggestions = getPriceSuggestions(costed);
 
     const choice = (label: string, prices: Map<string, string>) => {
       const counted = format.count(prices.size, 'drink');
@@ -44,7 +44,7 @@ export const MenuSummary = memo(
         [
           choice(
             'For drinks with no price',
-            listPriceSuggestions(costed.filter(drink => !drink.price)),
+            getPriceSuggestions(costed.filter(drink => !drink.price)),
           ),
           choice('For the whole menu', suggestions),
         ],

@@ -63,7 +63,7 @@ export const drinksExpected = (
 export const drinkCount = (expected: Decimal, sharePct: string) =>
   round(percentOf(expected, restoreFraction(sharePct))).toNumber();
 
-export function eventSales(
+export function computeEventSales(
   event: BarEvent,
   library: Pick<Library, 'recipe'>,
 ): EventSales {
@@ -101,7 +101,7 @@ export function eventSales(
 export function planEvent(event: BarEvent, library: Library): EventPlan {
   const { currency } = event;
   const costing = { library, currency };
-  const sales = eventSales(event, library);
+  const sales = computeEventSales(event, library);
   const served = sales.drinks.filter(drink => drink.count > 0);
   const { needs, preps } = expandOrders(
     served.map(({ recipe, count }) => ({

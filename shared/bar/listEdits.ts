@@ -76,7 +76,7 @@ export const priceDrinks = (
   });
 
 /** The suggestions worth taking, by recipe id: not nothing, and not the price already. */
-export const listPriceSuggestions = (drinks: readonly PricedDrink[]) =>
+export const getPriceSuggestions = (drinks: readonly PricedDrink[]) =>
   new Map(
     drinks.flatMap(({ recipe, suggested, price }) =>
       suggested?.amount.gt(0) && !price?.eq(suggested.amount)

@@ -8,7 +8,7 @@ import {
   type ProposalAction,
   proposalActionSchema,
 } from '../../../../shared/assistant/proposals';
-import { listPriceSuggestions } from '../../../../shared/bar/listEdits';
+import { getPriceSuggestions } from '../../../../shared/bar/listEdits';
 import { ToolInputError } from '../../model/tools';
 import { type ChatContext, getRecord, getRecordContext } from '../chatContext';
 import type { ProposalToolInput } from './definitions';
@@ -82,7 +82,7 @@ export class ProposalCollector {
       targetPct,
     );
     const suggestedPrices = Array.from(
-      listPriceSuggestions(drinks.filter(drink => !drink.cost.incomplete)),
+      getPriceSuggestions(drinks.filter(drink => !drink.cost.incomplete)),
       ([recipeId, price]) => ({ recipeId, price }),
     );
     const proposedPrices = suggestedPrices.slice(0, MAX_SUGGESTED_PRICES);
