@@ -52,6 +52,12 @@ export const MenuSummary = memo(
           ? 'Drinks with an incomplete cost are left as they are, since their suggestions are too low.'
           : undefined,
       );
+    const needsChoice = incomplete > 0 || drinks.some(drink => drink.price);
+    const applySuggestions = () =>
+      pricing.replace(
+        suggestions,
+        `Priced ${format.count(suggestions.size, 'drink')}`,
+      );
 
     return (
       <View className="gap-2">
@@ -62,7 +68,10 @@ export const MenuSummary = memo(
             onPress={onEditTarget}
           />
           {suggestions.size > 0 && (
-            <Chip label="Use suggested prices" onPress={offerSuggestions} />
+            <Chip
+              label="Use suggested prices"
+              onPress={needsChoice ? offerSuggestions : applySuggestions}
+            />
           )}
         </ChipGroup>
         {incomplete > 0 && (
