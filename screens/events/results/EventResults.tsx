@@ -17,7 +17,10 @@ import { useTickItem } from './useTickItem';
 const JOBS = { buy: 'Buy', prep: 'Prep', batch: 'Batch' };
 type Job = keyof typeof JOBS;
 
-function guidance(job: Job, { preps, shopping, served }: EventPlan): string {
+function guidance(
+  job: Job,
+  { drinks, preps, shopping, served }: EventPlan,
+): string {
   switch (job) {
     case 'buy':
       return shopping.length > 0
@@ -28,6 +31,13 @@ function guidance(job: Job, { preps, shopping, served }: EventPlan): string {
         ? 'Make them in this order.'
         : 'Nothing to make: these drinks use no house preps.';
     case 'batch':
+      if (
+        drinks.some(
+          ({ count, recipe }) => count > 0 && Number(recipe.dilutionPct) === 0,
+        )
+      ) {
+        return 'A drink at 0% dilution gets no water: serve it over ice, or set its dilution. The others are ready to chill and pour.';
+      }
       return served.gt(0)
         ? 'Each batch holds its water, ready to chill and pour.'
         : 'Nothing to batch: every count rounds to 0.';
