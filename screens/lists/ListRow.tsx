@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useAccess } from '../../hooks/useAccess';
 import { useDelete } from '../../hooks/useDelete';
 import { useFormat } from '../../hooks/useFormat';
-import { useLibrary } from '../../hooks/useLibrary';
+import { useStored } from '../../hooks/useLibrary';
 import { useListSummary } from '../../hooks/useListSummary';
 import { getMenuPricing } from '../../shared/bar/menus';
 import type { DrinkList } from '../../shared/records/types';
@@ -19,9 +19,8 @@ import { KIND_ICONS } from './kindIcons';
 
 function PourCost({ menu }: { menu: DrinkList }) {
   const format = useFormat();
-  const { pourCostPct, pricedCost, overTargetCount } = getMenuPricing(
-    menu,
-    useLibrary(),
+  const { pourCostPct, pricedCost, overTargetCount } = useStored(state =>
+    getMenuPricing(menu, state.library),
   );
   return (
     <RowFigure

@@ -158,3 +158,19 @@ test('repricing one drink keeps the identity of the others, though their entries
   expect(String(after.price)).toBe('23');
   expect(after.drinks[1]).toBe(before.drinks[1]);
 });
+
+test('a menu’s pricing keeps its identity when an unrelated product is added', () => {
+  const [menu, library] = barWith([['2', '10']]);
+  const before = getMenuPricing(menu, library);
+  expect(getMenuPricing(menu, withRecords(library, [product('Rum')]))).toBe(
+    before,
+  );
+});
+
+test('a menu’s pricing follows a change to an ingredient’s price', () => {
+  const [menu, library] = barWith([['2', '10']]);
+  const [spirit] = library.product.values();
+  const repriced = withRecords(library, [{ ...spirit, price: '3' }]);
+  expect(String(getMenuPricing(menu, library).pourCostPct)).toBe('20');
+  expect(String(getMenuPricing(menu, repriced).pourCostPct)).toBe('30');
+});

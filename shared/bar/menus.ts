@@ -130,10 +130,10 @@ function getPricedDrink(listed: ListedDrink, menu: Menu, library: Library) {
   return drink;
 }
 
-function priceMenu(menu: Menu, library: Library): MenuPricing {
-  const drinks = listedDrinks(menu, library).map(listed =>
-    getPricedDrink(listed, menu, library),
-  );
+function summarizeDrinks(
+  drinks: readonly PricedDrink[],
+  menu: Menu,
+): MenuPricing {
   const prices = drinks.flatMap(drink => drink.price ?? []);
   const price = prices.length > 0 ? sum(prices) : null;
   const pricedCost = totalCost(
@@ -155,6 +155,25 @@ function priceMenu(menu: Menu, library: Library): MenuPricing {
     overTargetCount,
     unpricedCount: drinks.length - prices.length,
   };
+}
+
+const lastPricingByMenu = new WeakMap<Menu, MenuPricing>();
+
+/** Returns the previous object if no drink has changed, so an unrelated commit re-renders nothing. */
+function priceMenu(menu: Menu, library: Library): MenuPricing {
+  const drinks = listedDrinks(menu, library).map(listed =>
+    getPricedDrink(listed, menu, library),
+  );
+  const previous = lastPricingByMenu.get(menu);
+  if (
+    previous?.drinks.length === drinks.length &&
+    previous.drinks.every((drink, index) => drink === drinks[index])
+  ) {
+    return previous;
+  }
+  const pricing = summarizeDrinks(drinks, menu);
+  lastPricingByMenu.set(menu, pricing);
+  return pricing;
 }
 
 const getPricingCache = memoByIdentity((library: Library) =>
