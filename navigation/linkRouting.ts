@@ -12,6 +12,7 @@ export const getLinkRoute = ({ kind, ...params }: AppLink) => ({
 /** Screens that offer Sign-in, and are restored after it. */
 const RESTORABLE_ROUTES: string[] = [
   ...Object.values(ROUTE_NAMES),
+  'Teams',
   'Assistant',
   'Scan',
   'Research',
