@@ -18,7 +18,8 @@ interface ApiOptions {
 const PROJECT = path.resolve(__dirname, '../..');
 const SOURCE = ['-r', '@swc-node/register', 'server/src/main.ts'];
 const NODE_ARGUMENTS = {
-  build: ['server/dist/server/src/main.js'],
+  // The same heap limit as the server's `npm start`.
+  build: ['--max-old-space-size=1024', 'server/dist/server/src/main.js'],
   source: SOURCE,
   'watched source': [
     '--watch-path=server/src',

@@ -1,5 +1,6 @@
 import {
   type Change,
+  isNewPrivateChange,
   type PushReply,
   type PushRequest,
   SYNC_LIMITS,
@@ -65,10 +66,6 @@ async function pushInBatches(
   }
 }
 
-/** The server checks no references of a new private record, so these may arrive in any order. */
-const isOrderIndependent = ({ record }: Change) =>
-  record.version === 0 && record.teamId === null;
-
 async function pushLargeQueue(job: SyncJob, queue: Change[]) {
   let done = 0;
   function reportProgress(changeCount: number) {
@@ -76,10 +73,10 @@ async function pushLargeQueue(job: SyncJob, queue: Change[]) {
     job.onProgress?.({ direction: 'up', done, total: queue.length });
   }
   reportProgress(0);
-  const ordered = queue.filter(change => !isOrderIndependent(change));
+  const ordered = queue.filter(change => !isNewPrivateChange(change));
   await pushInBatches(
     job,
-    queue.filter(isOrderIndependent),
+    queue.filter(isNewPrivateChange),
     MAX_CONCURRENT_REQUESTS,
     reportProgress,
   );

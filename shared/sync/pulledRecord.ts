@@ -1,29 +1,28 @@
 import type { BarRecord } from '../records/types';
 
-/** A record with read-only fields for API clients. A push ignores those fields. */
-export type PulledRecord = BarRecord & {
+/** For API clients. A push ignores these. */
+interface ReadOnlyFields {
   /** When the server last stored the record, in ISO 8601. */
   updatedAt: string;
   bottleMl?: string | null;
   recipeIds?: string[];
   prices?: Record<string, string>;
-};
+}
 
-export function toPulledRecord(
+export type PulledRecord = BarRecord & ReadOnlyFields;
+
+export function getReadOnlyFields(
   record: BarRecord,
-  storedAt: Date,
-): PulledRecord {
-  const updatedAt = storedAt.toISOString();
+  updatedAt: string,
+): ReadOnlyFields {
   switch (record.entity) {
     case 'product':
       return {
-        ...record,
         updatedAt,
         bottleMl: record.sizeUnit === 'ml' ? record.size : null,
       };
     case 'list':
       return {
-        ...record,
         updatedAt,
         recipeIds: record.entries.map(entry => entry.id),
         prices: Object.fromEntries(
@@ -33,6 +32,6 @@ export function toPulledRecord(
         ),
       };
     default:
-      return { ...record, updatedAt };
+      return { updatedAt };
   }
 }

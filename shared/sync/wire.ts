@@ -25,6 +25,10 @@ export interface Change {
   paths: ChangedPaths;
 }
 
+/** The server checks no references of a new private record, so these may arrive in any order. */
+export const isNewPrivateChange = ({ record }: Change) =>
+  record.version === 0 && record.teamId === null;
+
 export interface PushRequest {
   device: string;
   since?: string;

@@ -6,7 +6,7 @@ import { change } from '../../shared/records/edits';
 import { libraryOf } from '../../shared/records/library';
 import { applyEdit } from '../../shared/sync/applyEdit';
 import { makeStamp, timeOf } from '../../shared/sync/clock';
-import { toPulledRecord } from '../../shared/sync/pulledRecord';
+import { getReadOnlyFields } from '../../shared/sync/pulledRecord';
 import { SYNC_LIMITS } from '../../shared/sync/wire';
 import { SERVERS } from './servers';
 
@@ -66,7 +66,8 @@ describe.each(SERVERS)('sync on %s', (_name, start) => {
     expect(libraryOf(records)).toEqual(
       libraryOf(
         sent.changes.map(({ record }) => ({
-          ...toPulledRecord(record, new Date()),
+          ...record,
+          ...getReadOnlyFields(record, ''),
           ...placement,
           updatedAt: expect.any(String),
         })),

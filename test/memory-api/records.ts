@@ -15,7 +15,7 @@ import {
   parseCursor,
   serializeCursor,
 } from '../../shared/sync/cursor';
-import { toPulledRecord } from '../../shared/sync/pulledRecord';
+import { getReadOnlyFields } from '../../shared/sync/pulledRecord';
 import {
   type ChangeResult,
   CURSOR_GONE,
@@ -42,7 +42,10 @@ export function createMemoryRecords(
   forcedResults: ReadonlyMap<string, ChangeResult>,
   teams: MemoryTeams,
 ) {
-  const rows = new Map<string, Kept & { position: number; updatedAt: Date }>();
+  const rows = new Map<
+    string,
+    Kept & { position: number; updatedAt: string }
+  >();
   let epoch = 1;
   let head = 0;
 
@@ -121,7 +124,11 @@ export function createMemoryRecords(
       now: Date.now(),
     });
     if (keep) {
-      rows.set(id, { ...keep, position: ++head, updatedAt: new Date() });
+      rows.set(id, {
+        ...keep,
+        position: ++head,
+        updatedAt: new Date().toISOString(),
+      });
     }
     return result;
   }
@@ -147,7 +154,10 @@ export function createMemoryRecords(
         profile,
         teams: teams.listTeams(profile.id),
         revocations: [],
-        records: page.map(row => toPulledRecord(row.record, row.updatedAt)),
+        records: page.map(({ record, updatedAt }) => ({
+          ...record,
+          ...getReadOnlyFields(record, updatedAt),
+        })),
         remaining: unpulledRows.length - page.length,
         time: Date.now(),
         cursor: advanceCursor(

@@ -6,7 +6,7 @@ import {
   getPosition,
   serializeCursor,
 } from '../../../shared/sync/cursor';
-import { toPulledRecord } from '../../../shared/sync/pulledRecord';
+import { getReadOnlyFields } from '../../../shared/sync/pulledRecord';
 import { type PullReply, SYNC_LIMITS } from '../../../shared/sync/wire';
 import type { User } from '../users/entities/user.entity';
 import { toProfile } from '../users/profile';
@@ -84,7 +84,10 @@ export class PullService {
         const end = Number(rows[limit - 1]?.seq ?? space.counter);
         page.records.push(
           ...filterReadableRows(rows, [space]).map(row =>
-            toPulledRecord(row.record, row.updatedAt),
+            Object.assign(
+              row.record,
+              getReadOnlyFields(row.record, row.updatedAt),
+            ),
           ),
         );
         page.cursor = addRange(page.cursor, {

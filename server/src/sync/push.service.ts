@@ -9,16 +9,26 @@ import {
   getPosition,
   serializeCursor,
 } from '../../../shared/sync/cursor';
-import type { PushReply } from '../../../shared/sync/wire';
+import {
+  type Change,
+  isNewPrivateChange,
+  type PushReply,
+} from '../../../shared/sync/wire';
 import { detachExternalReferences } from '../../../shared/teams/externalReferences';
 import { forwardRowEdits } from '../../../shared/teams/privateCopies';
 import { applyServerEdit } from './applyServerEdit';
+import { BulkInsertService } from './bulk-insert.service';
 import type { PushDto } from './dto/push.dto';
 import { LibraryLoader } from './library.loader';
 import { type AcceptedRecord, mergeChanges } from './mergeChanges';
 import { RecordsRepository } from './records.repository';
 import { RevocationsRepository } from './revocations.repository';
 import { type Reach, SpacesService } from './spaces.service';
+
+type ParsedChange = ReturnType<typeof readChange>;
+
+const isInsertable = (change: ParsedChange): change is Change =>
+  'record' in change && isNewPrivateChange(change);
 
 @Injectable()
 export class PushService {
@@ -28,18 +38,29 @@ export class PushService {
     private readonly records: RecordsRepository,
     private readonly revocations: RevocationsRepository,
     private readonly loader: LibraryLoader,
+    private readonly bulkInserts: BulkInsertService,
   ) {}
 
-  async push(
+  async pushChanges(userId: string, request: PushDto): Promise<PushReply> {
+    const changes = request.changes.map(readChange);
+    const insertReply = changes.every(isInsertable)
+      ? await this.bulkInserts.insertIfAllNew(userId, changes, request)
+      : null;
+    const reply =
+      insertReply ?? (await this.mergeUnderLock(userId, changes, request));
+    return { ...reply, time: Date.now() };
+  }
+
+  private mergeUnderLock(
     userId: string,
-    { device, since, changes: inputs }: PushDto,
-  ): Promise<PushReply> {
-    const changes = inputs.map(readChange);
+    changes: ParsedChange[],
+    { device, since }: PushDto,
+  ) {
     const ids = changes.flatMap(change =>
       'record' in change ? change.record.id : [],
     );
 
-    const reply = await this.dataSource.transaction(async db => {
+    return this.dataSource.transaction(async db => {
       const reach = await this.spaces.lockReach(db, userId);
       const cursor = this.spaces.resolveCursor(reach, since);
       const storedRows = await this.records.findByIds(db, ids);
@@ -75,7 +96,6 @@ export class PushService {
         ),
       };
     });
-    return { ...reply, time: Date.now() };
   }
 
   private async correctTeamRecords(

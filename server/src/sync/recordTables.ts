@@ -44,22 +44,31 @@ function buildStatements(entity: Entity, dataSource: DataSource) {
     entity,
     /** `clauses` pick the rows first, so that only those are turned into JSON. */
     select: (clauses: string) => `
-      SELECT space_id AS "spaceId", seq, applied, updated_at AS "updatedAt", (
+      SELECT space_id AS "spaceId", seq, applied,
+        to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt", (
         SELECT to_json(fields) FROM (
           SELECT '${entity}' AS entity, NULLIF(space_id, owner_id) AS "teamId", ${outputFields}
         ) fields
       ) AS record
       FROM (SELECT * FROM ${tableName} ${clauses}) picked`,
-    /** Parameters: records, their `applied` maps, space id, its counter, ids of the locked spaces. */
+    /**
+     * Parameters: records, their `applied` maps, the space id, and the ids of the spaces whose rows
+     * may be overwritten. The JSON is parsed before the counter's row lock is requested.
+     */
     upsert: `
-      WITH saved AS (
+      WITH input AS MATERIALIZED (
+        SELECT * FROM ROWS FROM (json_to_recordset($1) AS (${inputFields}), json_array_elements($2)) WITH ORDINALITY
+      ), space AS (
+        UPDATE spaces SET counter = counter + (SELECT count(*) FROM input) WHERE id = $3
+        RETURNING counter - (SELECT count(*) FROM input) AS start
+      ), saved AS (
         INSERT INTO ${tableName} (${columnNames})
-        SELECT $3, $4 + ordinality, value, now(), ${recordColumns.map(column => `"${column.propertyName}"`)}
-        FROM ROWS FROM (json_to_recordset($1) AS (${inputFields}), json_array_elements($2)) WITH ORDINALITY
+        SELECT $3, start + ordinality, value, now(), ${recordColumns.map(column => `"${column.propertyName}"`)}
+        FROM space, input
         ON CONFLICT (id) DO UPDATE SET (${columnNames}) = (${columnNames.map(name => `excluded.${name}`)})
-        WHERE ${tableName}.space_id = ANY($5)
+        WHERE ${tableName}.space_id = ANY($4)
         RETURNING 1
-      ) SELECT count(*)::int FROM saved`,
+      ) SELECT count(*)::int, (SELECT start FROM space) FROM saved`,
   };
 }
 

@@ -9,7 +9,7 @@ export interface PlacedRecord extends Kept {
   spaceId: string;
 }
 
-type StoredRecord = PlacedRecord & { seq: string; updatedAt: Date };
+type StoredRecord = PlacedRecord & { seq: string; updatedAt: string };
 
 /** Fields that a record may leave out. Their columns hold NULL for that. */
 const OPTIONAL_FIELDS = new Set(
@@ -49,53 +49,49 @@ export class RecordsRepository {
     return this.read(db, `${rows} ${page}`, [spaceId, seq, limit]);
   }
 
-  /** Numbers each record from its space's counter, which it raises here and in `locked`. Returns the ranges written. */
+  /**
+   * Numbers each record from its space's counter, and returns the ranges written. Throws a 409 if
+   * an id is stored in a space outside `lockedSpaces`.
+   */
   async saveRecords(
     db: EntityManager,
-    locked: SpaceAccess[],
-    records: PlacedRecord[],
-  ) {
-    const lockedIds = locked.map(space => space.id);
-    const writtenRanges = [];
-    for (const space of locked) {
-      const start = space.counter;
-      const rows = records.filter(({ spaceId }) => spaceId === space.id);
-      if (rows.length > 0) {
-        await this.upsertRows(db, space, rows, lockedIds);
-        writtenRanges.push({ spaceKey: space.id, start, end: space.counter });
-      }
-    }
-    return writtenRanges;
-  }
-
-  private async upsertRows(
-    db: EntityManager,
-    space: SpaceAccess,
+    lockedSpaces: SpaceAccess[],
     rows: PlacedRecord[],
-    lockedIds: string[],
   ) {
-    for (const { entity, upsert } of this.tables) {
-      const batch = rows.filter(row => row.record.entity === entity);
-      if (batch.length > 0) {
-        const [{ count }] = await db.query<[{ count: number }]>(upsert, [
+    const writtenRanges = [];
+    for (const spaceId of new Set(rows.map(row => row.spaceId))) {
+      for (const { entity, upsert } of this.tables) {
+        const batch = rows.filter(
+          row => row.spaceId === spaceId && row.record.entity === entity,
+        );
+        if (batch.length === 0) {
+          continue;
+        }
+        const [{ count, start }] = await db.query<
+          [{ count: number; start: string }]
+        >(upsert, [
           JSON.stringify(batch.map(row => row.record)),
           JSON.stringify(batch.map(row => row.applied)),
-          space.id,
-          space.counter,
-          lockedIds,
+          spaceId,
+          lockedSpaces.map(space => space.id),
         ]);
         if (count !== batch.length) {
           throw new ConflictException(
             'Someone else has just taken one of these ids. Try again.',
           );
         }
-        space.counter += count;
+        // A private space's cursor key is its id.
+        const spaceKey =
+          lockedSpaces.find(space => space.id === spaceId)?.cursorKey ??
+          spaceId;
+        writtenRanges.push({
+          spaceKey,
+          start: Number(start),
+          end: Number(start) + count,
+        });
       }
     }
-    await db.query('UPDATE spaces SET counter = $2 WHERE id = $1', [
-      space.id,
-      space.counter,
-    ]);
+    return writtenRanges;
   }
 
   private fromEachTable(clauses: string) {

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { Between, type EntityManager } from 'typeorm';
 import type { Revocation } from '../../../shared/sync/wire';
 import { RevocationEntity } from './entities/revocation.entity';
-import { Space } from './entities/space.entity';
 import type { SpaceAccess } from './spaces.service';
 
 @Injectable()
@@ -13,13 +12,15 @@ export class RevocationsRepository {
     space: SpaceAccess,
     revocation: Revocation,
   ) {
-    const seq = String(++space.counter);
+    const [[{ seq }]] = await db.query<[[{ seq: string }]]>(
+      'UPDATE spaces SET counter = counter + 1 WHERE id = $1 RETURNING counter AS seq',
+      [space.id],
+    );
     await db.insert(RevocationEntity, {
       ...revocation,
       spaceId: space.id,
       seq,
     });
-    await db.update(Space, space.id, { counter: seq });
   }
 
   /** Those with a sequence number above `start`, up to and including `end`. */

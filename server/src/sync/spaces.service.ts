@@ -60,6 +60,16 @@ export class SpacesService {
     };
   }
 
+  /** Does nothing, and waits for no lock, if the space exists. */
+  async createPrivateSpace(db: EntityManager, userId: string) {
+    await db.query(
+      `INSERT INTO spaces (id, user_id)
+       SELECT id, id FROM users WHERE id = $1 AND NOT EXISTS (SELECT FROM spaces WHERE id = $1) FOR KEY SHARE
+       ON CONFLICT DO NOTHING`,
+      [userId],
+    );
+  }
+
   /**
    * Locks every space of `userId` and `otherUserIds` until the transaction ends. Each write of
    * records or memberships starts with one call of this. The fixed order prevents deadlocks.

@@ -44,6 +44,6 @@ export class SyncController {
     description: 'Each change is accepted or refused alone.',
   })
   push(@Caller() user: User, @PushBody() body: PushDto) {
-    return this.pushes.push(user.id, body);
+    return this.pushes.pushChanges(user.id, body);
   }
 }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { BulkInsertService } from './bulk-insert.service';
 import { Epoch } from './entities/epoch.entity';
 import { RevocationEntity } from './entities/revocation.entity';
 import { Space } from './entities/space.entity';
@@ -23,6 +24,7 @@ import { SyncController } from './sync.controller';
   ],
   controllers: [SyncController],
   providers: [
+    BulkInsertService,
     PullService,
     PushService,
     RecordsRepository,
