@@ -6,6 +6,7 @@ import {
   useLayoutEffect,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -64,6 +65,8 @@ export function SwipeRow({
   beside,
   below,
 }: Props) {
+  // The backdrop is off screen at rest, so it is not mounted until the first swipe.
+  const [hasBackdrop, setHasBackdrop] = useState(false);
   const offset = useSharedValue(0);
   useLayoutEffect(() => offset.set(0), [id, offset]);
   const slide = useAnimatedStyle(
@@ -94,6 +97,9 @@ export function SwipeRow({
         .enabled(!readOnly)
         .activeOffsetX(-SLOP)
         .failOffsetY([-SLOP, SLOP])
+        .onStart(() => {
+          scheduleOnRN(setHasBackdrop, true);
+        })
         .onUpdate(({ translationX }) => {
           swiping.set(true);
           offset.set(Math.min(translationX, -1));
@@ -133,7 +139,7 @@ export function SwipeRow({
             </View>
             {below}
           </View>
-          {!readOnly && <Backdrop label={deleteLabel} />}
+          {hasBackdrop && <Backdrop label={deleteLabel} />}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -98,6 +98,8 @@ export function EventResults({ plan, summary }: Props) {
         data={rowsFor[job]()}
         renderItem={({ item }) => <View className="px-4">{item}</View>}
         keyExtractor={row => `${job} ${row.key}`}
+        // Sizes are estimated by type, and a card is several times as tall as a shopping row.
+        getItemType={() => job}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
