@@ -35,7 +35,7 @@ test('another server is contacted only with consent, and without the token', asy
     await route.fulfill({
       status: 404,
       headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { message: 'Not found' },
+      json: { message: 'This share is no longer available' },
     });
   });
 
