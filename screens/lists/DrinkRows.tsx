@@ -1,7 +1,8 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
-import type { ListedDrink } from '../../shared/bar/menus';
 import { VirtualList } from '../../components/VirtualList';
+import { useDeferredOverscan } from '../../hooks/useDeferredOverscan';
+import type { ListedDrink } from '../../shared/bar/menus';
 
 const NO_ANCHOR = { disabled: true };
 const styles = StyleSheet.create({ content: { paddingHorizontal: 16 } });
@@ -13,6 +14,7 @@ export function DrinkRows<Drink extends ListedDrink>(
   return (
     <VirtualList
       {...props}
+      {...useDeferredOverscan()}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHOR}

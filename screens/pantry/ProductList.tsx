@@ -42,7 +42,6 @@ export const ProductList = memo(function MatchingProducts({
       data={matches}
       renderItem={renderProduct}
       keyExtractor={item => item.id}
-      drawDistance={100}
       ItemSeparatorComponent={Hairline}
       contentContainerStyle={styles.list}
       ListEmptyComponent={

@@ -1,10 +1,12 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Hairline } from '../../../components/Card';
 import { Segments } from '../../../components/Segments';
 import { MeasureRow } from '../../../components/spec/ScaledRow';
 import { Text } from '../../../components/Text';
 import { VirtualList } from '../../../components/VirtualList';
+import { useDeferredOverscan } from '../../../hooks/useDeferredOverscan';
 import { useFormat } from '../../../hooks/useFormat';
 import { type EventPlan, eventBatches } from '../../../shared/bar/events';
 import type { ShoppingItem } from '../../../shared/bar/eventShopping';
@@ -71,6 +73,13 @@ export function EventResults({ plan, summary }: Props) {
   const { event, shopping, preps } = plan;
   const tickItem = useTickItem(event.id);
 
+  const listRef = useRef<FlashListRef<ReactElement>>(null);
+
+  function selectJob(nextJob: Job) {
+    listRef.current?.clearLayoutCacheOnUpdate();
+    setJob(nextJob);
+  }
+
   const rowsFor: Record<Job, () => ReactElement[]> = {
     buy: () =>
       shopping.map((item, index) => (
@@ -95,6 +104,8 @@ export function EventResults({ plan, summary }: Props) {
   return (
     <>
       <VirtualList
+        ref={listRef}
+        {...useDeferredOverscan(job)}
         data={rowsFor[job]()}
         renderItem={({ item }) => <View className="px-4">{item}</View>}
         keyExtractor={row => `${job} ${row.key}`}
@@ -109,7 +120,7 @@ export function EventResults({ plan, summary }: Props) {
               label="What to do"
               options={JOBS}
               value={job}
-              onChange={setJob}
+              onChange={selectJob}
             />
             <Text variant="caption">{guidance(job, plan)}</Text>
           </View>
