@@ -5,6 +5,8 @@ import { openLibraryStore } from '../../stores/libraryStore';
 import { goTo, renderApp } from '../../test/support/renderApp';
 import { testDevice } from '../../test/support/testDevice';
 
+jest.useFakeTimers();
+
 const productId = sampleId('gin');
 
 /** Returns the gin's stored price after Apply is pressed. */
