@@ -1,4 +1,4 @@
-import { ENTITIES } from './enums';
+import { ENTITIES, type Entity } from './enums';
 import type { BarRecord, Library } from './types';
 
 export function findRecord(
@@ -13,6 +13,15 @@ export function findRecord(
   }
   return undefined;
 }
+
+/** The entities that the ids from `getDependencyIds` can belong to. */
+export const DEPENDENCY_ENTITIES: Record<Entity, Entity[]> = {
+  product: ['product'],
+  prep: ['product', 'prep'],
+  recipe: ['product', 'prep'],
+  list: ['recipe'],
+  event: ['recipe'],
+};
 
 /** Ids of the records that `record` needs in order to be shown and costed. */
 export function getDependencyIds(record: BarRecord): string[] {

@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { getDependencyIds } from '../../../shared/records/dependencies';
+import {
+  DEPENDENCY_ENTITIES,
+  getDependencyIds,
+} from '../../../shared/records/dependencies';
+import { ENTITIES, type Entity } from '../../../shared/records/enums';
 import { libraryOf } from '../../../shared/records/library';
 import type { Library } from '../../../shared/records/types';
 import { redactPrices } from '../../../shared/teams/redaction';
@@ -56,13 +60,17 @@ export class LibraryLoader {
     const requestedIds = new Set<string>();
     let rows: PlacedRecord[] = [];
     let pendingIds = new Set(ids);
+    let pendingEntities: readonly Entity[] = ENTITIES;
     while (pendingIds.size > 0) {
       pendingIds.forEach(id => requestedIds.add(id));
       const newRows = filterReadableRows(
-        await this.records.findByIds(db, [...pendingIds]),
+        await this.records.findByIds(db, [...pendingIds], pendingEntities),
         spaces,
       );
       rows = rows.concat(newRows);
+      pendingEntities = newRows.flatMap(
+        row => DEPENDENCY_ENTITIES[row.record.entity],
+      );
       pendingIds = new Set(
         newRows
           .flatMap(row => getDependencyIds(row.record))

@@ -1,5 +1,6 @@
 import { ConflictException, Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { ENTITIES, type Entity } from '../../../shared/records/enums';
 import { recordSchema } from '../../../shared/records/schemas';
 import type { Kept } from '../../../shared/sync/acceptChange';
 import { buildRecordStatements } from './recordTables';
@@ -28,24 +29,29 @@ export class RecordsRepository {
   }
 
   /** From any space: the caller decides who may see them. */
-  findByIds(db: EntityManager, ids: string[]) {
+  findByIds(db: EntityManager, ids: string[], entities?: readonly Entity[]) {
     // The subquery hides the id count from the planner, which would scan whole tables for 1,000 ids.
     return this.read(
       db,
-      this.fromEachTable('WHERE id = ANY(ARRAY(SELECT unnest($1::text[])))'),
+      this.buildUnionQuery(
+        'WHERE id = ANY(ARRAY(SELECT unnest($1::text[])))',
+        entities,
+      ),
       [ids],
     );
   }
 
   findInSpaces(db: EntityManager, spaceIds: string[]) {
-    return this.read(db, this.fromEachTable('WHERE space_id = ANY($1)'), [
+    return this.read(db, this.buildUnionQuery('WHERE space_id = ANY($1)'), [
       spaceIds,
     ]);
   }
 
   changedAfter(db: EntityManager, spaceId: string, seq: number, limit: number) {
     const page = 'ORDER BY seq LIMIT $3';
-    const rows = this.fromEachTable(`WHERE space_id = $1 AND seq > $2 ${page}`);
+    const rows = this.buildUnionQuery(
+      `WHERE space_id = $1 AND seq > $2 ${page}`,
+    );
     return this.read(db, `${rows} ${page}`, [spaceId, seq, limit]);
   }
 
@@ -94,8 +100,12 @@ export class RecordsRepository {
     return writtenRanges;
   }
 
-  private fromEachTable(clauses: string) {
+  private buildUnionQuery(
+    clauses: string,
+    entities: readonly Entity[] = ENTITIES,
+  ) {
     return this.tables
+      .filter(({ entity }) => entities.includes(entity))
       .map(({ select }) => `(${select(clauses)})`)
       .join(' UNION ALL ');
   }
