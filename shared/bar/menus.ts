@@ -95,14 +95,18 @@ function priceDrink(
 ): PricedDrink {
   const price =
     listed.entry.price === undefined ? null : decimal(listed.entry.price);
-  const suggested = targetPct === null ? null : suggestedPrice(cost, targetPct);
   return {
     ...listed,
     cost,
     targetPct,
-    suggested,
     price,
-    pourCostPct: getPourCostPct(cost, price),
+    // Computed on access, since a menu's totals need neither and most rows are never drawn.
+    get suggested() {
+      return targetPct === null ? null : suggestedPrice(cost, targetPct);
+    },
+    get pourCostPct() {
+      return getPourCostPct(cost, price);
+    },
     overTarget: isOverTarget(cost, price, targetPct),
   };
 }

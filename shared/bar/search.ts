@@ -1,3 +1,4 @@
+import { EMPTY_LIBRARY } from '../records/library';
 import { fold, foldedName, liveByName } from '../records/names';
 import type { Library, Line, Recipe } from '../records/types';
 import { isAlcoholFree } from './figures';
@@ -37,41 +38,31 @@ function entryOf<R extends Named>(record: R, more: string[] = []): Entry<R> {
   return { record, text: [name, ...more].join('\n'), nameLength: name.length };
 }
 
-let lastIndex:
-  | {
-      library: Library;
-      entryFor(recipe: Recipe): Entry<Recipe>;
-      entries: Entry<Recipe>[];
-    }
-  | undefined;
-
-/** Kept from one search to the next. Calling it ahead of time spares the first keystroke the work. */
-export function indexRecipes(library: Library): Entry<Recipe>[] {
-  const last = lastIndex;
-  const sameIngredients =
-    last?.library.product === library.product &&
-    last.library.prep === library.prep;
-  if (sameIngredients && last.library.recipe === library.recipe) {
-    return last.entries;
-  }
-  const textOf = (line: Line) => {
+function createRecipeIndexer(library: Library) {
+  function getLineText(line: Line) {
     const ingredient = ingredientOf(line, library);
     return ingredient
       ? searchName(ingredient)
       : unpunctuated(fold(line.freeText ?? ''));
-  };
-  const entryFor = sameIngredients
-    ? last.entryFor
-    : memoByIdentity((recipe: Recipe) =>
-        entryOf(recipe, recipe.lines.map(textOf)),
-      );
-  lastIndex = {
-    library,
-    entryFor,
-    entries: liveByName(library.recipe).map(entryFor),
-  };
-  return lastIndex.entries;
+  }
+  const getEntry = memoByIdentity((recipe: Recipe) =>
+    entryOf(recipe, recipe.lines.map(getLineText)),
+  );
+  return memoByIdentity((recipes: Library['recipe']) =>
+    liveByName(recipes).map(getEntry),
+  );
 }
+
+/** A recipe's entry stays valid until the product or prep table changes. */
+const getRecipeIndexer = memoByIdentity((product: Library['product']) =>
+  memoByIdentity((prep: Library['prep']) =>
+    createRecipeIndexer({ ...EMPTY_LIBRARY, product, prep }),
+  ),
+);
+
+/** Kept from one search to the next. Calling it ahead of time spares the first keystroke the work. */
+export const indexRecipes = ({ product, prep, recipe }: Library) =>
+  getRecipeIndexer(product)(prep)(recipe);
 
 /** Names that start with the query, then names that hold every word, then the other matches. */
 function ranked<R>(
