@@ -11,8 +11,9 @@ import { failedWith, PAYLOAD_TOO_LARGE } from '../api';
 import { PATHS } from '../routes';
 import { getTimeoutMs, runTransaction, type SyncJob } from './syncJob';
 
-/** One batch each for the phone to serialize, the server to validate and the database to write. */
-const MAX_CONCURRENT_REQUESTS = 3;
+/** Keeps the phone, the server and the database busy at once, within iOS's connections per host. */
+const MAX_CONCURRENT_REQUESTS = 4;
+const LARGE_QUEUE_BATCH_SIZE = 500;
 
 async function pushBatch(job: SyncJob, changes: Change[]) {
   const { clock, sync } = job.store.getState();
@@ -51,7 +52,7 @@ async function pushInBatches(
   const errors: unknown[] = [];
   async function runWorker() {
     while (pending.length > 0 && errors.length === 0) {
-      const batch = pending.splice(0, SYNC_LIMITS.batch);
+      const batch = pending.splice(0, LARGE_QUEUE_BATCH_SIZE);
       await pushBatch(job, batch);
       onBatchPushed(batch.length);
     }

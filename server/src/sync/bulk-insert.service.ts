@@ -19,22 +19,24 @@ export class BulkInsertService {
     private readonly records: RecordsRepository,
   ) {}
 
-  /** Returns null, having written nothing, if any id is already stored. */
+  /** Returns null if any id is already stored. The caller then merges, which treats rows written here as replays. */
   async insertIfAllNew(
     userId: string,
     changes: Change[],
     { device, since }: Omit<PushDto, 'changes'>,
   ) {
     const { manager } = this.dataSource;
-    const storedRows = await this.records.findByIds(
-      manager,
-      changes.map(change => change.record.id),
-    );
+    const [storedRows, reach] = await Promise.all([
+      this.records.findByIds(
+        manager,
+        changes.map(change => change.record.id),
+      ),
+      this.spaces.getReach(manager, userId),
+      this.spaces.createPrivateSpace(manager, userId),
+    ]);
     if (storedRows.length > 0) {
       return null;
     }
-    await this.spaces.createPrivateSpace(manager, userId);
-    const reach = await this.spaces.getReach(manager, userId);
     const cursor = this.spaces.resolveCursor(reach, since);
     const { results, accepted } = mergeChanges(changes, {
       userId,
@@ -43,9 +45,8 @@ export class BulkInsertService {
       storedRows,
     });
     try {
-      const ranges = await this.dataSource.transaction(db =>
-        this.records.saveRecords(db, [], accepted),
-      );
+      // No transaction: each statement holds the lock without waiting for this process.
+      const ranges = await this.records.saveRecords(manager, [], accepted);
       return {
         results,
         cursor: serializeCursor(ranges.reduce(addRange, cursor)),
