@@ -44,12 +44,10 @@ export function* commitRestore(
     ...edit,
     keepsPriceHistory: true,
   }));
-  const savedEdits = store
-    .getState()
-    .commit(edits, {
-      settings: plan.settings,
-      notes: { [HAS_RESTORED_NOTE]: true },
-    });
+  const savedEdits = store.getState().commit(edits, {
+    settings: plan.settings,
+    notes: { [HAS_RESTORED_NOTE]: true },
+  });
   return {
     savedEdits,
     previousSettings: context.settings,
