@@ -6,6 +6,8 @@ import type { ChangeResult } from '../../../shared/sync/wire';
 import type { PlacedRecord } from './records.repository';
 import type { SpaceAccess } from './spaces.service';
 
+export type ParsedChange = ReturnType<typeof readChange>;
+
 export interface AcceptedRecord extends PlacedRecord {
   /** The index of its entry in `results`. */
   resultIndex: number;
@@ -21,7 +23,7 @@ interface MergeOptions {
 
 /** Authorizes and merges each change of a push. A stored record stays in its space, whatever the change says. */
 export function mergeChanges(
-  changes: ReturnType<typeof readChange>[],
+  changes: ParsedChange[],
   { userId, device, spaces, storedRows }: MergeOptions,
 ) {
   const storedById = new Map(storedRows.map(row => [row.record.id, row]));

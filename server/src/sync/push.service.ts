@@ -20,12 +20,14 @@ import { applyServerEdit } from './applyServerEdit';
 import { BulkInsertService } from './bulk-insert.service';
 import type { PushDto } from './dto/push.dto';
 import { LibraryLoader } from './library.loader';
-import { type AcceptedRecord, mergeChanges } from './mergeChanges';
+import {
+  type AcceptedRecord,
+  mergeChanges,
+  type ParsedChange,
+} from './mergeChanges';
 import { RecordsRepository } from './records.repository';
 import { RevocationsRepository } from './revocations.repository';
 import { type Reach, SpacesService } from './spaces.service';
-
-type ParsedChange = ReturnType<typeof readChange>;
 
 const isInsertable = (change: ParsedChange): change is Change =>
   'record' in change && isNewPrivateChange(change);

@@ -61,7 +61,7 @@ export class RecordsRepository {
    */
   async saveRecords(
     db: EntityManager,
-    lockedSpaces: SpaceAccess[],
+    lockedSpaces: Pick<SpaceAccess, 'id' | 'cursorKey'>[],
     rows: PlacedRecord[],
   ) {
     const writtenRanges = [];

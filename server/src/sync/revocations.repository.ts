@@ -2,23 +2,22 @@ import { Injectable } from '@nestjs/common';
 import { Between, type EntityManager } from 'typeorm';
 import type { Revocation } from '../../../shared/sync/wire';
 import { RevocationEntity } from './entities/revocation.entity';
-import type { SpaceAccess } from './spaces.service';
 
 @Injectable()
 export class RevocationsRepository {
-  /** `space` must be locked. */
+  /** The space must be locked. */
   async addRevocation(
     db: EntityManager,
-    space: SpaceAccess,
+    spaceId: string,
     revocation: Revocation,
   ) {
     const [[{ seq }]] = await db.query<[[{ seq: string }]]>(
       'UPDATE spaces SET counter = counter + 1 WHERE id = $1 RETURNING counter AS seq',
-      [space.id],
+      [spaceId],
     );
     await db.insert(RevocationEntity, {
       ...revocation,
-      spaceId: space.id,
+      spaceId,
       seq,
     });
   }

@@ -35,6 +35,14 @@ const REACH_QUERY = `
     ) team_space
   ) AS "teamSpaces" FROM sync_epoch`;
 
+export const getPrivateSpace = (
+  userId: string,
+): Omit<SpaceAccess, 'counter'> => ({
+  id: userId,
+  cursorKey: userId,
+  role: 'owner',
+});
+
 @Injectable()
 export class SpacesService {
   async getReach(db: EntityManager, userId: string): Promise<Reach> {
@@ -44,9 +52,7 @@ export class SpacesService {
       epoch: row.epoch,
       spaces: [
         {
-          id: userId,
-          cursorKey: userId,
-          role: 'owner',
+          ...getPrivateSpace(userId),
           counter: Number(row.counter),
         },
         ...teamSpaces,
@@ -72,7 +78,8 @@ export class SpacesService {
 
   /**
    * Locks every space of `userId` and `otherUserIds` until the transaction ends. Each write of
-   * records or memberships starts with one call of this. The fixed order prevents deadlocks.
+   * records or memberships, except a bulk insert, starts with one call of this. The fixed order
+   * prevents deadlocks.
    */
   async lockReach(
     db: EntityManager,

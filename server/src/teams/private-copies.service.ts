@@ -7,7 +7,7 @@ import { toServerRow } from '../sync/applyServerEdit';
 import { LibraryLoader } from '../sync/library.loader';
 import { RecordsRepository } from '../sync/records.repository';
 import { RevocationsRepository } from '../sync/revocations.repository';
-import { SpacesService } from '../sync/spaces.service';
+import { getPrivateSpace } from '../sync/spaces.service';
 import type { Membership } from './entities/membership.entity';
 
 export interface CopyOptions {
@@ -18,7 +18,6 @@ export interface CopyOptions {
 @Injectable()
 export class PrivateCopiesService {
   constructor(
-    private readonly spaces: SpacesService,
     private readonly records: RecordsRepository,
     private readonly revocations: RevocationsRepository,
     private readonly loader: LibraryLoader,
@@ -30,9 +29,7 @@ export class PrivateCopiesService {
     { userId, teamId, role, accessId: copyScope }: Membership,
     { teamLibrary, keepsReadAccess }: CopyOptions,
   ) {
-    const {
-      spaces: [space],
-    } = await this.spaces.getReach(db, userId);
+    const space = getPrivateSpace(userId);
     const { library, rows } = await this.loader.loadAll(db, [space]);
     const teamRecords = recordsIn(teamLibrary);
     // A viewer's contributions were copied when they lost edit access.
@@ -54,7 +51,7 @@ export class PrivateCopiesService {
     const recordIds = teamRecords
       .filter(record => record.ownerId === userId)
       .map(record => record.id);
-    await this.revocations.addRevocation(db, space, {
+    await this.revocations.addRevocation(db, space.id, {
       teamId,
       copyScope,
       recordIds,
