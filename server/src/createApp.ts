@@ -6,6 +6,7 @@ import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule, type AppParts } from './app.module';
+import { endKeepAliveOnShutdown } from './common/endKeepAliveOnShutdown';
 import { serveOpenApi } from './common/openApi';
 import { serveFonts } from './pages/fonts';
 
@@ -28,6 +29,7 @@ export async function createApp(
   app.set('trust proxy', parts.settings.trustProxy);
   app.set('public url', parts.settings.publicUrl);
   app.set('etag', false);
+  app.use(endKeepAliveOnShutdown(app.getHttpServer()));
   app.use(helmet(), forbidCaching);
   app.enableCors({
     origin: parts.settings.allowedOrigins,

@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { clientOf, startTestServer } from '../../test/support/testServer';
 import { waitForBlockedQuery } from '../../test/support/waitForBlockedQuery';
@@ -47,32 +49,97 @@ async function waitUntilListening() {
   return clientOf(LISTENING.exec(output)[1]);
 }
 
+/** Resolves once the server's port refuses new connections. */
+async function waitUntilPortCloses(url) {
+  const { hostname, port } = new URL(url);
+  for (;;) {
+    const socket = connect(Number(port), hostname);
+    try {
+      await once(socket, 'connect');
+    } catch {
+      return;
+    } finally {
+      socket.destroy();
+    }
+    await setTimeout(10);
+  }
+}
+
+/** Sends SIGTERM while `sendRequest` is blocked on a user's row, and returns its response. */
+async function terminateDuringRequest(url, sendRequest) {
+  let response;
+  await testServer.dataSource.transaction(async blocker => {
+    await blocker.query('SELECT FROM users FOR UPDATE');
+    response = sendRequest();
+    await waitForBlockedQuery(blocker);
+    child.kill('SIGTERM');
+    await waitUntilPortCloses(url);
+  });
+  return response;
+}
+
+/** Unlike `fetch`, this lets the caller choose the connection, through `options.agent`. */
+async function requestStatus(url, options, body) {
+  const [response] = await once(request(url, options).end(body), 'response');
+  await once(response.resume(), 'end');
+  return response.statusCode;
+}
+
 test('it won’t start without a setting, and says which', async () => {
   expect(await spawnServer({ SMTP_URL: '' })).toEqual([1, null]);
   expect(output).toContain('SMTP_URL is missing');
 });
 
-test('it logs no secrets, and finishes a request that is under way before it stops', async () => {
+test('it logs no secrets', async () => {
   const exit = spawnServer({ LOG_LEVEL: 'debug' });
   const api = await waitUntilListening();
   const { token, email, password } = await api.register();
   await api.request('GET', `/account?access_token=${token}`);
-
-  let change;
-  await testServer.dataSource.transaction(async blocker => {
-    await blocker.query('SELECT FROM users FOR UPDATE');
-    change = api.request('PATCH', '/account', { token, body: { unit: 'oz' } });
-    await waitForBlockedQuery(blocker);
-    child.kill('SIGTERM');
-    while (await api.request('GET', '/health').catch(() => false)) {
-      await setTimeout(10);
-    }
-  });
-  expect((await change).body.unit).toBe('oz');
-  expect(await exit).toEqual([0, null]);
+  child.kill('SIGTERM');
+  await exit;
 
   expect(output).toContain('"route":"/auth/register","status":201');
   for (const secret of [token, email, password]) {
     expect(output).not.toContain(secret);
   }
+});
+
+test('it completes an in-flight request after SIGTERM', async () => {
+  const exit = spawnServer();
+  const api = await waitUntilListening();
+  const { token } = await api.register();
+
+  const response = await terminateDuringRequest(api.url, () =>
+    api.request('PATCH', '/account', { token, body: { unit: 'oz' } }),
+  );
+
+  expect(response.body.unit).toBe('oz');
+  expect(await exit).toEqual([0, null]);
+});
+
+test('a keep-alive client cannot keep it running after SIGTERM', async () => {
+  const exit = spawnServer();
+  const { url, register } = await waitUntilListening();
+  const { token } = await register();
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  const headers = {
+    Authorization: `Bearer ${token}`,
+    'Content-Type': 'application/json',
+  };
+  await terminateDuringRequest(url, () =>
+    requestStatus(
+      `${url}/account`,
+      { agent, headers, method: 'PATCH' },
+      '{"unit":"oz"}',
+    ),
+  );
+
+  async function pollHealth() {
+    for (let requestCount = 0; requestCount < 10; requestCount++) {
+      await requestStatus(`${url}/health`, { agent });
+    }
+  }
+
+  await expect(pollHealth()).rejects.toMatchObject({ code: 'ECONNREFUSED' });
+  expect(await exit).toEqual([0, null]);
 });
