@@ -133,3 +133,28 @@ test('a row priced on request is not a header', () => {
   );
   expect(listField(list, 'price')).toEqual([null, '18']);
 });
+
+test.each([
+  ['UK proof', '40'],
+  ['US proof', '35'],
+])('the heading %j reads 70 as %s%% ABV', (heading, expected) => {
+  const list = readLines(`Name,${heading},Price`, 'Blend,70,18');
+  expect(listField(list, 'abv')).toEqual([expected]);
+});
+
+test.each([
+  ['Vodka 100 Proof,750ml', '50'],
+  ['Straight Rye 100 Proof,70cl', '50'],
+  ['Overproof 151 Proof,70cl', '75.5'],
+  ['Malt 100 Proof,70cl / 57.1%', '57.1'],
+])('the proof in %j gives %s%% ABV', (cells, expected) => {
+  const list = readLines('Name,Size,Price', `${cells},40`);
+  expect(listField(list, 'abv')).toEqual([expected]);
+});
+
+test('a proof that may be US or British gives null and a warning', () => {
+  const list = readLines('Name,Size,Price', 'Malt 100 Proof,70cl,40');
+  expect(list.products).toMatchObject([
+    { abv: null, warnings: [expect.stringMatching(/US or British/)] },
+  ]);
+});

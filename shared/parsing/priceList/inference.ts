@@ -3,7 +3,7 @@ import { hasSizeUnits, hasTerm } from './columnEvidence';
 import { findHeadingUnit } from './headings';
 import { isFullyMapped } from './packaging';
 import { detectDecimalSeparator, findAmbiguousMark } from './prices';
-import { parseStrengthFigure } from './strengths';
+import { isCustomaryBritishProof, parseStrengthFigure } from './strengths';
 import { getColumn, sampleEvenly } from './table';
 import type { ColumnIndexes, ListUnit, Mapping, Row, Table } from './types';
 import { convertSize, isStandardBottle, parseUnit } from './units';
@@ -54,6 +54,19 @@ export function inferSizeUnit(
   return { value: unit, isCertain: false };
 }
 
+function inferProofScale(
+  heading: string,
+  figures: number[],
+): Inference<Mapping['strengthScale']> {
+  if (/\b(?:uk|british|imperial|sikes)\b/.test(heading)) {
+    return { value: 'britishProof', isCertain: true };
+  }
+  const mayBeBritish =
+    !/\b(?:us|american)\b/.test(heading) &&
+    getShare(figures, isCustomaryBritishProof) > 0.5;
+  return { value: 'proof', isCertain: !mayBeBritish };
+}
+
 export function inferStrengthScale(
   table: Table,
   columns: ColumnIndexes,
@@ -63,11 +76,17 @@ export function inferStrengthScale(
     return { value: 'abv', isCertain: true };
   }
   const statesAbv = /abv|%/.test(column.normalizedHeading);
-  if (hasTerm(column, 'proof') && !statesAbv) {
-    return { value: 'proof', isCertain: true };
+  const texts = column.samples.map(String);
+  const isProof =
+    (hasTerm(column, 'proof') && !statesAbv) ||
+    (texts.length > 0 && texts.every(text => /proof/i.test(text)));
+  if (isProof) {
+    return inferProofScale(
+      column.normalizedHeading,
+      texts.map(parseStrengthFigure),
+    );
   }
-  const figures = column.samples
-    .map(String)
+  const figures = texts
     .filter(text => !/[%a-z]/i.test(text))
     .map(parseStrengthFigure)
     .filter(figure => figure > 0);

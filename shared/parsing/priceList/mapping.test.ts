@@ -11,6 +11,7 @@ const readTable = text => detectTable(runTaskSync(readSheets(text))[0]);
 
 test.each([
   ['Name,Size,ABV,Price\nGin,70cl,40,18.50'],
+  ['Name,Proof,Price\nVodka,80,18\nRye,100,25\nRum,80,20'],
   ['Name,Size,Pack,Unit price\nGin,70cl,6,18.50'],
   [
     'Name,Volume (cl),Price,Price per litre,Price change,Deposit,Total\nGin,70,14,20,1.5,0.1,28',
@@ -32,14 +33,14 @@ describe.each([
     'Name,Size,Price\nGin,6x70cl,108',
     'price',
     '18',
-    ['108', '18'],
+    ['108', '18', null],
   ],
   [
     'priceBasis',
     'Name,Size,Pack,Price\nGin,70cl,6,18',
     'price',
     '18',
-    ['18', '3'],
+    ['18', '3', null],
   ],
   [
     'sizeUnit',
@@ -53,14 +54,28 @@ describe.each([
     'Name,Strength,Price\nRye,101,18',
     'abv',
     '50.5',
-    [null, '50.5', null],
+    [null, '50.5', '57.7', null],
+  ],
+  [
+    'strengthScale',
+    'Name,Proof,Price\nBlend,70,18',
+    'abv',
+    '35',
+    ['70', '35', '40', null],
+  ],
+  [
+    'strengthScale',
+    'Name,Strength,Price\nBlend,70 proof,18',
+    'abv',
+    '35',
+    ['35', '35', '40', '35'],
   ],
   [
     'strengthScale',
     'Name,ABV,Price\nGin,0.4,18',
     'abv',
     '40',
-    ['0.4', '0.2', '40'],
+    ['0.4', '0.2', '0.2', '40'],
   ],
   [
     'decimalSeparator',

@@ -4,14 +4,14 @@ import { hasSizeUnits } from './columnEvidence';
 import { findStatedBasis, normalizeHeading } from './headings';
 import { findSizeInName, parsePackCount, parseSizeCell } from './sizes';
 import { getColumn } from './table';
-import type { ColumnIndexes, ListUnit, Mapping, Row, Table } from './types';
+import type { ColumnIndexes, ListUnit, Row, Table } from './types';
 import { type Size, convertSize, parseUnit } from './units';
 
 export interface Packaging {
   size: Size | null;
   packCount: number | null;
   /** What the unit column says that the row is sold by. */
-  soldBy: Mapping['priceBasis'] | null;
+  soldBy: 'bottle' | 'pack' | null;
 }
 
 const MAX_KEG_GALLONS = 36;

@@ -20,6 +20,9 @@ export interface Pricing {
   warning?: string;
 }
 
+const UNMARKED_BASIS_WARNING =
+  'Bottle or case price? Add a “Unit” column that says which';
+
 /** Returns a function that reads the price of one bottle from a row. */
 export function createPricingReader(table: Table, mapping: Mapping) {
   const { columns, fallbackPriceColumn, decimalSeparator } = mapping;
@@ -59,10 +62,14 @@ export function createPricingReader(table: Table, mapping: Mapping) {
     const rowBasis = usesFallback
       ? 'pack'
       : (readSuffixBasis(annotation) ?? (isBasisFixed ? null : soldBy));
-    if ((rowBasis ?? mapping.priceBasis) !== 'pack') {
+    const basis = rowBasis ?? mapping.priceBasis;
+    const packCount = packaging.packCount ?? headingPackCount;
+    if (basis === 'mixed' && packCount !== null && packCount > 1) {
+      return { ...unpriced, warning: UNMARKED_BASIS_WARNING };
+    }
+    if (basis !== 'pack') {
       return { price: amount, packPrice: null, currency };
     }
-    const packCount = packaging.packCount ?? headingPackCount;
     if (packCount !== null) {
       const price = toStored(decimal(amount).div(packCount));
       return { price, packPrice: amount, packCount, currency };

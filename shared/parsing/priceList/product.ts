@@ -6,7 +6,11 @@ import { describeUnreadCell, getCell, isFilled } from './cells';
 import { createNameReader } from './names';
 import { createPackagingReader, isFullyMapped } from './packaging';
 import { createPricingReader } from './pricing';
-import { findStrengthInName, parseStrengthCell } from './strengths';
+import {
+  findStrengthInName,
+  hasAmbiguousProof,
+  parseStrengthCell,
+} from './strengths';
 import type {
   Cell,
   ColumnIndexes,
@@ -23,9 +27,11 @@ function readSizeUnit(row: Row, columns: ColumnIndexes) {
   return (unit && convertSize('1', unit)?.unit) ?? null;
 }
 
-/** A size cell may state the strength too: "70cl / 40%". */
-const findStatedStrength = (name: string, sizeCell: Cell) =>
-  findStrengthInName(name) ?? findStrengthInName(`${name} ${sizeCell}`);
+/** A size cell may state the strength too: "70cl / 40%". Its percentage overrides a proof in `name`. */
+function findStatedStrength(name: string, sizeCell: Cell) {
+  const fullText = `${name} ${sizeCell}`;
+  return findStrengthInName(fullText) ?? findStrengthInName(name);
+}
 
 /** Returns a function that reads a row as a product. */
 export function createProductReader(table: Table, mapping: Mapping) {
@@ -53,11 +59,19 @@ export function createProductReader(table: Table, mapping: Mapping) {
     );
     const sizeCell = getCell(row, columns.size);
     const strengthCell = getCell(row, columns.abv);
-    const abv =
-      readStrength(String(strengthCell)) ??
-      (readsNames ? findStatedStrength(name, sizeCell) : null);
-
     const warnings = warning ? [warning] : [];
+    let abv = readStrength(String(strengthCell));
+    if (abv === null && readsNames) {
+      const text = `${name} ${sizeCell}`;
+      // US lists use neither pounds nor centilitres.
+      const mayBeBritish =
+        currency === 'GBP' || sizeUnit === 'cl' || /\d ?cl\b/i.test(text);
+      if (mayBeBritish && hasAmbiguousProof(text)) {
+        warnings.push('This proof could be US or British, so enter the ABV');
+      } else {
+        abv = findStatedStrength(name, sizeCell);
+      }
+    }
     if (size === null && isFilled(sizeCell)) {
       warnings.push(describeUnreadCell(sizeCell, 'size'));
     }

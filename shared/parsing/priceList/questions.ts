@@ -12,6 +12,7 @@ const SETTING_QUESTIONS: {
     options: [
       ['bottle', 'One bottle'],
       ['pack', 'The whole case'],
+      ['mixed', 'Some of each'],
     ],
   },
   sizeUnit: {
@@ -27,7 +28,8 @@ const SETTING_QUESTIONS: {
     text: 'How does this list write a strength of 40% ABV?',
     options: [
       ['abv', '40'],
-      ['proof', '80 (proof)'],
+      ['proof', '80 (US proof)'],
+      ['britishProof', '70 (British proof)'],
       ['fraction', '0.4'],
     ],
   },

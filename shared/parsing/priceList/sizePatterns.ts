@@ -34,5 +34,9 @@ export const FRACTION =
 /** What follows is a gift or a sample, and not the product. */
 export const ADD_ON = /(?:\bw\/|\bwith | \+).*/;
 
+/** A brand that looks like a size: unusual litres before a word that is no container ("7L Rosado"), or a leading "4G". */
+export const SIZE_LIKE_BRAND =
+  /(?:^| )(?!(?:[1-689]|1[02589]|2[0457]|30|50)l)\d{1,2}l(?= (?!bib|bag|box|keg|drum|post)[a-z])|^\dg(?= )/;
+
 /** In "6-50ml pack" the price may be for one miniature or for all six. */
 export const GIFT_PACK = /\b\d{1,2}-\d+ ?ml (?:pack|pk)/;

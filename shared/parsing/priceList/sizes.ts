@@ -12,6 +12,7 @@ import {
   IMPLIED_ONE,
   IMPLIED_SIZE,
   PIECES,
+  SIZE_LIKE_BRAND,
   UNIT_THEN_FIGURE,
 } from './sizePatterns';
 import type { ListUnit } from './types';
@@ -105,7 +106,10 @@ function findImpliedSize(text: string): PackSize | null {
 
 /** Returns null unless `name` states exactly one size. */
 export function findSizeInName(name: string): PackSize | null {
-  const fullText = normalizeText(name.slice(0, LIMITS.name));
+  const fullText = normalizeText(name.slice(0, LIMITS.name)).replace(
+    SIZE_LIKE_BRAND,
+    '',
+  );
   const text = fullText.replace(ADD_ON, '');
   if (HAS_UNIT.test(text)) {
     return GIFT_PACK.test(text) ? null : findStatedSize(text);

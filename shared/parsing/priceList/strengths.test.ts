@@ -10,6 +10,8 @@ test.each([
   ['86', 'proof', '43'],
   ['17%', 'proof', '17'],
   ['0', 'proof', null],
+  ['70', 'britishProof', '40'],
+  ['100° proof', 'britishProof', '57.1'],
   ['0.413', 'fraction', '41.3'],
 ])(
   'parseStrengthCell reads %j on the %s scale as %j',

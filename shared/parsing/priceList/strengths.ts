@@ -3,10 +3,12 @@ import type { Mapping } from './types';
 
 type StrengthScale = Mapping['strengthScale'];
 
-const ABV_FACTORS: Record<StrengthScale, number> = {
-  abv: 1,
-  proof: 0.5,
-  fraction: 100,
+/** Pure alcohol on each scale. */
+const SCALE_MAXIMUMS: Record<StrengthScale, number> = {
+  abv: 100,
+  proof: 200,
+  britishProof: 175,
+  fraction: 1,
 };
 const MAX_ABV_IN_NAME = 96;
 
@@ -19,20 +21,34 @@ const PROOF_IN_NAME =
 /** Degrees are ABV in France and Spain. From 60 up they are more often US proof, and a latitude is a brand. */
 const DEGREES_IN_NAME =
   /[^\d.,]((?:1[5-9]|[2-5]\d)(?:[.,]\d)?) ?[°º](?! ?[NS](?:orth|outh)?\b)/;
+const AMERICAN_SPIRIT = /bourbon|\brye\b|bond|kentucky|tennessee|applejack/i;
 /** A percentage in these names is a fruit, fat or cocoa content. */
 const FOOD_NAME =
   /juice|saft\b|\bjus\b|zumo|succo|ne[ck]tar|pur[eé]e|\bmilk\b|\bfat\b|cocoa|vinegar|(double|single|whipping|heavy) cream|dark chocolate|sahne/i;
 
 function convertToAbv(figure: string, scale: StrengthScale): string | null {
-  const abv = decimal(figure.replace(',', '.')).times(ABV_FACTORS[scale]);
+  const exactAbv = decimal(figure.replace(',', '.'))
+    .times(100)
+    .div(SCALE_MAXIMUMS[scale]);
+  const abv = scale === 'britishProof' ? exactAbv.toDecimalPlaces(1) : exactAbv;
   return abv.lte(100) ? toStored(abv) : null;
 }
+
+/** The British proofs of 37.5%, 40%, 43%, 57.1% and 60%. */
+export const isCustomaryBritishProof = (figure: number) =>
+  [65.5, 70, 75, 100, 105].includes(figure);
+
+/** True if the only strength in `name` is a proof that British and US labels both use. */
+export const hasAmbiguousProof = (name: string) =>
+  isCustomaryBritishProof(Number(PROOF_IN_NAME.exec(name)?.[1])) &&
+  !AMERICAN_SPIRIT.test(name) &&
+  !name.includes('%');
 
 /** The figure in a strength cell, on whatever scale; NaN if it has none. */
 export const parseStrengthFigure = (text: string) =>
   Number(STRENGTH_CELL.exec(text)?.[1]?.replace(',', '.'));
 
-/** A "%" or "proof" in the cell overrides `columnScale`. */
+/** A "%" or "proof" in the cell overrides a `columnScale` of another kind. */
 export function parseStrengthCell(
   text: string,
   columnScale: StrengthScale,
@@ -44,10 +60,15 @@ export function parseStrengthCell(
   if (/%|abv|vol/i.test(suffix)) {
     return convertToAbv(figure, 'abv');
   }
-  const scale = /p/i.test(suffix) ? 'proof' : columnScale;
-  const abv = convertToAbv(figure, scale);
+  const isProofColumn =
+    columnScale === 'proof' || columnScale === 'britishProof';
+  const isProof = isProofColumn || /p/i.test(suffix);
+  const abv = convertToAbv(
+    figure,
+    isProof && !isProofColumn ? 'proof' : columnScale,
+  );
   // Lists of spirits write an unknown proof as 0.
-  return scale === 'proof' && abv === '0' ? null : abv;
+  return isProof && abv === '0' ? null : abv;
 }
 
 export function findStrengthInName(name: string): string | null {

@@ -35,14 +35,14 @@ export type ListUnit = 'ml' | 'cl' | 'l' | 'oz' | 'g' | 'kg' | 'piece';
 /** How a sheet is read. It is plain JSON, so it can be persisted. */
 export interface Mapping {
   columns: ColumnIndexes;
-  /** What the price column pays for. */
-  priceBasis: 'bottle' | 'pack';
+  /** What the price column pays for. With `mixed`, a multipack is priced only if its row says which. */
+  priceBasis: 'bottle' | 'pack' | 'mixed';
   /** The column of pack prices that is read where a row has no bottle price. */
   fallbackPriceColumn: number | null;
   /** The unit of a size that states none. */
   sizeUnit: ListUnit;
-  /** With `fraction`, 0.4 is 40%. */
-  strengthScale: 'abv' | 'proof' | 'fraction';
+  /** 40% ABV is 80 as `proof`, 70 as `britishProof` and 0.4 as `fraction`. */
+  strengthScale: 'abv' | 'proof' | 'britishProof' | 'fraction';
   /** Decides prices such as 1.234 and 1,234. */
   decimalSeparator: '.' | ',';
 }
