@@ -54,6 +54,8 @@ interface SyncReply {
 export interface PushReply extends SyncReply {
   /** One for each change, in the same order. */
   results: ChangeResult[];
+  /** What the merged records in `results` refer to and the sent ones did not, at any depth. */
+  dependencies?: BarRecord[];
 }
 
 /** The caller has left a team, or has become a viewer of it. */

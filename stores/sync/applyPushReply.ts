@@ -25,7 +25,10 @@ export function applyPushReply(
   reply: PushReply,
   phoneTime: number,
 ): Delta {
-  const records: BarRecord[] = [];
+  // Stored now, because the connection or the user's access may end before the next pull.
+  const records = (reply.dependencies ?? []).filter(
+    ({ entity, id }) => !contents.library[entity].has(id),
+  );
   const forbidden: BarRecord[] = [];
   const outbox = new Map<string, ChangedPaths | null>();
   const refusals = { ...contents.sync.refusals };

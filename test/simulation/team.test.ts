@@ -49,13 +49,6 @@ function commitNewLine(phone, amount, roll) {
   );
 }
 
-/** A push reply can reference a teammate's product before a pull delivers it. If access ends first, it never arrives. */
-const getUnpulledIds = ({ library }) =>
-  recordsIn(library)
-    .filter(record => record.teamId)
-    .flatMap(getDependencyIds)
-    .filter(id => !findRecord(library, id));
-
 async function changeMembership(team, member, roll) {
   const role = pickRandom(
     ['editor', 'viewer', null].filter(candidate => candidate !== member.role),
@@ -86,7 +79,6 @@ describe.each(SEEDS)(
   'with members joining, changing role and leaving (seed %i)',
   seed => {
     let users;
-    const unpulledIds = [];
 
     beforeAll(async () => {
       const roll = dieFor(seed);
@@ -114,9 +106,7 @@ describe.each(SEEDS)(
         } else if (roll(6) === 0 && ['owner', 'editor'].includes(user.role)) {
           await shareRandomRecipe(team, user, roll);
         } else {
-          const phone = pickRandom(user.phones, roll);
-          await phone.runStep();
-          unpulledIds.push(...getUnpulledIds(phone.state()));
+          await pickRandom(user.phones, roll).runStep();
         }
       }
 
@@ -158,7 +148,6 @@ describe.each(SEEDS)(
       for (const { library } of users) {
         const hasBrokenReference = record =>
           getDependencyIds(record)
-            .filter(id => !unpulledIds.includes(id))
             .map(id => findRecord(library, id))
             .some(
               target =>

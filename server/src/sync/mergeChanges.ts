@@ -1,3 +1,4 @@
+import { getDependencyIds } from '../../../shared/records/dependencies';
 import {
   acceptChange,
   type readChange,
@@ -69,3 +70,17 @@ export function mergeChanges(
   });
   return { results, accepted: [...acceptedById.values()], refusedCursorKeys };
 }
+
+/** The ids that a merged record in `results` refers to and its sent version in `changes` does not. */
+export const listAddedDependencyIds = (
+  changes: ParsedChange[],
+  results: ChangeResult[],
+) =>
+  changes.flatMap((change, index) => {
+    const result = results[index];
+    if (!('record' in change) || result?.status !== 200) {
+      return [];
+    }
+    const sentIds = new Set(getDependencyIds(change.record));
+    return getDependencyIds(result.record).filter(id => !sentIds.has(id));
+  });

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { getDependencyIds } from '../../../shared/records/dependencies';
-import { withRecords } from '../../../shared/records/library';
+import { recordsIn, withRecords } from '../../../shared/records/library';
 import { readChange } from '../../../shared/sync/acceptChange';
 import {
   addRange,
@@ -22,6 +22,7 @@ import type { PushDto } from './dto/push.dto';
 import { LibraryLoader } from './library.loader';
 import {
   type AcceptedRecord,
+  listAddedDependencyIds,
   mergeChanges,
   type ParsedChange,
 } from './mergeChanges';
@@ -76,7 +77,7 @@ export class PushService {
       const corrections = [
         ...(await this.correctTeamRecords(db, reach, accepted)),
         ...(await this.correctPrivateRecords(db, reach, cursor, accepted)),
-      ];
+      ].filter(({ row, record }) => record !== row.record);
       for (const { row, record } of corrections) {
         row.record = record;
         results[row.resultIndex] = { status: 200, record };
@@ -86,6 +87,11 @@ export class PushService {
         reach.spaces,
         accepted,
       );
+      const dependencies = await this.loader.loadWithDependencies(
+        db,
+        reach.spaces,
+        listAddedDependencyIds(changes, results),
+      );
 
       // The next pull skips what `results` carry, and restarts any space that refused an edit.
       const ranges = cursor.ranges.filter(
@@ -93,6 +99,7 @@ export class PushService {
       );
       return {
         results,
+        dependencies: recordsIn(dependencies.library),
         cursor: serializeCursor(
           writtenRanges.reduce(addRange, { ...cursor, ranges }),
         ),

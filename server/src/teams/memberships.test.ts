@@ -175,3 +175,22 @@ test('a team’s details name its owner, creation time and memberships', async (
     })),
   });
 });
+
+test('a push reply delivers the ingredient of a line that a teammate added', async () => {
+  const vermouth = product('Vermouth', { teamId: team.id });
+  const ownerCopy = getStored(owner, martini);
+  owner.phone.commit(
+    add(vermouth),
+    change(ownerCopy, { lines: [...ownerCopy.lines, line(10, vermouth)] }),
+  );
+  await owner.phone.sync();
+  editor.phone.commit(change(getStored(editor, martini), { garnish: 'Olive' }));
+  const apiWithoutPulls = {
+    ...editor.phone.api,
+    get: () => Promise.reject(new Error('Offline')),
+  };
+
+  await expect(editor.phone.sync(apiWithoutPulls)).rejects.toThrow('Offline');
+
+  expect(getStored(editor, vermouth).name).toBe('Vermouth');
+});

@@ -1,4 +1,5 @@
-import { ApiProperty } from '@nestjs/swagger';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import type { BarRecord } from '../../../../shared/records/types';
 import type { PulledRecord } from '../../../../shared/sync/pulledRecord';
 import type {
   ChangeResult,
@@ -8,7 +9,7 @@ import type {
 } from '../../../../shared/sync/wire';
 import { TeamDto } from '../../teams/dto/replies.dto';
 import { ProfileDto } from '../../users/dto/profile.dto';
-import { CHANGE_RESULT, PULLED_RECORD } from './schemas';
+import { CHANGE_RESULT, PULLED_RECORD, RECORD } from './schemas';
 
 class SyncReplyDto {
   @ApiProperty({ description: 'The server’s clock, in milliseconds.' })
@@ -25,6 +26,13 @@ export class PushReplyDto extends SyncReplyDto implements PushReply {
     description: 'One for each change, in order.',
   })
   results!: ChangeResult[];
+
+  @ApiPropertyOptional({
+    type: 'array',
+    items: RECORD,
+    description: 'The records that merging made `results` refer to.',
+  })
+  dependencies?: BarRecord[];
 }
 
 class RevocationDto implements Revocation {

@@ -41,6 +41,8 @@ export const PULLED_RECORD = documented(
   ]),
 );
 
+export const RECORD = documented(recordSchema);
+
 export const CHANGE = documented(
   z.object({
     record: recordSchema,
