@@ -2,11 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { useAccess } from '../hooks/useAccess';
 import { useCommit } from '../hooks/useCommit';
 import { useFormat } from '../hooks/useFormat';
 import { useFormFields } from '../hooks/useFormFields';
 import { askToDiscard } from '../hooks/useLeaveGuard';
 import { useSettings } from '../hooks/useLibrary';
+import { useSavePrivateCopy } from '../hooks/useSavePrivateCopy';
 import { newList, USUAL_TARGET_PCT } from '../shared/bar/listEdits';
 import { memoByIdentity } from '../shared/bar/memo';
 import { type FormFields, optional } from '../shared/parsing/formFields';
@@ -16,8 +18,10 @@ import { listSchema } from '../shared/records/schemas';
 import type { DrinkList } from '../shared/records/types';
 import { Button } from './Button';
 import { CurrencyField } from './CurrencyField';
+import { Fieldset } from './Fieldset';
 import { FormField } from './FormField';
 import { Notice } from './Notice';
+import { SaveCopyPrompt } from './SaveCopyPrompt';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -49,6 +53,8 @@ export function ListFormSheet({
   onClose,
 }: Props) {
   const commit = useCommit();
+  const savePrivateCopy = useSavePrivateCopy();
+  const { team, canEdit } = useAccess(list?.teamId);
   const format = useFormat();
   const { currency } = useSettings();
   const isMenu = kind === 'menu';
@@ -86,6 +92,11 @@ export function ListFormSheet({
       onSaved?.(edit.after.id);
     }
   });
+  const saveCopy = handleSubmit(values => {
+    if (visible && baseList && savePrivateCopy(baseList, values)) {
+      onClose();
+    }
+  });
   const leave = async () => (!isDirty || (await askToDiscard())) && onClose();
 
   return (
@@ -95,49 +106,55 @@ export function ListFormSheet({
       onClose={leave}
       onHidden={() => reset()}
       footer={
-        <Button label={list ? 'Save' : `Create ${kind}`} onPress={save} />
+        canEdit ? (
+          <Button label={list ? 'Save' : `Create ${kind}`} onPress={save} />
+        ) : (
+          <SaveCopyPrompt team={team} onSave={saveCopy} />
+        )
       }
     >
-      <FormField
-        control={control}
-        name="name"
-        label="Name"
-        placeholder={isMenu ? 'Spring menu' : 'House classics'}
-        autoFocus={focus === 'name'}
-        returnKeyType="done"
-        onSubmitEditing={() => save()}
-      />
-      {isMenu && (
-        <>
-          <FormField
-            control={control}
-            name="targetPourCostPct"
-            label="Target pour cost"
-            hint="The share of a drink’s price that its ingredients should take."
-            trailing="%"
-            inputMode="decimal"
-            selectTextOnFocus
-            autoFocus={focus === 'target'}
-            onSubmitEditing={() => save()}
-          />
-          <Controller
-            control={control}
-            name="currency"
-            render={({ field }) => (
-              <CurrencyField
-                label="Currency"
-                value={field.value}
-                onChange={field.onChange}
+      <Fieldset readOnly={!canEdit}>
+        <FormField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder={isMenu ? 'Spring menu' : 'House classics'}
+          autoFocus={focus === 'name'}
+          returnKeyType="done"
+          onSubmitEditing={() => save()}
+        />
+        {isMenu && (
+          <>
+            <FormField
+              control={control}
+              name="targetPourCostPct"
+              label="Target pour cost"
+              hint="The share of a drink’s price that its ingredients should take."
+              trailing="%"
+              inputMode="decimal"
+              selectTextOnFocus
+              autoFocus={focus === 'target'}
+              onSubmitEditing={() => save()}
+            />
+            <Controller
+              control={control}
+              name="currency"
+              render={({ field }) => (
+                <CurrencyField
+                  label="Currency"
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+            {chosenCurrency !== start.currency && (
+              <Notice
+                message={`Nothing is converted. Only Pantry prices in ${chosenCurrency} count towards this menu’s costs.`}
               />
             )}
-          />
-          {chosenCurrency !== start.currency && (
-            <Notice
-              message={`Nothing is converted. Only Pantry prices in ${chosenCurrency} count towards this menu’s costs.`}
-            />
-          )}
-        </>
-      )}
+          </>
+        )}
+      </Fieldset>
     </Sheet>
   );
 }

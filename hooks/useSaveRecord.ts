@@ -1,16 +1,11 @@
-import { useState } from 'react';
-import { useLibraryStore } from '../contexts/LibraryContext';
-import { type Edit, add } from '../shared/records/edits';
+import type { Edit } from '../shared/records/edits';
 import { addOrChange } from '../shared/records/saving';
 import type { BarRecord } from '../shared/records/types';
-import {
-  type EditableRecord,
-  createEditedCopy,
-} from '../shared/teams/editedCopy';
-import { showToast } from '../stores/overlayStore';
+import type { EditableRecord } from '../shared/teams/editedCopy';
 import { useAccess } from './useAccess';
 import { useCommit } from './useCommit';
 import { useStored } from './useLibrary';
+import { useSavePrivateCopy } from './useSavePrivateCopy';
 
 interface SaveOptions {
   /** Committed together with the record, but not with a private copy of it. */
@@ -29,10 +24,9 @@ export const useCurrentTeamId = (record: BarRecord) =>
  * The returned function gives the saved record, or undefined if the commit failed.
  */
 export function useSaveRecord<R extends EditableRecord>(record: R) {
-  const store = useLibraryStore();
   const commit = useCommit();
   const { canEdit } = useAccess(useCurrentTeamId(record));
-  const [initialLibrary] = useState(() => store.getState().library);
+  const savePrivateCopy = useSavePrivateCopy();
 
   return (
     fields: Partial<R>,
@@ -45,14 +39,6 @@ export function useSaveRecord<R extends EditableRecord>(record: R) {
         ? { ...record, ...fields }
         : undefined;
     }
-    const copy = createEditedCopy(record, fields, {
-      initial: initialLibrary,
-      current: store.getState().library,
-    });
-    if (!commit([add(copy)])) {
-      return undefined;
-    }
-    showToast({ message: `Saved ${copy.name} to your own library` });
-    return copy;
+    return savePrivateCopy(record, fields);
   };
 }

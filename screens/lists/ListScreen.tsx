@@ -154,7 +154,7 @@ function OpenList({ list }: { list: DrinkList }) {
         onClose={close}
       />
       <ListFormSheet
-        visible={canEdit && (sheet === 'name' || sheet === 'target')}
+        visible={sheet === 'name' || sheet === 'target'}
         kind={list.kind}
         list={list}
         focus={sheet === 'target' ? 'target' : 'name'}

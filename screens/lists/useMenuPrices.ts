@@ -3,8 +3,10 @@ import { AppState } from 'react-native';
 import { useLibraryStore } from '../../contexts/LibraryContext';
 import { useCommit } from '../../hooks/useCommit';
 import { useFormFields } from '../../hooks/useFormFields';
+import { useSavePrivateCopy } from '../../hooks/useSavePrivateCopy';
 import { priceDrinks } from '../../shared/bar/listEdits';
 import { optional } from '../../shared/parsing/formFields';
+import { getAccess } from '../../shared/teams/access';
 
 export interface TypedPrice {
   text: string;
@@ -28,6 +30,7 @@ const PAUSE_MS = 400;
 export function useMenuPrices(listId: string) {
   const store = useLibraryStore();
   const commit = useCommit();
+  const savePrivateCopy = useSavePrivateCopy();
   const fields = useFormFields();
   const [typed, setTyped] = useState<ReadonlyMap<string, TypedPrice>>(
     new Map(),
@@ -42,9 +45,15 @@ export function useMenuPrices(listId: string) {
   const write = useCallback(
     (prices: ReadonlyMap<string, string | null>, undoable?: string) => {
       const list = readList();
-      return !!list && commit([priceDrinks(list, prices)], { undoable });
+      if (!list) {
+        return false;
+      }
+      const edit = priceDrinks(list, prices);
+      return getAccess(list.teamId, store.getState().sync.teams).canEdit
+        ? commit([edit], { undoable })
+        : savePrivateCopy(list, edit.after) !== undefined;
     },
-    [commit, readList],
+    [commit, readList, savePrivateCopy, store],
   );
 
   const save = useCallback(() => {

@@ -62,7 +62,7 @@ export function moveDrink(
 export const priceDrinks = (
   list: DrinkList,
   prices: ReadonlyMap<string, string | null>,
-): Edit =>
+) =>
   change(list, {
     entries: list.entries.map(entry => {
       const price = prices.get(entry.id);

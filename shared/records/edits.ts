@@ -22,7 +22,7 @@ export const add = (record: BarRecord): Edit => ({
 export const change = <R extends BarRecord>(
   record: R,
   fields: Partial<NoInfer<R>>,
-): Edit => ({
+): Edit & { after: R } => ({
   before: record,
   after: { ...record, ...fields },
 });

@@ -3,10 +3,16 @@ import { blendOf } from '../bar/blend';
 import { convertToFreeText, createCopyName } from '../bar/changes';
 import { ingredientOf } from '../bar/ingredients';
 import { freshIdentity } from '../records/drafts';
-import type { Library, Prep, Product, Recipe } from '../records/types';
+import type {
+  DrinkList,
+  Library,
+  Prep,
+  Product,
+  Recipe,
+} from '../records/types';
 import { redactPrices } from './redaction';
 
-export type EditableRecord = Product | Prep | Recipe;
+export type EditableRecord = Product | Prep | Recipe | DrinkList;
 
 interface Libraries {
   /** As of when the editor opened. */
@@ -42,7 +48,7 @@ export function createEditedCopy<R extends EditableRecord>(
     ...(copy.name === record.name && {
       name: createCopyName(record, libraries.current),
     }),
-    ...(copy.entity !== 'product' && {
+    ...((copy.entity === 'recipe' || copy.entity === 'prep') && {
       lines: resolveLines(copy, libraries),
       removed: undefined,
     }),
