@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Unlink from 'lucide-react-native/icons/unlink';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
 import { ServerGate } from '../../components/links/ServerGate';
@@ -8,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
+import { useTeams } from '../../hooks/useAccess';
 import { useAccount } from '../../hooks/useAccount';
 import { useOnline } from '../../hooks/useOnline';
 import { useSignInForLink } from '../../hooks/useSignInForLink';
@@ -22,8 +24,14 @@ import { ROLE_LABELS } from './roleLabels';
 
 type InviteLink = RootRoutes['JoinTeam'];
 
-function JoinAction({ token, server }: InviteLink) {
+function useOpenTeam() {
   const navigation = useNavigation();
+  return (teamId: string) =>
+    navigation.dispatch(StackActions.replace('Team', { teamId }));
+}
+
+function JoinAction({ token, server }: InviteLink) {
+  const openTeam = useOpenTeam();
   const account = useAccount();
   const signIn = useSignInForLink({ kind: 'invite', token, server });
   const acceptInvite = useAcceptInvite();
@@ -43,8 +51,7 @@ function JoinAction({ token, server }: InviteLink) {
 
   const joinTeam = () =>
     acceptInvite.mutate(token, {
-      onSuccess: team =>
-        navigation.dispatch(StackActions.replace('Team', { teamId: team.id })),
+      onSuccess: team => openTeam(team.id),
     });
   return (
     <>
@@ -63,6 +70,13 @@ function JoinAction({ token, server }: InviteLink) {
 function InviteContent(link: InviteLink) {
   const isOnline = useOnline();
   const previewQuery = useInvitePreview(link.server, link.token);
+  const account = useAccount();
+  // Frozen, so that joining does not unmount `JoinAction` before it navigates.
+  const [initialTeams] = useState(useTeams());
+  const joinedTeam = initialTeams.find(
+    ({ id }) => id === previewQuery.data?.teamId,
+  );
+  const openTeam = useOpenTeam();
 
   if (!isOnline) {
     return (
@@ -80,6 +94,17 @@ function InviteContent(link: InviteLink) {
   }
   if (!previewQuery.data) {
     return <QueryFallback query={previewQuery} subject="the invitation" />;
+  }
+  if (joinedTeam && account.server === link.server) {
+    return (
+      <BlankSlate
+        icon={Users}
+        title={joinedTeam.name}
+        message={`You are in this team as ${ROLE_LABELS[joinedTeam.role].withArticle}.`}
+      >
+        <Button label="Open team" onPress={() => openTeam(joinedTeam.id)} />
+      </BlankSlate>
+    );
   }
 
   const role = ROLE_LABELS[previewQuery.data.role];

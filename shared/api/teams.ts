@@ -57,6 +57,7 @@ export interface TeamDetails extends Team {
 }
 
 export interface InvitePreview {
+  teamId: string;
   teamName: string;
   role: InviteRole;
 }

@@ -34,6 +34,18 @@ test('an invite reopens after signing in', async ({ page }) => {
   await expect(button(page, /^House menu/)).toBeVisible();
 });
 
+test('an invite offers an existing member their team', async ({ phoneOf }) => {
+  const team = await createSampleTeam();
+  const invite = await team.createInvite('viewer');
+  const page = await phoneOf(team.owner);
+  await shown(page, TEAM_NAME).first().waitFor();
+  await pasteLink(page, invite.url);
+
+  await expect(shown(page, 'You are in this team as the owner')).toBeVisible();
+  await button(page, 'Open team').click();
+  await expect(button(page, /^House menu/)).toBeVisible();
+});
+
 test('an invite from another server is fetched without the session token', async ({
   phoneOf,
 }) => {

@@ -80,7 +80,7 @@ export class InvitesService {
       this.dataSource.manager,
       token,
     );
-    return { teamName: team.name, role };
+    return { teamId: team.id, teamName: team.name, role };
   }
 
   /** An existing member keeps their role. */

@@ -42,6 +42,7 @@ export class TeamDetailsDto extends TeamDto implements TeamDetails {
 }
 
 export class InvitePreviewDto implements InvitePreview {
+  @ApiProperty() teamId!: string;
   @ApiProperty() teamName!: string;
   @ApiProperty({ enum: INVITE_ROLES }) role!: InviteRole;
 }
