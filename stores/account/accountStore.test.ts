@@ -2,6 +2,7 @@ import { PATHS } from '../../services/routes';
 import { draftProduct, draftRecipe } from '../../shared/records/drafts';
 import { add, change } from '../../shared/records/edits';
 import { testDevice } from '../../test/support/testDevice';
+import { SAVED_LAYOUTS_NOTE } from '../savedLayouts';
 import { openAccountStore } from './accountStore';
 import { LOCAL_STORE, storeNameOf } from './savedAccount';
 
@@ -171,6 +172,23 @@ test('local work moves whole: deleted and unreadable records too', async () => {
   expect(outbox.has(gin.id)).toBe(true);
   expect(setAside).toEqual(['{"name":"Sazer']);
   expect(device.storage.open(LOCAL_STORE).keys()).toEqual([]);
+});
+
+test('remembered price-list columns move with local work', async () => {
+  const layouts = [
+    {
+      signature: 'name|price',
+      overrides: { priceBasis: 'pack' },
+      currency: 'GBP',
+      questionIds: [],
+    },
+  ];
+  contents(await launch()).commit([], {
+    notes: { [SAVED_LAYOUTS_NOTE]: layouts },
+  });
+  const app = await ownerWithNegroni();
+  app().moveLocalWork();
+  expect(contents(await launch()).notes[SAVED_LAYOUTS_NOTE]).toEqual(layouts);
 });
 
 test('a move that was cut short is finished without undoing later edits', async () => {

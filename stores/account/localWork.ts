@@ -7,6 +7,11 @@ import { latestStamp } from '../../shared/sync/cells';
 import { HAS_RESTORED_NOTE } from '../backup/commitRestore';
 import { PREFIXES } from '../disk/keys';
 import { type LibraryStore, openLibraryStore } from '../libraryStore';
+import {
+  mergeLayouts,
+  SAVED_LAYOUTS_NOTE,
+  savedLayoutsSchema,
+} from '../savedLayouts';
 import { type Account, LOCAL_STORE } from './savedAccount';
 
 /** What was made on this phone without an account, deleted records included. */
@@ -20,6 +25,7 @@ export function readLocalWork(storage: DeviceStorage, beside: LibraryStore) {
     setAside,
     deviceId: clock.device,
     hasRestoredBackup: notes[HAS_RESTORED_NOTE] === true,
+    layouts: savedLayoutsSchema.parse(notes[SAVED_LAYOUTS_NOTE]),
   };
 }
 
@@ -40,7 +46,7 @@ export function moveLocalRecords(
   into: LibraryStore,
 ) {
   const local = readLocalWork(storage, into);
-  const { library, setAside, commit } = into.getState();
+  const { library, setAside, notes, commit } = into.getState();
   const records = omitRestoredDuplicates(
     local.records,
     local.deviceId,
@@ -50,7 +56,13 @@ export function moveLocalRecords(
     const copy = library[record.entity].get(record.id);
     return !copy || latestStamp(copy) < latestStamp(record);
   });
-  commit(incomingRecords.map(add));
+  const layouts = mergeLayouts(
+    local.layouts,
+    savedLayoutsSchema.parse(notes[SAVED_LAYOUTS_NOTE]),
+  );
+  commit(incomingRecords.map(add), {
+    notes: { [SAVED_LAYOUTS_NOTE]: layouts },
+  });
   local.setAside
     .filter(text => !setAside.includes(text))
     .forEach(text =>
