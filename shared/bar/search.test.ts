@@ -57,3 +57,19 @@ test('any named records can be searched', () => {
   expect(searchByName(products, 'gin dry')).toEqual([gin]);
   expect(searchByName(products, ' ')).toBe(products);
 });
+
+test.each([
+  ['750', ['Rum 750 ml']],
+  ['1750', ['Rum 1,750 ml', 'Rum 1750ml']],
+  ['50', ['Rum 50 ml']],
+])('the number %j matches only from its first digit', (query, expected) => {
+  const products = [
+    'Rum 50 ml',
+    'Rum 750 ml',
+    'Rum 1,750 ml',
+    'Rum 1750ml',
+  ].map(name => product(name));
+  expect(searchByName(products, query).map(({ name }) => name)).toEqual(
+    expected,
+  );
+});

@@ -15,10 +15,10 @@ export interface RecipeFilter {
 
 const PUNCTUATED = /['.,()-]|[^\S ]| {2}/;
 
-/** "pimms" finds Pimm's, "vsop" finds V.S.O.P. and "st germain" finds St-Germain. */
+/** "pimms" finds Pimm's, "vsop" finds V.S.O.P., "1750" finds 1,750 and "st germain" finds St-Germain. */
 const unpunctuated = (folded: string) =>
   PUNCTUATED.test(folded)
-    ? folded.replace(/['.]/g, '').replace(/[\s,()-]+/g, ' ')
+    ? folded.replace(/['.]|(\d),(?=\d)/g, '$1').replace(/[\s,()-]+/g, ' ')
     : folded;
 
 const searchName = memoByIdentity((record: Named) =>
@@ -64,6 +64,16 @@ const getRecipeIndexer = memoByIdentity((product: Library['product']) =>
 export const indexRecipes = ({ product, prep, recipe }: Library) =>
   getRecipeIndexer(product)(prep)(recipe);
 
+/** A number matches only from its first digit, so "750" does not find 1750. */
+function createWordMatcher(word: string): (text: string) => boolean {
+  const [digits] = /^\d+/.exec(word) ?? [];
+  if (!digits) {
+    return text => text.includes(word);
+  }
+  const numberStart = new RegExp(`(?:^|\\D)${digits}`);
+  return text => text.includes(word) && numberStart.test(text);
+}
+
 /** Names that start with the query, then names that hold every word, then the other matches. */
 function ranked<R>(
   records: readonly R[],
@@ -78,10 +88,12 @@ function ranked<R>(
   const starting: R[] = [];
   const named: R[] = [];
   const others: R[] = [];
-  const matches = words.reduce(
-    (found, word) => found.filter(entry => entry.text.includes(word)),
-    entries(),
-  );
+  const matches = words
+    .map(createWordMatcher)
+    .reduce(
+      (found, hasWord) => found.filter(entry => hasWord(entry.text)),
+      entries(),
+    );
   matches.forEach(({ record, text, nameLength }) => {
     if (text.startsWith(phrase)) {
       starting.push(record);
