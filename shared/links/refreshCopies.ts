@@ -1,3 +1,4 @@
+import { memoByIdentity } from '../bar/memo';
 import type { Edit } from '../records/edits';
 import type { Library } from '../records/types';
 import { updateCopy } from './copyEdits';
@@ -20,16 +21,19 @@ function* iterateLinkedRecords(library: Library): Generator<Copy> {
   }
 }
 
-export function listFollowedUrls(library: Library): string[] {
-  const urls = new Set<string>();
-  for (const record of iterateLinkedRecords(library)) {
-    const url = record.sourceLink?.url;
-    if (url && !urls.has(url) && getFollowedUrl(record)) {
-      urls.add(url);
+/** Memoized, because every poll calls it. */
+export const listFollowedUrls = memoByIdentity(
+  (library: Library): readonly string[] => {
+    const urls = new Set<string>();
+    for (const record of iterateLinkedRecords(library)) {
+      const url = record.sourceLink?.url;
+      if (url && !urls.has(url) && getFollowedUrl(record)) {
+        urls.add(url);
+      }
     }
-  }
-  return [...urls];
-}
+    return [...urls];
+  },
+);
 
 const listFollowers = (library: Library, url: string) =>
   [...iterateLinkedRecords(library)].filter(
