@@ -15,6 +15,15 @@ export function createImportScenes({ getId }: Fixture): Scene[] {
     },
     { route: 'PasteRecipe', expectedText: 'Recipe text' },
     { route: 'ReviewPaste', expectedText: 'This recipe is gone' },
+    {
+      route: 'PasteRecipe',
+      steps: [
+        fillField('Recipe text', 'Gimlet\n50 ml gin\nTop soda'),
+        pressButton('Review'),
+      ],
+      expectedRoute: 'ReviewPaste',
+      expectedText: 'Save',
+    },
     { route: 'ImportRecipes', expectedText: 'Choose a file' },
     { route: 'Backup', expectedText: 'Choose a backup' },
     // Last, because its leave guard blocks navigation to another scene.

@@ -12,6 +12,8 @@ export type Scene = {
     params?: RootRoutes[Route];
     /** Run after the route opens, such as to open a sheet. */
     steps?: Step[];
+    /** Set if `steps` lead to another route. */
+    expectedRoute?: keyof RootRoutes;
     /** Visible once the state has loaded. */
     expectedText: string | RegExp;
   };
@@ -45,7 +47,7 @@ export async function openScene(page: Page, scene: Scene) {
   await page.waitForFunction(
     routeName =>
       window.rootNavigation.getRootState()?.routes.at(-1)?.name === routeName,
-    name,
+    scene.expectedRoute ?? name,
   );
   await shown(page, expectedText).first().waitFor();
   // A trial click waits for a sheet's animation to end.
