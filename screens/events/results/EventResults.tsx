@@ -1,5 +1,9 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { Hairline } from '../../../components/Card';
 import { Segments } from '../../../components/Segments';
@@ -18,6 +22,9 @@ import { useTickItem } from './useTickItem';
 
 const JOBS = { buy: 'Buy', prep: 'Prep', batch: 'Batch' };
 type Job = keyof typeof JOBS;
+
+/** Enough to fill a phone's screen, so that the scroll offset is kept. */
+const FIRST_FRAME_CARD_COUNT = 3;
 
 function guidance(
   job: Job,
@@ -73,12 +80,10 @@ export function EventResults({ plan, summary }: Props) {
   const { event, shopping, preps } = plan;
   const tickItem = useTickItem(event.id);
 
-  const listRef = useRef<FlashListRef<ReactElement>>(null);
-
-  function selectJob(nextJob: Job) {
-    listRef.current?.clearLayoutCacheOnUpdate();
-    setJob(nextJob);
-  }
+  // Until it has measured a card, the list draws as many cards as it had shopping rows.
+  const isSwitching = useDeferredValue(job) !== job;
+  const maxRowCount =
+    isSwitching && job !== 'buy' ? FIRST_FRAME_CARD_COUNT : Infinity;
 
   const rowsFor: Record<Job, () => ReactElement[]> = {
     buy: () =>
@@ -104,9 +109,8 @@ export function EventResults({ plan, summary }: Props) {
   return (
     <>
       <VirtualList
-        ref={listRef}
         {...useDeferredOverscan(job)}
-        data={rowsFor[job]()}
+        data={rowsFor[job]().slice(0, maxRowCount)}
         renderItem={({ item }) => <View className="px-4">{item}</View>}
         keyExtractor={row => `${job} ${row.key}`}
         // Sizes are estimated by type, and a card is several times as tall as a shopping row.
@@ -120,7 +124,7 @@ export function EventResults({ plan, summary }: Props) {
               label="What to do"
               options={JOBS}
               value={job}
-              onChange={selectJob}
+              onChange={setJob}
             />
             <Text variant="caption">{guidance(job, plan)}</Text>
           </View>
