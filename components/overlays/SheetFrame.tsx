@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ParentSheetContext } from '../../contexts/ParentSheetContext';
 import { forgetSheet } from '../../stores/overlayStore';
@@ -34,8 +35,9 @@ interface Props extends SheetProps {
   above?(sheetId: string, toastClearance: number): ReactNode;
 }
 
-const ENTER_MS = 200;
-const LEAVE_MS = 130;
+const SLIDE_TIMING = { enterMs: 200, leaveMs: 130 };
+/** react-native-animatable replaces a duration of 0 with its default. */
+const REDUCED_MOTION_TIMING = { enterMs: 1, leaveMs: 1 };
 /** The free height that a toast needs above the sheet. */
 const TOAST_SPACE = 120;
 const NATIVE_DRIVER = Platform.OS !== 'web';
@@ -56,6 +58,9 @@ export function SheetFrame({
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [sheetHeight, setSheetHeight] = useState(0);
+  const { enterMs, leaveMs } = useReducedMotion()
+    ? REDUCED_MOTION_TIMING
+    : SLIDE_TIMING;
   const toastFitsAbove = height - top - sheetHeight >= TOAST_SPACE;
   if (!presented) {
     return null;
@@ -74,10 +79,10 @@ export function SheetFrame({
         onBackdropPress={onClose}
         onBackButtonPress={onClose}
         {...getLifecycleProps(handleHidden)}
-        animationInTiming={ENTER_MS}
-        animationOutTiming={LEAVE_MS}
-        backdropTransitionInTiming={ENTER_MS}
-        backdropTransitionOutTiming={LEAVE_MS}
+        animationInTiming={enterMs}
+        animationOutTiming={leaveMs}
+        backdropTransitionInTiming={enterMs}
+        backdropTransitionOutTiming={leaveMs}
         backdropOpacity={0.5}
         useNativeDriver={NATIVE_DRIVER}
         useNativeDriverForBackdrop={NATIVE_DRIVER}
