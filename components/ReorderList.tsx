@@ -1,10 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { Pressable, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -13,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { type MenuItem, showMenu } from '../stores/overlayStore';
 import { usePalette } from '../theme/usePalette';
-import { Icon } from './Icon';
+import { DragGrip } from './DragGrip';
 import { landingIndex } from './landingIndex';
 
 interface Props<Item> {
@@ -107,7 +105,7 @@ export function ReorderList<Item extends { id: string }>({
           drag={drag}
           onHeight={height => heights.current.set(item.id, height)}
         >
-          <Grip
+          <DragGrip
             label={`Move or change ${nameOf(item)}`}
             onTap={() => offerActions(item, index)}
             onDrag={by => drag.set(dragOf(index, by))}
@@ -154,45 +152,5 @@ function MovingRow({ index, drag, onHeight, children }: RowProps) {
       {index > 0 && <View className="mx-4 h-px bg-rim" />}
       <View className="flex-row pr-4">{children}</View>
     </Animated.View>
-  );
-}
-
-interface GripProps {
-  label: string;
-  onTap(): void;
-  onDrag(by: number): void;
-  onDrop(by: number): void;
-}
-
-function Grip({ label, onTap, onDrag, onDrop }: GripProps) {
-  // Letting go of a mouse drag also counts as a press.
-  const dragging = useRef(false);
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY([-6, 6])
-    .onUpdate(({ translationY }) => {
-      dragging.current = true;
-      onDrag(translationY);
-    })
-    .onEnd(({ translationY }, finished) => {
-      onDrop(finished ? translationY : 0);
-      requestAnimationFrame(() => {
-        dragging.current = false;
-      });
-    });
-
-  return (
-    <GestureDetector gesture={pan}>
-      <View collapsable={false}>
-        <Pressable
-          role="button"
-          aria-label={label}
-          onPress={() => dragging.current || onTap()}
-          className="max-h-16 min-h-11 w-11 grow items-center justify-center active:opacity-60"
-        >
-          <Icon of={GripVertical} tone="smoke" size={18} />
-        </Pressable>
-      </View>
-    </GestureDetector>
   );
 }

@@ -95,6 +95,7 @@ function priceDrink(
 ): PricedDrink {
   const price =
     listed.entry.price === undefined ? null : decimal(listed.entry.price);
+  let suggested: Cost | undefined;
   return {
     ...listed,
     cost,
@@ -102,7 +103,9 @@ function priceDrink(
     price,
     // Computed on access, since a menu's totals need neither and most rows are never drawn.
     get suggested() {
-      return targetPct === null ? null : suggestedPrice(cost, targetPct);
+      return targetPct === null
+        ? null
+        : (suggested ??= suggestedPrice(cost, targetPct));
     },
     get pourCostPct() {
       return getPourCostPct(cost, price);
