@@ -32,7 +32,13 @@ import { KIND_ICONS } from './kindIcons';
 import { ListContents } from './ListContents';
 import { ShareListButton } from './ShareListButton';
 
-function MoreActions({ list, onAdd }: { list: DrinkList; onAdd(): void }) {
+interface MoreActionsProps {
+  list: DrinkList;
+  hasDrinks: boolean;
+  onAdd(): void;
+}
+
+function MoreActions({ list, hasDrinks, onAdd }: MoreActionsProps) {
   const { goBack, navigate } = useNavigation();
   const commit = useCommit();
   const deleteRecord = useDelete();
@@ -41,6 +47,12 @@ function MoreActions({ list, onAdd }: { list: DrinkList; onAdd(): void }) {
   const showActions = () =>
     showMenu(list.name, [
       canEdit && { label: 'Add drinks', icon: Plus, onPress: onAdd },
+      canEdit &&
+        hasDrinks && {
+          label: 'Reorder or remove drinks',
+          icon: ArrowUpDown,
+          onPress: () => navigate('ArrangeList', { listId: list.id }),
+        },
       list.kind === 'menu' && {
         label: 'Plan an event',
         detail: 'Work out what to buy, prep and batch',
@@ -96,13 +108,6 @@ function OpenList({ list }: { list: DrinkList }) {
             ) : (
               <GuestMenuButton menu={list} />
             ))}
-          {canEdit && drinks.length > 0 && (
-            <IconButton
-              icon={ArrowUpDown}
-              label="Reorder or remove drinks"
-              onPress={() => navigate('ArrangeList', { listId })}
-            />
-          )}
           {(canEdit || drinks.length > 0) && (
             <ShareListButton list={list} drinks={drinks} />
           )}
@@ -114,7 +119,11 @@ function OpenList({ list }: { list: DrinkList }) {
             />
           )}
           {(canEdit || isMenu) && (
-            <MoreActions list={list} onAdd={pickDrinks} />
+            <MoreActions
+              list={list}
+              hasDrinks={drinks.length > 0}
+              onAdd={pickDrinks}
+            />
           )}
         </>
       }

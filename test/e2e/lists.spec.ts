@@ -8,6 +8,7 @@ test('the service view follows the order that drinks are put in', async ({
   page,
 }) => {
   await openList(page, 'House menu');
+  await button(page, 'More').click();
   await button(page, 'Reorder or remove drinks').click();
   await button(page, 'Move or change Margarita').click();
   await button(page, 'Move to top').click();
@@ -20,6 +21,7 @@ test('the service view follows the order that drinks are put in', async ({
 
 test('a drink moves to any position without a drag', async ({ page }) => {
   await openList(page, 'House menu');
+  await button(page, 'More').click();
   await button(page, 'Reorder or remove drinks').click();
   await button(page, 'Move or change Negroni').click();
   await button(page, 'Choose a position').click();
@@ -38,6 +40,7 @@ test('undoing a drink’s removal restores its place and price', async ({
   await expect(firstPrice).toBeHidden();
   await button(page, 'Undo').click();
   await expect(firstPrice).toHaveValue('10.00');
+  await button(page, 'More').click();
   await button(page, 'Reorder or remove drinks').click();
   await expect(page.getByRole('listitem').first()).toHaveText('Negroni');
 });

@@ -28,8 +28,13 @@ test('a viewer sees no edit controls on a shared list @check-10', async ({
   await button(page, /^House menu/).click();
 
   await expect(shown(page, /^Negroni$/)).toBeVisible();
-  await expect(button(page, /^(Edit|Add drinks|Reorder)/)).toHaveCount(0);
+  await expect(button(page, /^(Edit|Add drinks)/)).toHaveCount(0);
   await expect(page.getByRole('textbox')).toHaveCount(0);
+  await button(page, 'More').click();
+  await button(page, /^Plan an event/).waitFor();
+  await expect(
+    button(page, /^(Add drinks|Reorder|Turn into|Delete)/),
+  ).toHaveCount(0);
 });
 
 test('an editor’s change to a shared list reaches the owner after sync @check-10', async ({
