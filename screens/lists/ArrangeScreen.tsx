@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Lock from 'lucide-react-native/icons/lock';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { BlankSlate } from '../../components/BlankSlate';
 import { Button } from '../../components/Button';
@@ -26,6 +26,8 @@ import type { Recipe } from '../../shared/records/types';
 import { useRemoveDrink } from './useRemoveDrink';
 
 const PAGE = 30;
+/** Enough to fill a phone's screen. The rest of a page is drawn in the background. */
+const FIRST_FRAME_ROW_COUNT = 12;
 
 /** Rows that can be dragged are all drawn at once, so a long list comes in pages. They overlap by one, for a drink to cross. */
 function usePage(recipes: Recipe[]) {
@@ -92,6 +94,7 @@ export function ArrangeScreen({
     ? listedDrinks(list, library).map(drink => drink.recipe)
     : [];
   const { shown, pager } = usePage(recipes);
+  const maxRowCount = useDeferredValue(Infinity, FIRST_FRAME_ROW_COUNT);
   if (!list) {
     return <GoneScreen what="list" />;
   }
@@ -136,7 +139,7 @@ export function ArrangeScreen({
       {shown.length > 0 && (
         <Card className="py-1">
           <ReorderList
-            items={shown}
+            items={shown.slice(0, maxRowCount)}
             nameOf={recipe => recipe.name}
             onMove={(from, to) => move(shown[from], shown[to])}
             actionsFor={recipe =>

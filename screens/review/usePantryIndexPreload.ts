@@ -6,9 +6,6 @@ import type { Library } from '../../shared/records/types';
 import { getRecordProfile } from '../../shared/review/ingredientProfile';
 import { getPantryIndex } from '../../shared/review/pantryIndex';
 
-/** Longer than the screen's opening transition. */
-const START_DELAY_MS = 500;
-
 function* preloadPantryIndex(library: Library): Task<void> {
   const products = liveByName(library.product);
   for (const [index, product] of products.entries()) {
@@ -23,15 +20,10 @@ export function usePantryIndexPreload() {
   const store = useLibraryStore();
   useEffect(() => {
     const controller = new AbortController();
-    const timer = setTimeout(() => {
-      runTaskInSlices(preloadPantryIndex(store.getState().library), {
-        signal: controller.signal,
-        onProgress: () => {},
-      });
-    }, START_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      controller.abort();
-    };
+    runTaskInSlices(preloadPantryIndex(store.getState().library), {
+      signal: controller.signal,
+      onProgress: () => {},
+    });
+    return () => controller.abort();
   }, [store]);
 }
