@@ -152,9 +152,21 @@ test.each([
   expect(listField(list, 'abv')).toEqual([expected]);
 });
 
-test('a proof that may be US or British gives null and a warning', () => {
-  const list = readLines('Name,Size,Price', 'Malt 100 Proof,70cl,40');
+test.each([
+  ['Name,Size,Price', 'Malt 100 Proof,70cl,40'],
+  ['Name,Size,Price', 'Malt 100 Proof,750ml,£40'],
+])('%j with %j gives no strength and a warning', (header, row) => {
+  const list = readLines(header, row);
   expect(list.products).toMatchObject([
     { abv: null, warnings: [expect.stringMatching(/US or British/)] },
   ]);
+});
+
+test('a proof in a name is not read as US proof in a British list', () => {
+  const list = readLines(
+    'Name,UK proof,Price',
+    'Blend,70,18',
+    'Malt 100 Proof,,40',
+  );
+  expect(listField(list, 'abv')).toEqual(['40', null]);
 });

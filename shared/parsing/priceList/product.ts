@@ -65,7 +65,10 @@ export function createProductReader(table: Table, mapping: Mapping) {
       const text = `${name} ${sizeCell}`;
       // US lists use neither pounds nor centilitres.
       const mayBeBritish =
-        currency === 'GBP' || sizeUnit === 'cl' || /\d ?cl\b/i.test(text);
+        strengthScale === 'britishProof' ||
+        currency === 'GBP' ||
+        sizeUnit === 'cl' ||
+        /\d ?cl\b/i.test(text);
       if (mayBeBritish && hasAmbiguousProof(text)) {
         warnings.push('This proof could be US or British, so enter the ABV');
       } else {
