@@ -73,7 +73,7 @@ describe.each(SERVERS)('share links on %s', (_name, start) => {
   });
 
   test('an expired link is unavailable', async () => {
-    const expiresAt = new Date(Date.now() + 1_500);
+    const expiresAt = new Date(Date.now() + 4_000);
     const { status, body: link } = await createLink(fixture.owner, {
       expiresAt,
     });
