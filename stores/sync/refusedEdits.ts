@@ -60,30 +60,38 @@ export function keepRefusedEdits(
   const copies = refused.map(record =>
     createCopy(prepareCopySource(record, contents), copyIds),
   );
-  const privateRecords = recordsIn(remaining.library).filter(
-    record => record.teamId === null,
+  const redirects = createRedirectEdits(
+    recordsIn(remaining.library),
+    replacementIds,
   );
   const edits = [
     ...copies.map(add),
-    ...createRedirectEdits(privateRecords, replacementIds),
+    ...redirects.filter(({ after }) => after.teamId === null),
   ];
+  // Stored without being queued. One that has unsent edits will be refused and copied in turn.
+  const redirectedTeamRecords = redirects
+    .map(({ after }) => after)
+    .filter(record => record.teamId !== null);
 
   const { sync } = contents;
   const refusedTeamIds = new Set(refused.map(record => record.teamId));
-  return joinDeltas(dequeuing, {
-    ...stampEdits(remaining, edits, now).delta,
-    sync: {
-      ...sync,
-      teams: sync.teams.map(team =>
-        refusedTeamIds.has(team.id) ? { ...team, role: 'viewer' } : team,
-      ),
-      refusals: Object.fromEntries(
-        Object.entries(sync.refusals).filter(([id]) => !copyIds.has(id)),
-      ),
-      keptCopies: [
-        ...sync.keptCopies,
-        ...copies.filter(copy => !copy.deleted).map(copy => copy.id),
-      ],
+  return joinDeltas(
+    { ...dequeuing, records: redirectedTeamRecords },
+    {
+      ...stampEdits(remaining, edits, now).delta,
+      sync: {
+        ...sync,
+        teams: sync.teams.map(team =>
+          refusedTeamIds.has(team.id) ? { ...team, role: 'viewer' } : team,
+        ),
+        refusals: Object.fromEntries(
+          Object.entries(sync.refusals).filter(([id]) => !copyIds.has(id)),
+        ),
+        keptCopies: [
+          ...sync.keptCopies,
+          ...copies.filter(copy => !copy.deleted).map(copy => copy.id),
+        ],
+      },
     },
-  });
+  );
 }

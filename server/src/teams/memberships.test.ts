@@ -194,3 +194,21 @@ test('a push reply delivers the ingredient of a line that a teammate added', asy
 
   expect(getStored(editor, vermouth).name).toBe('Vermouth');
 });
+
+test('an edit made during a refused push keeps its new ingredient', async () => {
+  const { phone } = editor;
+  const vermouth = product('Vermouth', { teamId: team.id });
+  phone.commit(add(vermouth));
+  await team.setRole(editor, 'viewer');
+
+  const sync = phone.sync();
+  phone.commit(
+    change(getStored(editor, martini), { lines: [line(10, vermouth)] }),
+  );
+  await sync;
+
+  const records = await pullPrivateRecords(editor);
+  expect(records['Martini (copy)'].lines).toMatchObject([
+    { pantryItemId: records.Vermouth.id },
+  ]);
+});
