@@ -15,6 +15,7 @@ import { type Part, blendOf } from './blend';
 import { decimal, toStored } from './decimal';
 import { type Ingredient, allergensIn, nameOf } from './ingredients';
 import { ingredientStrength, strengthFlagsOn } from './strength';
+import { sliceText } from './text';
 import { isVolume } from './units';
 import { namesIngredient, usedIn } from './usage';
 
@@ -65,12 +66,10 @@ export function deleteIngredient(
 }
 
 const COPY_SUFFIX = / \(copy(?: \d+)?\)$/;
-const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
 
 /** Truncates `name` so that the result fits `LIMITS.name`. */
 export const appendNameSuffix = (name: string, suffix: string) =>
-  name.slice(0, LIMITS.name - suffix.length).replace(HALF_A_CHARACTER, '') +
-  suffix;
+  sliceText(name, LIMITS.name - suffix.length) + suffix;
 
 export function createCopyName(
   { name, entity }: BarRecord,

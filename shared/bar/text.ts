@@ -3,8 +3,10 @@ export const capitalizeText = (text: string) =>
 
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-/** At most `maxLength` UTF-16 code units, ellipsis included. Never splits a surrogate pair. */
+/** At most `maxLength` UTF-16 code units. Never splits a surrogate pair. */
+export const sliceText = (text: string, maxLength: number) =>
+  text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
+
+/** The ellipsis counts towards `maxLength`. */
 export const truncateText = (text: string, maxLength: number) =>
-  text.length > maxLength
-    ? `${text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`
-    : text;
+  text.length > maxLength ? `${sliceText(text, maxLength - 1)}…` : text;
