@@ -1,7 +1,8 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, type RefObject, useLayoutEffect, useRef } from 'react';
+import { memo, type RefObject, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useLatestRef } from '../hooks/useLatestRef';
 import { Icon } from './Icon';
 
 interface Handlers {
@@ -50,9 +51,6 @@ const GripView = memo(({ label, handlersRef }: GripViewProps) => {
 });
 
 export function DragGrip({ label, ...handlers }: Handlers & { label: string }) {
-  const handlersRef = useRef(handlers);
-  useLayoutEffect(() => {
-    handlersRef.current = handlers;
-  });
+  const handlersRef = useLatestRef(handlers);
   return <GripView label={label} handlersRef={handlersRef} />;
 }

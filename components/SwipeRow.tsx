@@ -5,7 +5,6 @@ import {
   useCallback,
   useLayoutEffect,
   useMemo,
-  useRef,
   useState,
 } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
@@ -16,6 +15,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useLatestRef } from '../hooks/useLatestRef';
 import { showMenu } from '../stores/overlayStore';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -76,10 +76,7 @@ export function SwipeRow({
 
   // Letting go of a mouse after a swipe also counts as a click, which comes before any timer.
   const swiping = useSharedValue(false);
-  const onDeleteRef = useRef(onDelete);
-  useLayoutEffect(() => {
-    onDeleteRef.current = onDelete;
-  });
+  const onDeleteRef = useLatestRef(onDelete);
   const finishSwipe = useCallback(
     (shouldDelete: boolean) => {
       setTimeout(() => swiping.set(false), 0);
@@ -87,7 +84,7 @@ export function SwipeRow({
         onDeleteRef.current();
       }
     },
-    [swiping],
+    [onDeleteRef, swiping],
   );
 
   // Memoised, so that recycling a row doesn't send new worklets to the UI thread.
