@@ -12,7 +12,6 @@ import {
   parseStrengthCell,
 } from './strengths';
 import type {
-  Cell,
   ColumnIndexes,
   Mapping,
   PriceListProduct,
@@ -25,12 +24,6 @@ import { convertSize, parseUnit } from './units';
 function readSizeUnit(row: Row, columns: ColumnIndexes) {
   const unit = parseUnit(String(getCell(row, columns.unit)));
   return (unit && convertSize('1', unit)?.unit) ?? null;
-}
-
-/** A size cell may state the strength too: "70cl / 40%". Its percentage overrides a proof in `name`. */
-function findStatedStrength(name: string, sizeCell: Cell) {
-  const fullText = `${name} ${sizeCell}`;
-  return findStrengthInName(fullText) ?? findStrengthInName(name);
 }
 
 /** Returns a function that reads a row as a product. */
@@ -62,6 +55,7 @@ export function createProductReader(table: Table, mapping: Mapping) {
     const warnings = warning ? [warning] : [];
     let abv = readStrength(String(strengthCell));
     if (abv === null && readsNames) {
+      // A size cell may state the strength too: "70cl / 40%". That overrides a proof in `name`.
       const text = `${name} ${sizeCell}`;
       // US lists use neither pounds nor centilitres.
       const mayBeBritish =
@@ -72,7 +66,7 @@ export function createProductReader(table: Table, mapping: Mapping) {
       if (mayBeBritish && hasAmbiguousProof(text)) {
         warnings.push('This proof could be US or British, so enter the ABV');
       } else {
-        abv = findStatedStrength(name, sizeCell);
+        abv = findStrengthInName(text) ?? findStrengthInName(name);
       }
     }
     if (size === null && isFilled(sizeCell)) {

@@ -1,7 +1,9 @@
 import type { Format } from '../../../../shared/bar/format';
 import {
   type MenuDrink,
-  type MenuFigures,
+  type MenuPricing,
+  type PricedDrink,
+  getMenuPricing,
   listedDrinks,
   computeMenuFigures,
 } from '../../../../shared/bar/menus';
@@ -20,16 +22,16 @@ import {
   hasChanged,
 } from './summary';
 
-const formatPrice = ({ price, cost }: MenuDrink, format: Format) =>
+const formatPrice = ({ price, cost }: PricedDrink, format: Format) =>
   price ? format.money(price, cost.currency) : undefined;
 
-const formatPourCost = ({ pourCostPct, cost }: MenuDrink, format: Format) =>
+const formatPourCost = ({ pourCostPct, cost }: PricedDrink, format: Format) =>
   pourCostPct && knownCost(cost)
     ? format.pourCost(pourCostPct, cost.incomplete)
     : undefined;
 
 const formatMenuPourCost = (
-  { pourCostPct, pricedCost }: MenuFigures,
+  { pourCostPct, pricedCost }: MenuPricing,
   format: Format,
 ) =>
   pourCostPct ? format.pourCost(pourCostPct, pricedCost.incomplete) : undefined;
@@ -114,8 +116,8 @@ export function summarizeListAddition(
 }
 
 function buildPriceRow(
-  previous: MenuDrink,
-  next: MenuDrink,
+  previous: PricedDrink,
+  next: PricedDrink,
   context: SummaryContext,
 ): SummaryRow {
   const { format } = context;
@@ -139,8 +141,8 @@ export function summarizeMenuPrices(
   context: SummaryContext,
 ): ProposalSummary {
   const { format, library } = context;
-  const previous = computeMenuFigures(before, library);
-  const next = computeMenuFigures(after, library);
+  const previous = getMenuPricing(before, library);
+  const next = getMenuPricing(after, library);
   const rows = next.drinks
     .map((drink, index) =>
       buildPriceRow(previous.drinks[index] ?? drink, drink, context),
