@@ -1,15 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { draftList } from '../shared/records/drafts';
 import { add, change } from '../shared/records/edits';
-import * as accountStore from '../stores/account/accountStore';
-import { goTo, renderApp } from '../test/support/renderApp';
+import { goTo, renderAppWithStore } from '../test/support/renderApp';
 
 jest.useFakeTimers();
 
 test('a remote change and an edit in the open sheet are both kept', async () => {
-  const openAccountStore = jest.spyOn(accountStore, 'openAccountStore');
-  await renderApp();
-  const store = openAccountStore.mock.results[0].value.getState().library;
+  const store = await renderAppWithStore();
   const commit = edit => act(async () => store.getState().commit([edit]));
   const menu = draftList({
     name: 'Spring',

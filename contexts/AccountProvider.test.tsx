@@ -2,21 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
 import { savedAccount } from '../stores/account/savedAccount';
 import { goTo, renderApp } from '../test/support/renderApp';
+import { TEST_ACCOUNT } from '../test/support/testAccount';
 import { testDevice } from '../test/support/testDevice';
 
 jest.useFakeTimers();
-
-const account = {
-  server: 'https://bar.example',
-  profile: {
-    id: 'owner',
-    email: 'owner@bar.example',
-    emailConfirmed: true,
-    displayName: 'Owner',
-    unit: 'ml',
-    currency: 'GBP',
-  },
-};
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(10));
 
@@ -25,8 +14,8 @@ beforeEach(async () => {
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Failed'));
   const device = testDevice();
   const saved = savedAccount(device);
-  saved.write({ ...account, moving: true });
-  await saved.writeToken(account, 'token');
+  saved.write({ ...TEST_ACCOUNT, moving: true });
+  await saved.writeToken(TEST_ACCOUNT, 'token');
   await renderApp(device);
   await settle();
   fetch.mockClear();

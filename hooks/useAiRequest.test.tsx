@@ -5,24 +5,11 @@ import { syncOnce } from '../services/sync/syncOnce';
 import { RESULT_TTL_SECONDS } from '../shared/api/credits';
 import { savedAccount } from '../stores/account/savedAccount';
 import { goTo, renderApp } from '../test/support/renderApp';
+import { TEST_ACCOUNT } from '../test/support/testAccount';
 import { testDevice } from '../test/support/testDevice';
 
 jest.useFakeTimers();
 jest.mock('../services/sync/syncOnce');
-
-const ACCOUNT = {
-  server: 'https://bar.example',
-  // Moves the sample bar into the account at start.
-  moving: true,
-  profile: {
-    id: 'owner',
-    email: 'owner@bar.example',
-    emailConfirmed: true,
-    displayName: 'Owner',
-    unit: 'ml',
-    currency: 'GBP',
-  },
-};
 
 const RESPONSES = {
   '/credits': { balance: 5, isModelConfigured: true, entries: [] },
@@ -34,17 +21,18 @@ let requestIds;
 /** Every POST loses its reply. */
 beforeEach(async () => {
   requestIds = [];
-  syncOnce.mockResolvedValue(ACCOUNT.profile);
+  syncOnce.mockResolvedValue(TEST_ACCOUNT.profile);
   jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, { body }) => {
     if (body) {
       requestIds.push(JSON.parse(body).requestId);
       throw new TypeError('Network request failed');
     }
-    return Response.json(RESPONSES[url.replace(ACCOUNT.server, '')]);
+    return Response.json(RESPONSES[url.replace(TEST_ACCOUNT.server, '')]);
   });
   const device = testDevice();
-  savedAccount(device).write(ACCOUNT);
-  await savedAccount(device).writeToken(ACCOUNT, 'token');
+  // `moving` moves the sample bar into the account at start.
+  savedAccount(device).write({ ...TEST_ACCOUNT, moving: true });
+  await savedAccount(device).writeToken(TEST_ACCOUNT, 'token');
   await renderApp(device);
 });
 

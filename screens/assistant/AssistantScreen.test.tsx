@@ -3,22 +3,11 @@ import { syncOnce } from '../../services/sync/syncOnce';
 import { CHAT_LIMITS } from '../../shared/api/chat';
 import { savedAccount } from '../../stores/account/savedAccount';
 import { goTo, renderApp } from '../../test/support/renderApp';
+import { TEST_ACCOUNT } from '../../test/support/testAccount';
 import { testDevice } from '../../test/support/testDevice';
 
 jest.useFakeTimers();
 jest.mock('../../services/sync/syncOnce');
-
-const ACCOUNT = {
-  server: 'https://bar.example',
-  profile: {
-    id: 'owner',
-    email: 'owner@bar.example',
-    emailConfirmed: true,
-    displayName: 'Owner',
-    unit: 'ml',
-    currency: 'GBP',
-  },
-};
 
 const createMessage = (role, text) => ({
   id: text,
@@ -58,12 +47,13 @@ beforeEach(() => {
     },
     'DELETE /ai/chat': {},
   };
-  syncOnce.mockResolvedValue(ACCOUNT.profile);
+  syncOnce.mockResolvedValue(TEST_ACCOUNT.profile);
   jest
     .spyOn(globalThis, 'fetch')
     .mockClear()
     .mockImplementation(async (url, { method }) => {
-      const body = responses[`${method} ${url.replace(ACCOUNT.server, '')}`];
+      const body =
+        responses[`${method} ${url.replace(TEST_ACCOUNT.server, '')}`];
       return new Response(JSON.stringify(body), { status: body.statusCode });
     });
 });
@@ -78,8 +68,8 @@ const getPostedBodies = () =>
 async function openAssistant() {
   const device = testDevice();
   const storedAccount = savedAccount(device);
-  storedAccount.write(ACCOUNT);
-  await storedAccount.writeToken(ACCOUNT, 'token');
+  storedAccount.write(TEST_ACCOUNT);
+  await storedAccount.writeToken(TEST_ACCOUNT, 'token');
   await renderApp(device);
   await goTo('Assistant');
   await advanceTimers();

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { newList } from '../../shared/bar/listEdits';
 import { add } from '../../shared/records/edits';
-import * as accountStore from '../../stores/account/accountStore';
 import { line, recipe } from '../../test/support/barRecords';
-import { goTo, renderApp } from '../../test/support/renderApp';
+import { goTo, renderAppWithStore } from '../../test/support/renderApp';
 
 jest.useFakeTimers();
 
@@ -21,9 +20,7 @@ const findList = name =>
   [...store.getState().library.list.values()].find(list => list.name === name);
 
 beforeEach(async () => {
-  const openAccountStore = jest.spyOn(accountStore, 'openAccountStore');
-  await renderApp();
-  store = openAccountStore.mock.results.at(-1).value.getState().library;
+  store = await renderAppWithStore();
   await setRole('editor');
   const gimlet = recipe([line(50, 'Gin')], { name: 'Gimlet', teamId: TEAM.id });
   const menu = {

@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { connect } from 'node:net';
-import { setTimeout } from 'node:timers/promises';
 import { clientOf, startTestServer } from '../../test/support/testServer';
+import { until } from '../../test/support/until';
 import { waitForBlockedQuery } from '../../test/support/waitForBlockedQuery';
 
 const LISTENING = /Listening on ([^"]+)/;
@@ -49,19 +49,16 @@ async function waitUntilListening() {
   return clientOf(LISTENING.exec(output)[1]);
 }
 
-/** Resolves once the server's port refuses new connections. */
-async function waitUntilPortCloses(url) {
+async function isPortClosed(url) {
   const { hostname, port } = new URL(url);
-  for (;;) {
-    const socket = connect(Number(port), hostname);
-    try {
-      await once(socket, 'connect');
-    } catch {
-      return;
-    } finally {
-      socket.destroy();
-    }
-    await setTimeout(10);
+  const socket = connect(Number(port), hostname);
+  try {
+    await once(socket, 'connect');
+    return false;
+  } catch {
+    return true;
+  } finally {
+    socket.destroy();
   }
 }
 
@@ -73,7 +70,7 @@ async function terminateDuringRequest(url, sendRequest) {
     response = sendRequest();
     await waitForBlockedQuery(blocker);
     child.kill('SIGTERM');
-    await waitUntilPortCloses(url);
+    await until(() => isPortClosed(url));
   });
   return response;
 }

@@ -5,6 +5,7 @@ import { sampleBar } from '../../dev/samples/sampleBar';
 import { rootNavigation } from '../../navigation/rootNavigation';
 import { settingsFor } from '../../services/regionDefaults';
 import { add } from '../../shared/records/edits';
+import * as accountStore from '../../stores/account/accountStore';
 import { openLibraryStore } from '../../stores/libraryStore';
 import { nativeCss } from './nativeCss';
 import { testDevice } from './testDevice';
@@ -20,6 +21,13 @@ export async function renderApp(device = testDevice()) {
     .commit(sampleBar().map(add));
   render(<App services={device} />);
   await act(async () => {});
+}
+
+/** Returns the library store that the rendered app uses. */
+export async function renderAppWithStore() {
+  const openAccountStore = jest.spyOn(accountStore, 'openAccountStore');
+  await renderApp();
+  return openAccountStore.mock.results.at(-1).value.getState().library;
 }
 
 export const goTo = (name, params) =>
